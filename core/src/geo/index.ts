@@ -1,0 +1,4 @@
+export * from './bounds.ts';
+export * from './formats.ts';
+export * from './line.ts';
+export * from './point.ts';
