@@ -1,0 +1,3 @@
+export { seededRandom, type NoiseLevel } from './noise.ts';
+export * from './simulateWalk.ts';
+export * from './walker.ts';
