@@ -1,0 +1,97 @@
+-- Up Migration
+
+-- Geometry is in Web Mercator, which covers the whole globe but stretches with
+-- latitude. This gives the map units that make up so many metres near a geometry,
+-- on the sphere that the app's haversine distance uses.
+CREATE FUNCTION map_units(metres float8, near geometry) RETURNS float8
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN metres * cosh(ST_YMax(near) / 6378137) * (6378137 / 6371008.8)::float8;
+
+CREATE TABLE trail (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  owner_id uuid REFERENCES account ON DELETE SET NULL,
+  deleted_at timestamptz,
+  hidden boolean NOT NULL DEFAULT false,
+  visibility text NOT NULL CHECK (visibility IN ('private', 'friends', 'public')),
+  origin text NOT NULL CHECK (origin IN ('city', 'recorded', 'imported')),
+  name text NOT NULL,
+  tags text[] NOT NULL DEFAULT '{}',
+
+  -- Written with the line.
+  length_m int NOT NULL DEFAULT 0,
+  gap_count int NOT NULL DEFAULT 0,
+  -- Encoded polylines with a space between them.
+  outline text NOT NULL DEFAULT '',
+  box geometry(Geometry, 3857),
+  start_lat float8,
+  start_lng float8,
+
+  -- Counted when their sources are written, so that a list reads one row for each trail.
+  open_pin_count int NOT NULL DEFAULT 0,
+  blocking_pin_count int NOT NULL DEFAULT 0,
+  steps_count int NOT NULL DEFAULT 0,
+  warning_count int NOT NULL DEFAULT 0,
+  toilet_count int NOT NULL DEFAULT 0,
+  bench_count int NOT NULL DEFAULT 0,
+  rating_sum int NOT NULL DEFAULT 0,
+  rating_count int NOT NULL DEFAULT 0,
+  -- {mobility profile: {people, lastAt}}
+  completions jsonb NOT NULL DEFAULT '{}',
+
+  -- The city's survey.
+  city_grade text CHECK (city_grade IN ('good', 'fair')),
+  slope text CHECK (slope IN ('flat', 'gentle', 'steep', 'verySteep')),
+  external_id text UNIQUE,
+  surface text,
+  width text,
+  surveyed_at timestamptz,
+  details_pending boolean NOT NULL DEFAULT false,
+
+  -- The name, folded for searching.
+  search_key text NOT NULL DEFAULT '',
+  description text NOT NULL DEFAULT '',
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  updated_at timestamptz(3) NOT NULL DEFAULT now()
+) WITH (fillfactor = 80, toast_tuple_target = 4000);
+CREATE INDEX ON trail USING gist (box) WHERE deleted_at IS NULL;
+CREATE INDEX ON trail (owner_id, created_at, id);
+
+-- The line as spatial searches need it. A typical one stays uncompressed in its row.
+CREATE TABLE trail_line (
+  trail_id uuid PRIMARY KEY REFERENCES trail ON DELETE CASCADE,
+  step_free boolean NOT NULL,
+  line geometry(LineString, 3857) NOT NULL
+) WITH (toast_tuple_target = 8160);
+CREATE INDEX ON trail_line USING gist (line);
+CREATE INDEX ON trail_line USING gist (line) WHERE step_free;
+
+-- The line as it is sent: a GeoJSON LineString, and the points at which gaps begin.
+CREATE TABLE trail_path (
+  trail_id uuid PRIMARY KEY REFERENCES trail ON DELETE CASCADE,
+  gaps int[] NOT NULL,
+  path json NOT NULL
+) WITH (toast_tuple_target = 8160);
+
+-- For the owner alone: the GeoJSON lines before trimming, and {startM, endM} once chosen.
+CREATE TABLE trail_original (
+  trail_id uuid PRIMARY KEY REFERENCES trail ON DELETE CASCADE,
+  trim json,
+  lines json NOT NULL
+);
+
+CREATE TABLE saved_trail (
+  user_id uuid REFERENCES account ON DELETE CASCADE,
+  trail_id uuid REFERENCES trail ON DELETE CASCADE,
+  saved_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (user_id, trail_id)
+);
+
+CREATE FUNCTION copy_step_free() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE trail_line SET step_free = 'stepFree' = ANY (NEW.tags) WHERE trail_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER copy_step_free AFTER UPDATE OF tags ON trail
+FOR EACH ROW WHEN (('stepFree' = ANY (OLD.tags)) <> ('stepFree' = ANY (NEW.tags)))
+EXECUTE FUNCTION copy_step_free();
