@@ -1,0 +1,119 @@
+import { SLOPES, type LatLng, type Slope } from '@evenway/core';
+import { listOnce, worstGrade, type Grade, type Piece } from '../piece.ts';
+import { readLines, readText } from '../values.ts';
+import { gradeWordsIn, namesFromAddress, readableName } from './names.ts';
+
+export type SeoulRow = Record<string, unknown>;
+
+const GRADE_BY_SUB_ID = new Map<string | null, Grade>([
+  ['1', 'good'],
+  ['2', 'fair'],
+  ['3', 'poor'],
+  ['4', 'poor'],
+]);
+const GRADE_BY_WORD: Record<string, Grade> = {
+  우수: 'good',
+  보통: 'fair',
+  불량: 'poor',
+};
+const GRADE_IN_TEXT = /(?<=^|\s)(우수|보통|불량)(?=\s*[:(]|$)/g;
+const REMARK_FOLLOWS = '기타';
+const SLOPE_CODES = ['PS_CA', 'PS_CB', 'PS_CC', 'PS_CD'];
+const SPOT_TYPES = ['1', '8'];
+const AREA_TYPES = ['5', '6'];
+const IN_USE = '1';
+const LOCAL_TIME = /^(\d{4}-\d\d-\d\d)(?:[ T](\d\d:\d\d:\d\d))?/;
+
+/** A value is a list of items, each ended by a pipe. */
+export function itemsOf(value: unknown): string[] {
+  const items = typeof value === 'string' ? value.split('|') : [];
+  return items.flatMap(item => readText(item) ?? []);
+}
+
+function readAssessment(row: SeoulRow): Pick<Piece, 'grade' | 'remark'> {
+  const items = itemsOf(row.COT_VALUE_01);
+  const remarkAt = items.includes(REMARK_FOLLOWS)
+    ? items.indexOf(REMARK_FOLLOWS)
+    : items.length;
+  const words = items.slice(0, remarkAt).flatMap(item => {
+    const found = item.match(GRADE_IN_TEXT) ?? [];
+    const isWholeLegend = new Set(found).size === 3;
+    return isWholeLegend ? [] : found;
+  });
+  return {
+    grade: worstGrade([
+      GRADE_BY_SUB_ID.get(readText(row.COT_THEME_SUB_ID)) ?? null,
+      ...[...words, ...gradeWordsIn(readText(row.COT_CONTS_NAME))].map(
+        word => GRADE_BY_WORD[word],
+      ),
+    ]),
+    remark: listOnce(items.slice(remarkAt + 1)),
+  };
+}
+
+function readSlope(value: unknown): Slope | null {
+  const ranks = itemsOf(value).map(item =>
+    SLOPE_CODES.findIndex(code => item.startsWith(code)),
+  );
+  const steepest = SLOPES[Math.max(...ranks)] ?? null;
+  // An item that we can't read may be the steep one.
+  const isEasy = steepest === 'flat' || steepest === 'gentle';
+  return isEasy && ranks.includes(-1) ? null : steepest;
+}
+
+function readSeoulTime(value: unknown): string | null {
+  const [, day, time = '00:00:00'] =
+    LOCAL_TIME.exec(readText(value) ?? '') ?? [];
+  // toJSON gives null for a date that does not exist.
+  return day ? new Date(`${day}T${time}+09:00`).toJSON() : null;
+}
+
+function readCoordinates(value: unknown): LatLng[][] {
+  try {
+    return readLines(typeof value === 'string' ? JSON.parse(value) : value);
+  } catch {
+    return [];
+  }
+}
+
+function readShapes(row: SeoulRow, grade: Grade): LatLng[][] {
+  const type = readText(row.COT_COORD_TYPE) ?? '';
+  const lines = readCoordinates(row.COT_COORD_DATA);
+  if (lines.length === 0) {
+    return readLines([
+      [Number(row.COT_COORD_X || NaN), Number(row.COT_COORD_Y || NaN)],
+    ]);
+  }
+  if (SPOT_TYPES.includes(type)) {
+    return lines.flat().map(point => [point]);
+  }
+  // The edge of an area is no path, but a poor area is still worth a warning.
+  return AREA_TYPES.includes(type) && grade !== 'poor' ? [] : lines;
+}
+
+function piecesOf(row: SeoulRow): Piece[] {
+  const facts = {
+    rowId: readText(row.COT_CONTS_ID),
+    route: null,
+    name: readableName(readText(row.COT_CONTS_NAME)),
+    ...namesFromAddress(
+      readText(row.COT_ADDR_FULL_NEW),
+      readText(row.COT_ADDR_FULL_OLD),
+      readText(row.COT_GU_NAME),
+    ),
+    ...readAssessment(row),
+    slope: readSlope(row.COT_VALUE_03),
+    surface: null,
+    paved: false,
+    surveyedAt:
+      readSeoulTime(row.COT_UPDATE_DATE) ?? readSeoulTime(row.COT_REG_DATE),
+  };
+  return readShapes(row, facts.grade).map(points => ({ ...facts, points }));
+}
+
+/** Turns rows of Seoul's walkway theme into graded pieces. */
+export function readSeoulRows(rows: readonly SeoulRow[]): Piece[] {
+  return rows
+    .filter(row => (readText(row.COT_CONTS_STAT) ?? IN_USE) === IN_USE)
+    .flatMap(piecesOf);
+}
