@@ -77,7 +77,7 @@ export type GuidancePhase = 'approaching' | 'onRoute' | 'offRoute' | 'arrived';
 /** What the walk screen shows. Distances are whole metres. */
 export interface GuidanceView {
   phase: GuidancePhase;
-  /** Set while approaching or off route, once there has been a good fix. */
+  /** Set while approaching, given a good fix, and from going off route until well back. */
   wayToLine: WayToLine | null;
   /** Walked since joining or last turning back; null until the line is reached. */
   covered: LineRange | null;

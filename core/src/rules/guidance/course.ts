@@ -1,0 +1,78 @@
+import { trailReachM } from '../fit.ts';
+import { OFF_ROUTE_DISTANCE_M } from '../limits.ts';
+import { entriesAlong, isHazard } from './alongTheWay.ts';
+import { placeStations, type Stations } from './stations.ts';
+import { findCorners, type Corner } from './turns.ts';
+import type { CourseInput, Hazard, LineRange, Turn } from './types.ts';
+
+/** A trail prepared for guidance. It is derived data: rebuild it, don't store it. */
+export interface Course extends Stations {
+  hazards: Hazard[];
+  corners: Corner[];
+}
+
+/** 1 is toward the line's last point. */
+export type Direction = 1 | -1;
+
+export interface Progress {
+  alongM: number;
+  direction: Direction;
+}
+
+export interface Upcoming<Item> {
+  item: Item;
+  distanceM: number;
+}
+
+/** A pin dropped on a detour belongs to the trail, but nobody on the line meets it. */
+function liesInTheWay(hazard: Hazard): boolean {
+  return (
+    hazard.kind !== 'pin' ||
+    hazard.awayM <= Math.max(OFF_ROUTE_DISTANCE_M, trailReachM(hazard.pin))
+  );
+}
+
+export function buildCourse(input: CourseInput): Course {
+  const line = placeStations(input.points);
+  return {
+    ...line,
+    hazards: entriesAlong(line, input).filter(isHazard).filter(liesInTheWay),
+    corners: findCorners(line),
+  };
+}
+
+export function metresToEnd(line: Stations, at: Progress): number {
+  return Math.max(0, at.direction > 0 ? line.lengthM - at.alongM : at.alongM);
+}
+
+/** To the near edge of a range. Negative once that edge is behind. */
+export function metresBefore(range: LineRange, at: Progress): number {
+  return at.direction > 0 ? range.fromM - at.alongM : at.alongM - range.toM;
+}
+
+/** From the far edge of a range. Negative until that edge is behind. */
+export function metresPast(range: LineRange, at: Progress): number {
+  return at.direction > 0 ? at.alongM - range.toM : range.fromM - at.alongM;
+}
+
+/** What is not yet behind and starts within a distance, nearest first. */
+export function upcoming<Item extends LineRange>(
+  items: Item[],
+  at: Progress,
+  withinM: number,
+): Upcoming<Item>[] {
+  return items
+    .filter(
+      item => metresPast(item, at) <= 0 && metresBefore(item, at) <= withinM,
+    )
+    .sort((first, second) => metresBefore(first, at) - metresBefore(second, at))
+    .map(item => ({
+      item,
+      distanceM: Math.max(0, Math.round(metresBefore(item, at))),
+    }));
+}
+
+export function turnFacing({ turn }: Corner, direction: Direction): Turn {
+  const mirrored = turn.side === 'left' ? 'right' : 'left';
+  return direction > 0 ? turn : { ...turn, side: mirrored };
+}

@@ -1,0 +1,83 @@
+import type { Fix } from '../../contract/walks.ts';
+import { bearingDeg, distanceM } from '../../geo/index.ts';
+import { metresToEnd, turnFacing, upcoming, type Course } from './course.ts';
+import { progressOf } from './matcher.ts';
+import { isOffRoute, type GuidanceState } from './state.ts';
+import { nearestStation } from './stations.ts';
+import { angleBetweenDeg } from './turns.ts';
+import type { GuidancePhase, GuidanceView, WayToLine } from './types.ts';
+
+/** Someone who has not made a stride for this long may be facing any way. */
+export const HEADING_LASTS_MS = 15_000;
+
+export function wayToLine(
+  course: Course,
+  { stride }: GuidanceState,
+  fix: Fix,
+): WayToLine {
+  const point = course.points[nearestStation(course, fix).station];
+  const towardDeg = bearingDeg(fix, point);
+  const headingDeg =
+    stride && fix.timeMs - stride.end.timeMs <= HEADING_LASTS_MS
+      ? stride.headingDeg
+      : null;
+  return {
+    point,
+    distanceM: Math.round(distanceM(fix, point)),
+    bearingDeg: towardDeg,
+    relativeDeg:
+      headingDeg === null ? null : angleBetweenDeg(headingDeg, towardDeg),
+  };
+}
+
+function phaseOnCourse(state: GuidanceState): GuidancePhase {
+  if (state.arrived) {
+    return 'arrived';
+  }
+  return isOffRoute(state) ? 'offRoute' : 'onRoute';
+}
+
+export function viewGuidance(
+  course: Course,
+  state: GuidanceState,
+): GuidanceView {
+  const { fix, guesses, departed, arrived } = state;
+  const [leader] = guesses;
+  if (!leader) {
+    return {
+      phase: 'approaching',
+      wayToLine: fix && wayToLine(course, state, fix),
+      covered: null,
+      reversed: false,
+      toEndM: Math.round(course.lengthM),
+      nextHazard: null,
+      nextTurn: null,
+    };
+  }
+
+  const at = progressOf(course, leader);
+  const toEndM = metresToEnd(course, at);
+  const sinceM = leader.since * course.spacingM;
+  const reachedM = at.alongM + (arrived ? toEndM * at.direction : 0);
+  const [hazard] = upcoming(course.hazards, at, Infinity);
+  const [corner] = arrived ? [] : upcoming(course.corners, at, Infinity);
+  return {
+    phase: phaseOnCourse(state),
+    wayToLine: fix && departed ? wayToLine(course, state, fix) : null,
+    covered: {
+      fromM: Math.min(sinceM, reachedM),
+      toM: Math.max(sinceM, reachedM),
+    },
+    reversed: at.direction < 0,
+    toEndM: arrived ? 0 : Math.round(toEndM),
+    nextHazard: hazard
+      ? { hazard: hazard.item, distanceM: hazard.distanceM }
+      : null,
+    nextTurn: corner
+      ? {
+          turn: turnFacing(corner.item, at.direction),
+          distanceM: corner.distanceM,
+        }
+      : null,
+  };
+}
