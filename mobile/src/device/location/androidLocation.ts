@@ -1,0 +1,122 @@
+import { palettes } from '@evenway/core';
+import Geolocation from '@react-native-community/geolocation';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import BackgroundService from 'react-native-background-actions';
+import type { Location, LocationAccess } from '../../ports/location.ts';
+import { createPositionWatch } from './positionWatch.ts';
+
+const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, POST_NOTIFICATIONS } =
+  PermissionsAndroid.PERMISSIONS;
+const ANDROID_13 = 33;
+const RESTART_AFTER_SILENCE_MS = 3000;
+
+async function checkAccess(): Promise<LocationAccess> {
+  if (await PermissionsAndroid.check(ACCESS_FINE_LOCATION)) {
+    return 'precise';
+  }
+  return (await PermissionsAndroid.check(ACCESS_COARSE_LOCATION))
+    ? 'approximate'
+    : 'denied';
+}
+
+/** The service only has to exist: it keeps fixes and JavaScript timers coming. */
+const idleUntilStopped = (): Promise<void> => new Promise(() => {});
+
+export function createAndroidLocation(): Location {
+  Geolocation.setRNConfiguration({
+    // The library's own request would prompt an approximate-only user at every watch.
+    skipPermissionRequests: true,
+    // The platform's provider is GPS alone, silent indoors. It is used where Play Services is missing.
+    locationProvider: 'playServices',
+  });
+
+  const positions = createPositionWatch();
+  let access: LocationAccess = 'denied';
+  let prompt: Promise<unknown> | undefined;
+  let onWalk = false;
+
+  return {
+    async requestAccess() {
+      if ((await checkAccess()) === 'denied') {
+        // Once a launch: closing the prompt foregrounds the app, which asks again.
+        prompt ??= PermissionsAndroid.requestMultiple([
+          ACCESS_FINE_LOCATION,
+          ACCESS_COARSE_LOCATION,
+        ]);
+        await prompt;
+      }
+      access = await checkAccess();
+      return access;
+    },
+
+    watch(listener) {
+      let heardAtMs = 0;
+
+      function start(): void {
+        if (access === 'denied') {
+          listener.onDenied();
+          return;
+        }
+        heardAtMs = Date.now();
+        positions.start(
+          {
+            onFix(fix) {
+              heardAtMs = Date.now();
+              listener.onFix(fix);
+            },
+            onDenied() {
+              heardAtMs = 0;
+              listener.onDenied();
+            },
+          },
+          { precise: access === 'precise' },
+        );
+      }
+
+      start();
+      // A watch begun with location switched off stays dead. The switch is in the
+      // notification shade, and closing that gives focus but no change of state.
+      const focus = AppState.addEventListener('focus', () => {
+        if (Date.now() - heardAtMs > RESTART_AFTER_SILENCE_MS) {
+          start();
+        }
+      });
+      return () => {
+        focus.remove();
+        positions.stop();
+      };
+    },
+
+    async startBackground({ title, text }) {
+      onWalk = true;
+      // Android kills an app that starts a location service without the permission.
+      if ((await checkAccess()) === 'denied') {
+        return false;
+      }
+      try {
+        if (Number(Platform.Version) >= ANDROID_13) {
+          // A refusal hides the notice, and the service still runs.
+          await PermissionsAndroid.request(POST_NOTIFICATIONS);
+        }
+        if (onWalk && !BackgroundService.isRunning()) {
+          await BackgroundService.start(idleUntilStopped, {
+            taskName: 'walk',
+            taskTitle: title,
+            taskDesc: text,
+            taskIcon: { name: 'ic_notification', type: 'drawable' },
+            color: palettes.light.brandDeep,
+            foregroundServiceType: ['location'],
+          });
+        }
+        return onWalk;
+      } catch {
+        return false;
+      }
+    },
+
+    async stopBackground() {
+      onWalk = false;
+      await BackgroundService.stop();
+    },
+  };
+}
