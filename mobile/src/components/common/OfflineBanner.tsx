@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Read } from '../../utils/read.ts';
+import { useSurroundings } from '../../utils/surroundings.ts';
+import { useFormat } from '../../utils/useFormat.ts';
+import { Banner } from './Banner.tsx';
+
+/** Says that what is on the screen may be out of date, and how old it is. */
+export function OfflineBanner({ read }: { read: Read<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { online } = useSurroundings();
+  const { keptAtMs, refetch } = read;
+  if (online && keptAtMs === undefined) {
+    return null;
+  }
+  const cause = online ? t('common.serverAway') : t('common.offline');
+  return (
+    <Banner
+      tone="caution"
+      icon="cloud-off-outline"
+      text={
+        keptAtMs === undefined
+          ? cause
+          : `${cause} ${t('common.keptCopy', { age: format.age(keptAtMs) })}`
+      }
+      action={
+        online ? { label: t('common.tryAgain'), onPress: refetch } : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LARGE_TARGET_SIZE, space } from '../../styles/theme.ts';
+import { InViewContext } from '../../utils/surroundings.ts';
+import { AppText } from './AppText.tsx';
+import { IconButton } from './IconButton.tsx';
+import { Row } from './Layout.tsx';
+
+export interface PageHeaderProps {
+  title: string;
+  /** A tab or a first screen, with nothing to go back to. */
+  root?: boolean;
+  onBack?(): void;
+  /** Icon buttons at the end of the bar. */
+  actions?: ReactNode;
+  /** Leaves the focus to a field of the page that asks for it. */
+  fieldFocused?: boolean;
+}
+
+export function PageHeader({
+  title,
+  root,
+  onBack,
+  actions,
+  fieldFocused,
+}: PageHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const heading = useRef<View>(null);
+  const inView = useContext(InViewContext);
+
+  // A keyboard or switch user starts each page from its top.
+  useEffect(() => {
+    if (inView && !fieldFocused) {
+      heading.current?.focus();
+    }
+  }, [inView, fieldFocused]);
+
+  return (
+    <Row gap="xs" style={[styles.bar, root && styles.root]}>
+      {!root && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
+      <View ref={heading} tabIndex={-1} style={styles.heading}>
+        <AppText variant="title" style={!root && styles.besideBack}>
+          {title}
+        </AppText>
+      </View>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: LARGE_TARGET_SIZE, padding: space.xs },
+  root: { paddingLeft: space.l, paddingTop: space.m },
+  heading: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  besideBack: { fontSize: 18, lineHeight: 24 },
+});

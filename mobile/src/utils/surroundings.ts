@@ -1,0 +1,34 @@
+import { createContext, useContext, useEffect } from 'react';
+import type { Units } from './format.ts';
+
+/** The few facts about the device that any component may need. */
+export interface Surroundings {
+  online: boolean;
+  units: Units;
+  nowMs(): number;
+  announce(text: string): void;
+}
+
+export const SurroundingsContext = createContext<Surroundings | null>(null);
+
+export function useSurroundings(): Surroundings {
+  const surroundings = useContext(SurroundingsContext);
+  if (!surroundings) {
+    throw new Error('A component was rendered outside the app.');
+  }
+  return surroundings;
+}
+
+/** False inside a screen that is mounted but covered by another. */
+export const InViewContext = createContext(true);
+
+/** Tells a screen reader the text when it appears or changes. */
+export function useAnnouncement(text: string | undefined): void {
+  const { announce } = useSurroundings();
+  const inView = useContext(InViewContext);
+  useEffect(() => {
+    if (text && inView) {
+      announce(text);
+    }
+  }, [announce, inView, text]);
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  formatAge,
+  formatDistance,
+  formatMinutes,
+  formatSpeed,
+} from './format.ts';
+import { useSurroundings } from './surroundings.ts';
+
+export interface Format {
+  distance(metres: number): string;
+  speed(metres: number, seconds: number): string;
+  minutes(total: number): string;
+  age(time: string | number): string;
+  date(time: string | number, options: Intl.DateTimeFormatOptions): string;
+}
+
+export function useFormat(): Format {
+  const { t, i18n } = useTranslation();
+  const { units, nowMs } = useSurroundings();
+  return useMemo(
+    () => ({
+      distance: metres => formatDistance(t, metres, units),
+      speed: (metres, seconds) => formatSpeed(t, metres, seconds, units),
+      minutes: total => formatMinutes(t, total),
+      age: time => formatAge(t, nowMs() - new Date(time).getTime()),
+      date: (time, options) =>
+        new Intl.DateTimeFormat(i18n.language, options).format(new Date(time)),
+    }),
+    [t, i18n.language, units, nowMs],
+  );
+}
