@@ -1,0 +1,154 @@
+import type { z } from 'zod';
+import type { Device } from '../ports/device.ts';
+import { parseJson } from '../utils/parseJson.ts';
+
+const FORMAT_VERSION = 1;
+
+export type StorageProblem = 'unreadable' | 'unwritable';
+
+/** One owner's stored values on one topic. Steps run in the order asked, and none rejects. */
+export interface Shelf {
+  read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
+  /** In the order of their names. Null if the storage itself fails. */
+  readAll<Value>(
+    prefix: string,
+    schema: z.ZodType<Value>,
+  ): Promise<Value[] | null>;
+  /** All or nothing. What the storage refuses stays readable, and goes with the next write. */
+  write(values: Record<string, unknown>): Promise<void>;
+  remove(names: string[]): Promise<void>;
+  removeAll(prefix: string): Promise<void>;
+}
+
+export interface Shelves {
+  open(topic: string): Shelf;
+  /** Removes all that the owner stored, and ignores writes still on their way. */
+  wipe(): Promise<void>;
+}
+
+export function createShelves(
+  { storage, system }: Pick<Device, 'storage' | 'system'>,
+  owner: string,
+  onProblem: (problem: StorageProblem) => void,
+): Shelves {
+  const root = `v${FORMAT_VERSION}/${owner}/`;
+  let lastStep: Promise<unknown> = Promise.resolve();
+  let wiped = false;
+
+  function inTurn<Result>(
+    problem: StorageProblem,
+    step: () => Promise<Result>,
+  ): Promise<Result | null> {
+    const result = lastStep
+      .then(() => (wiped ? null : step()))
+      .catch(() => {
+        onProblem(problem);
+        return null;
+      });
+    lastStep = result;
+    return result;
+  }
+
+  async function change(step: () => Promise<void>): Promise<void> {
+    await inTurn('unwritable', step);
+  }
+
+  async function setAside(key: string, text: string): Promise<void> {
+    const name = key.slice(root.length);
+    await storage.setItem(`${root}unreadable/${system.nowMs()}/${name}`, text);
+    await storage.removeMany([key]);
+    onProblem('unreadable');
+  }
+
+  function open(topic: string): Shelf {
+    const keyOf = (name: string): string => `${root}${topic}/${name}`;
+    const unwritten = new Map<string, string>();
+
+    async function keysUnder(prefix: string): Promise<string[]> {
+      const stored = await storage.getAllKeys();
+      return [...new Set([...stored, ...unwritten.keys()])]
+        .filter(key => key.startsWith(keyOf(prefix)))
+        .sort();
+    }
+
+    async function readKeys<Value>(
+      keys: string[],
+      schema: z.ZodType<Value>,
+    ): Promise<Value[]> {
+      const texts = await storage.getMany(keys);
+      const values: Value[] = [];
+      for (const key of keys) {
+        const text = unwritten.get(key) ?? texts[key];
+        if (!text) {
+          continue;
+        }
+        const checked = schema.safeParse(parseJson(text));
+        if (checked.success) {
+          values.push(checked.data);
+        } else {
+          await setAside(key, text);
+        }
+      }
+      return values;
+    }
+
+    async function removeKeys(keys: string[]): Promise<void> {
+      keys.forEach(key => unwritten.delete(key));
+      for (const batch of inBatches(keys)) {
+        await storage.removeMany(batch);
+      }
+    }
+
+    return {
+      read: (name, schema) =>
+        inTurn('unreadable', async () => {
+          const [value] = await readKeys([keyOf(name)], schema);
+          return value ?? null;
+        }),
+      readAll: (prefix, schema) =>
+        inTurn('unreadable', async () => {
+          const values = [];
+          for (const batch of inBatches(await keysUnder(prefix))) {
+            values.push(...(await readKeys(batch, schema)));
+          }
+          return values;
+        }),
+      write: values =>
+        change(async () => {
+          for (const [name, value] of Object.entries(values)) {
+            unwritten.set(keyOf(name), JSON.stringify(value));
+          }
+          if (unwritten.size > 0) {
+            await storage.setMany(Object.fromEntries(unwritten));
+          }
+          unwritten.clear();
+        }),
+      remove: names => change(() => removeKeys(names.map(keyOf))),
+      removeAll: prefix =>
+        change(async () => removeKeys(await keysUnder(prefix))),
+    };
+  }
+
+  return {
+    open,
+    wipe: () =>
+      change(async () => {
+        wiped = true;
+        const keys = await storage.getAllKeys();
+        for (const batch of inBatches(keys.filter(k => k.startsWith(root)))) {
+          await storage.removeMany(batch);
+        }
+      }),
+  };
+}
+
+// SQLite takes 999 variables in a statement on older Android versions.
+const KEYS_PER_BATCH = 500;
+
+function inBatches(keys: string[]): string[][] {
+  return Array.from(
+    { length: Math.ceil(keys.length / KEYS_PER_BATCH) },
+    (_, index) =>
+      keys.slice(index * KEYS_PER_BATCH, (index + 1) * KEYS_PER_BATCH),
+  );
+}

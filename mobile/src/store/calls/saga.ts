@@ -1,0 +1,35 @@
+import type { CallName } from '@evenway/core';
+import { all, call, takeEvery } from 'typed-redux-saga';
+import { runThunk, until, type Saga } from '../effects.ts';
+import { selectInForeground, selectOnline } from '../phone/slice.ts';
+import type { RootState } from '../rootReducer.ts';
+import { callAnswered, type AnswerTo } from './actions.ts';
+import { patchLikes, patchNewPin } from './patches.ts';
+import { ALL_READS } from './reads.ts';
+import { refreshAfter, refreshReads } from './refresh.ts';
+
+function* showChange({ payload }: AnswerTo<CallName>): Saga {
+  if (payload.name === 'likePost' || payload.name === 'unlikePost') {
+    yield* runThunk(patchLikes(payload.input.postId, payload.reply));
+  }
+  if (payload.name === 'createPin') {
+    yield* runThunk(patchNewPin(payload.reply.pin));
+  }
+  yield* runThunk(refreshAfter(payload.name));
+}
+
+function* refreshOnReturn(isPresent: (state: RootState) => boolean): Saga {
+  while (true) {
+    yield* until(state => !isPresent(state));
+    yield* until(isPresent);
+    yield* runThunk(refreshReads(ALL_READS));
+  }
+}
+
+export function* callsSaga(): Saga {
+  yield* takeEvery(callAnswered, showChange);
+  yield* all([
+    call(refreshOnReturn, selectOnline),
+    call(refreshOnReturn, selectInForeground),
+  ]);
+}

@@ -1,0 +1,80 @@
+import { all, call, delay, put, race, select, take } from 'typed-redux-saga';
+import type { Account } from '../../offline/account.ts';
+import { isPassing } from '../../offline/failures.ts';
+import {
+  outboxEntrySchema,
+  parentIdOf,
+  type OutboxEntry,
+} from '../../offline/outboxEntry.ts';
+import { sendEntry } from '../../offline/sendEntry.ts';
+import type { CallFailure } from '../../ports/backend.ts';
+import { backoffMs, runThunk, until, type Saga } from '../effects.ts';
+import { phoneChanged, selectOnline } from '../phone/slice.ts';
+import type { RootState } from '../rootReducer.ts';
+import { keepEntries, removeEntries } from './queue.ts';
+import { entriesKept, outboxLoaded, sendFailed } from './slice.ts';
+
+/** Photos go apart, so that a slow or failing one never holds up a hazard. */
+const LANES = ['main', 'photos'] as const;
+type Lane = (typeof LANES)[number];
+
+function selectNext(state: RootState, lane: Lane): OutboxEntry | undefined {
+  const { entries, setbacks } = state.outbox;
+  const ready = entries.filter(
+    entry =>
+      (entry.kind === 'photo') === (lane === 'photos') &&
+      !entry.refusal &&
+      !entries.some(({ id }) => id === parentIdOf(entry)),
+  );
+  const untried = ready.find(({ id }) => !setbacks[id]);
+  return (lane === 'photos' && untried) || ready[0];
+}
+
+/** A 401 ends the sign-in and leaves the entry for the next. A proxy's word settles nothing. */
+function refusalIn(failure: CallFailure): OutboxEntry['refusal'] {
+  return failure.kind === 'refused' &&
+    failure.status !== 401 &&
+    (failure.message !== '' || failure.status === 413) &&
+    !isPassing(failure)
+    ? failure
+    : null;
+}
+
+function* drain(account: Account, lane: Lane): Saga {
+  let failureCount = 0;
+  while (true) {
+    const entry = yield* until(
+      state => selectOnline(state) && selectNext(state, lane),
+    );
+    const result = yield* call(sendEntry, account, entry);
+    const isUnchanged = yield* select((state: RootState) =>
+      state.outbox.entries.includes(entry),
+    );
+    if (!isUnchanged) {
+      continue;
+    }
+    if (result.ok) {
+      failureCount = 0;
+      yield* runThunk(removeEntries([entry]));
+      continue;
+    }
+    const refusal = refusalIn(result.failure);
+    if (refusal) {
+      yield* runThunk(keepEntries([{ ...entry, refusal }]));
+      continue;
+    }
+    yield* put(sendFailed({ id: entry.id, failure: result.failure }));
+    yield* race([
+      delay(backoffMs(failureCount++)),
+      take([entriesKept, phoneChanged]),
+    ]);
+  }
+}
+
+export function* outboxSaga(account: Account): Saga {
+  const entries = yield* call(() =>
+    account.outbox.readAll('', outboxEntrySchema),
+  );
+  yield* put(outboxLoaded(entries ?? []));
+  yield* all(LANES.map(lane => call(drain, account, lane)));
+}

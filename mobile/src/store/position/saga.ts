@@ -1,0 +1,48 @@
+import type { Task } from 'redux-saga';
+import { call, cancel, fork, put } from 'typed-redux-saga';
+import {
+  dispatchFrom,
+  getServices,
+  runWhile,
+  until,
+  type Saga,
+} from '../effects.ts';
+import { selectInForeground } from '../phone/slice.ts';
+import { selectInUse } from '../walk/selectors.ts';
+import { accessAnswered, fixReceived } from './slice.ts';
+
+function* watchPosition(): Saga {
+  const { location } = (yield* getServices()).device;
+  yield* dispatchFrom(emit =>
+    location.watch({
+      onFix: fix => emit(fixReceived(fix)),
+      onDenied: () => emit(accessAnswered('denied')),
+    }),
+  );
+}
+
+/**
+ * Each return to the app asks again and restarts the watch: access may have
+ * changed in Settings, and iOS may have paused updates during a long rest.
+ */
+export function* positionSaga(): Saga {
+  const { location } = (yield* getServices()).device;
+  let watch: Task | undefined;
+  while (true) {
+    yield* until(selectInForeground);
+    const access = yield* call(() =>
+      location.requestAccess().catch(() => 'denied' as const),
+    );
+    if (watch) {
+      yield* cancel(watch);
+    }
+    yield* put(accessAnswered(access));
+    if (access !== 'denied') {
+      watch = yield* fork(runWhile, selectInUse, watchPosition);
+    }
+    // Android's prompt itself sends the app to the background. Asking again
+    // on the return from that would never end.
+    yield* until(selectInForeground);
+    yield* until(state => !selectInForeground(state));
+  }
+}

@@ -1,0 +1,24 @@
+import { fork } from 'typed-redux-saga';
+import { callsSaga } from './calls/saga.ts';
+import type { Saga } from './effects.ts';
+import { liveSaga } from './live/saga.ts';
+import { noticesSaga } from './notices/saga.ts';
+import { outboxSaga } from './outbox/saga.ts';
+import { phoneSaga } from './phone/saga.ts';
+import { positionSaga } from './position/saga.ts';
+import { startPreferences } from './preferences/saga.ts';
+import { savedTrailsSaga } from './savedTrails/saga.ts';
+import { sessionSaga } from './session/saga.ts';
+
+export function* rootSaga(): Saga {
+  yield* fork(phoneSaga);
+  yield* fork(callsSaga);
+  yield* startPreferences();
+  yield* sessionSaga([
+    positionSaga,
+    outboxSaga,
+    noticesSaga,
+    liveSaga,
+    savedTrailsSaga,
+  ]);
+}

@@ -1,0 +1,150 @@
+import type { TrailDetail, TrailSummary } from '@evenway/core';
+import type { Action } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  fork,
+  put,
+  select,
+  take,
+  takeEvery,
+  takeLatest,
+} from 'typed-redux-saga';
+import type { Account } from '../../offline/account.ts';
+import { answerTo, trailLost } from '../calls/actions.ts';
+import { getServices, runThunk, type Saga } from '../effects.ts';
+import {
+  phoneChanged,
+  selectInForeground,
+  selectOnline,
+} from '../phone/slice.ts';
+import { preferencesChanged } from '../preferences/slice.ts';
+import { keepDetail, keepMap, removeCopy } from './copies.ts';
+import {
+  copiesLoaded,
+  copyChanged,
+  savingRetried,
+  selectIsSaved,
+  selectSavedTrail,
+  selectSavedTrails,
+  starsListed,
+} from './slice.ts';
+
+const FRESH_FOR_MS = 10 * 60_000;
+
+const MAY_CHANGE_STARS = [
+  copiesLoaded.match,
+  phoneChanged.match,
+  answerTo('saveTrail', 'unsaveTrail', 'updateTrail', 'deleteTrail'),
+  answerTo('unfriend', 'block', 'updateMe'),
+];
+
+function* setStars(account: Account, starred: TrailSummary[]): Saga {
+  const before = yield* select(selectSavedTrails);
+  yield* put(starsListed(starred));
+  const gone = before
+    .map(({ summary }) => summary.id)
+    .filter(trailId => !starred.some(({ id }) => id === trailId));
+  yield* runThunk(dispatch =>
+    Promise.all(gone.map(trailId => dispatch(removeCopy(account, trailId)))),
+  );
+}
+
+function* dropStar(account: Account, trailId: string): Saga {
+  const saved = yield* select(selectSavedTrails);
+  const others = saved.filter(({ summary }) => summary.id !== trailId);
+  if (others.length < saved.length) {
+    yield* setStars(
+      account,
+      others.map(({ summary }) => summary),
+    );
+  }
+}
+
+function* fetchStars(account: Account): Saga {
+  if ((yield* select(selectOnline)) && (yield* select(selectInForeground))) {
+    const result = yield* call(() => account.client.call('savedTrails', {}));
+    if (result.ok) {
+      yield* setStars(account, result.reply.trails);
+    }
+  }
+}
+
+/** Fetches the trail unless its copy is recent and agrees with the server's summary. */
+function* freshenDetail(
+  account: Account,
+  { id: trailId, name, verdict, openPinCount, lengthM }: TrailSummary,
+): Saga<TrailDetail | undefined> {
+  const { system } = (yield* getServices()).device;
+  const copy = yield* call(account.trails.readSaved, trailId);
+  if (
+    copy &&
+    system.nowMs() - copy.keptAtMs < FRESH_FOR_MS &&
+    copy.reply.trail.name === name &&
+    copy.reply.trail.verdict === verdict &&
+    copy.reply.trail.openPinCount === openPinCount &&
+    copy.reply.trail.lengthM === lengthM
+  ) {
+    return copy.reply;
+  }
+  const result = yield* call(() => account.client.call('trail', { trailId }));
+  if (!result.ok) {
+    return copy?.reply;
+  }
+  yield* runThunk(keepDetail(account, result.reply));
+  return result.reply;
+}
+
+function* completeCopy(account: Account, trailId: string): Saga {
+  const saved = yield* select(selectSavedTrail, trailId);
+  if (!saved || !(yield* select(selectOnline))) {
+    return;
+  }
+  if (saved.status !== 'saved') {
+    yield* put(copyChanged({ trailId, status: 'saving', share: 0 }));
+  }
+  try {
+    const detail = yield* freshenDetail(account, saved.summary);
+    if (detail) {
+      yield* runThunk(keepMap(account, detail));
+    }
+    yield* put(copyChanged({ trailId, status: detail ? 'saved' : 'failed' }));
+  } catch {
+    yield* put(copyChanged({ trailId, status: 'failed' }));
+  }
+}
+
+function* completeCopies(account: Account): Saga {
+  const nudges = yield* actionChannel<Action>(
+    [starsListed, savingRetried, preferencesChanged],
+    buffers.sliding(1),
+  );
+  try {
+    while (true) {
+      yield* take(nudges);
+      for (const { summary } of yield* select(selectSavedTrails)) {
+        yield* completeCopy(account, summary.id);
+      }
+    }
+  } finally {
+    nudges.close();
+  }
+}
+
+/** The server's stars say which trails are saved; the copies on the phone follow them. */
+export function* savedTrailsSaga(account: Account): Saga {
+  const records = yield* call(account.trails.listSaved);
+  yield* fork(completeCopies, account);
+  yield* takeLatest(MAY_CHANGE_STARS, () => fetchStars(account));
+  yield* takeEvery(trailLost, ({ payload }) => dropStar(account, payload));
+  yield* takeEvery(answerTo('unsaveTrail'), ({ payload }) =>
+    dropStar(account, payload.input.trailId),
+  );
+  yield* takeEvery(answerTo('trail'), function* ({ payload: { reply } }) {
+    if (yield* select(selectIsSaved, reply.trail.id)) {
+      yield* runThunk(keepDetail(account, reply));
+    }
+  });
+  yield* put(copiesLoaded(records));
+}
