@@ -1,7 +1,6 @@
 import {
   lineLengthM,
   MIN_TRAIL_LENGTH_M,
-  SLOPES,
   type CityGrade,
   type CityWarningKind,
   type LatLng,
@@ -10,7 +9,13 @@ import {
 } from '@evenway/core';
 import { identifyPieces, type IdentifiedPiece } from './identifyPieces.ts';
 import { joinPieces, type Chain } from './joinPieces.ts';
-import { listOnce, ofWhole, type Piece } from './piece.ts';
+import {
+  isGentle,
+  listOnce,
+  ofWhole,
+  steepestSlope,
+  type Piece,
+} from './piece.ts';
 import { distinctNames, nameOf } from './trailNames.ts';
 
 export interface CityTrail {
@@ -57,16 +62,25 @@ function remarksOn({ pieces }: Way): string | null {
   return listOnce(pieces.flatMap(piece => piece.remark ?? []));
 }
 
+/** The named ways that it is made of, where it starts, and what the surveyor noted. */
+function describe(way: Way): string {
+  const names = [...new Set(way.pieces.flatMap(piece => piece.name ?? []))];
+  return [
+    names.length > 1 && names.join(' – '),
+    way.pieces[0].address,
+    remarksOn(way),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
 function toTrail(way: Way, name: string): CityTrail {
   const { pieces, points } = way;
   const grade = pieces[0].grade as CityGrade | null;
-  const slope = ofWhole(
-    pieces.map(piece => piece.slope),
-    slopes => SLOPES.findLast(steepest => slopes.includes(steepest)) ?? null,
-  );
+  const slope = steepestSlope(pieces.map(piece => piece.slope));
   const earned: [TrailTag, boolean][] = [
     ['stepFree', grade === 'good'],
-    ['gentleSlope', slope === 'flat' || slope === 'gentle'],
+    ['gentleSlope', isGentle(slope)],
     ['paved', pieces.every(piece => piece.paved)],
   ];
   const rowIds = pieces.flatMap(piece => piece.rowId ?? []);
@@ -74,7 +88,7 @@ function toTrail(way: Way, name: string): CityTrail {
     externalId: lowestId(way),
     rowIds: rowIds.length === pieces.length ? [...new Set(rowIds)] : [],
     name,
-    description: [pieces[0].address, remarksOn(way)].filter(Boolean).join('\n'),
+    description: describe(way),
     points,
     grade,
     slope,
@@ -99,27 +113,24 @@ function toWarning(way: Way, kind: CityWarningKind): CityWarning {
 
 /** Joins a city's pieces into trails, and keeps what to beware of as warnings. */
 export function buildTrails(pieces: readonly Piece[]): CityData {
-  const walkable: IdentifiedPiece[] = [];
-  const warnings: CityWarning[] = [];
-  for (const piece of identifyPieces(pieces)) {
-    const { grade, points } = piece;
-    const alone = { pieces: [piece], points };
-    if (grade === 'poor') {
-      warnings.push(
-        toWarning(alone, points.length > 1 ? 'poorPath' : 'cityObstacle'),
-      );
-    } else if (points.length > 1) {
-      walkable.push(piece);
-    } else if (grade === 'fair') {
-      warnings.push(toWarning(alone, 'fairPath'));
-    }
-  }
+  const identified = identifyPieces(pieces);
+  const lines = joinPieces(
+    identified.filter(({ points }) => points.length > 1),
+  );
+  const spots = identified
+    .filter(({ points }) => points.length === 1)
+    .map(spot => ({ pieces: [spot], points: spot.points }));
 
   const ways: Way[] = [];
-  for (const way of joinPieces(walkable)) {
-    if (lineLengthM(way.points) >= MIN_TRAIL_LENGTH_M) {
+  const warnings: CityWarning[] = [];
+  for (const way of [...lines, ...spots]) {
+    const { grade } = way.pieces[0];
+    if (grade === 'poor') {
+      const kind = way.points.length > 1 ? 'poorPath' : 'cityObstacle';
+      warnings.push(toWarning(way, kind));
+    } else if (lineLengthM(way.points) >= MIN_TRAIL_LENGTH_M) {
       ways.push(way);
-    } else if (way.pieces[0].grade === 'fair') {
+    } else if (grade === 'fair') {
       warnings.push(toWarning(way, 'fairPath'));
     }
   }

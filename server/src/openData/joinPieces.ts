@@ -101,6 +101,7 @@ function findLinks(ends: End[]): Link[] {
       .filter(
         to =>
           to > from &&
+          piece.grade !== 'poor' &&
           ends[to].piece.grade === piece.grade &&
           !hasPieceBetween(ends, from, to),
       )
@@ -132,8 +133,8 @@ function pairEnds(ends: End[]): Map<number, number> {
 }
 
 /**
- * Joins lines of one grade that meet end to end. Ties go to the earlier piece,
- * and a chain runs the way that its earliest piece was drawn.
+ * Joins lines of one grade that meet end to end; poor ones stay single. Ties go
+ * to the earlier piece, and a chain runs the way that its earliest was drawn.
  */
 export function joinPieces<Part extends Piece>(
   pieces: readonly Part[],

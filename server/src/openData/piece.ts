@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import {
   encodeLine,
+  SLOPES,
   type CityGrade,
   type LatLng,
   type Slope,
@@ -37,6 +38,16 @@ export function worstGrade(grades: readonly Grade[]): Grade {
   return WORST_GRADE_FIRST.find(grade => grades.includes(grade)) ?? null;
 }
 
+export function isGentle(slope: Slope | null): boolean {
+  return slope === 'flat' || slope === 'gentle';
+}
+
+/** A steep part is worth telling of anyway, but "gentle" must be known of every part. */
+export function steepestSlope(slopes: readonly (Slope | null)[]): Slope | null {
+  const steepest = SLOPES.findLast(slope => slopes.includes(slope)) ?? null;
+  return isGentle(steepest) && slopes.includes(null) ? null : steepest;
+}
+
 export function geometryHash(points: readonly LatLng[]): string {
   return createHash('sha256')
     .update(encodeLine(points))
@@ -45,10 +56,10 @@ export function geometryHash(points: readonly LatLng[]): string {
 }
 
 /** A fact of a whole trail, which is not known unless it is known of every piece. */
-export function ofWhole<Fact>(
+export function ofWhole<Fact, Whole>(
   facts: readonly (Fact | null)[],
-  combine: (known: Fact[]) => Fact | null,
-): Fact | null {
+  combine: (known: Fact[]) => Whole,
+): Whole | null {
   const known = facts.filter(fact => fact !== null);
   return known.length === facts.length ? combine(known) : null;
 }

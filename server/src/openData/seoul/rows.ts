@@ -1,5 +1,11 @@
 import { SLOPES, type LatLng, type Slope } from '@evenway/core';
-import { listOnce, worstGrade, type Grade, type Piece } from '../piece.ts';
+import {
+  listOnce,
+  steepestSlope,
+  worstGrade,
+  type Grade,
+  type Piece,
+} from '../piece.ts';
 import { readLines, readText } from '../values.ts';
 import { gradeWordsIn, namesFromAddress, readableName } from './names.ts';
 
@@ -17,12 +23,12 @@ const GRADE_BY_WORD: Record<string, Grade> = {
   불량: 'poor',
 };
 const GRADE_IN_TEXT = /(?<=^|\s)(우수|보통|불량)(?=\s*[:(]|$)/g;
-const REMARK_FOLLOWS = '기타';
+export const REMARK_FOLLOWS = '기타';
 const SLOPE_CODES = ['PS_CA', 'PS_CB', 'PS_CC', 'PS_CD'];
 const SPOT_TYPES = ['1', '8'];
 const AREA_TYPES = ['5', '6'];
 const IN_USE = '1';
-const LOCAL_TIME = /^(\d{4}-\d\d-\d\d)(?:[ T](\d\d:\d\d:\d\d))?/;
+const LOCAL_TIME = /^(2\d{3}-\d\d-\d\d)(?:[ T](\d\d:\d\d:\d\d))?/;
 
 /** A value is a list of items, each ended by a pipe. */
 export function itemsOf(value: unknown): string[] {
@@ -52,13 +58,12 @@ function readAssessment(row: SeoulRow): Pick<Piece, 'grade' | 'remark'> {
 }
 
 function readSlope(value: unknown): Slope | null {
-  const ranks = itemsOf(value).map(item =>
-    SLOPE_CODES.findIndex(code => item.startsWith(code)),
+  return steepestSlope(
+    itemsOf(value).map(
+      item =>
+        SLOPES[SLOPE_CODES.findIndex(code => item.startsWith(code))] ?? null,
+    ),
   );
-  const steepest = SLOPES[Math.max(...ranks)] ?? null;
-  // An item that we can't read may be the steep one.
-  const isEasy = steepest === 'flat' || steepest === 'gentle';
-  return isEasy && ranks.includes(-1) ? null : steepest;
 }
 
 function readSeoulTime(value: unknown): string | null {
