@@ -115,9 +115,9 @@ test('poor lines, obstacles and short fair pieces are warnings, never trails', (
     warnings.map(({ kind, name }) => [kind, name]),
     [
       ['poorPath', 'Walk 1: 폭이 좁음'],
+      ['fairPath', 'Walk 4'],
       ['cityObstacle', 'Walk 2'],
       ['cityObstacle', 'Walk 3'],
-      ['fairPath', 'Walk 4'],
     ],
   );
 });
