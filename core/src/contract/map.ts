@@ -20,6 +20,14 @@ export const landmarkSchema = z.object({
     .string()
     .describe('An encoded polyline; a single point for a spot'),
   surveyedAt: timeField.nullable(),
+  access: z
+    .enum(['public', 'customers'])
+    .optional()
+    .describe('Who may use a toilet, where the map says'),
+  wheelchair: z
+    .enum(['yes', 'limited', 'no'])
+    .optional()
+    .describe('Whether a toilet takes a wheelchair, where the map says'),
 });
 export type Landmark = z.infer<typeof landmarkSchema>;
 
