@@ -1,5 +1,6 @@
 export * from './contract/index.ts';
 export * from './geo/index.ts';
+export * from './logo.ts';
 export * from './palette.ts';
 export * from './rules/fit.ts';
 export * from './rules/guidance/index.ts';

@@ -1,5 +1,4 @@
-import { palettes, type Palette } from '@evenway/core';
-import { logo } from '../../mobile/src/assets/logo.ts';
+import { logo, palettes, type Palette } from '@evenway/core';
 import { drawLogoPng, type Artwork } from './picture.ts';
 
 const LEGACY_ICON_PIXELS = {

@@ -1,5 +1,5 @@
+import { logo } from '@evenway/core';
 import sharp from 'sharp';
-import { logo } from '../../mobile/src/assets/logo.ts';
 
 /** File contents by path. */
 export type Artwork = Record<string, Buffer | string>;

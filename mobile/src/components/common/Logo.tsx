@@ -1,7 +1,7 @@
+import { logo } from '@evenway/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
-import { logo } from '../../assets/logo.ts';
 
 /** Decorative: screen readers skip it, so write the name beside it. */
 export function Logo({ size }: { size: number }): ReactElement {

@@ -1,4 +1,4 @@
-import { palettes } from '@evenway/core';
+import { palettes } from './palette.ts';
 
 const { brand, brandDeep, onBrand } = palettes.light;
 
