@@ -1,0 +1,41 @@
+import type { Queryable } from './database.ts';
+
+// Each argument is a piece of SQL: a table's alias, a column, or a parameter such
+// as '$1'. The lists of friends and blocks are read once per statement, and only
+// if some row needs them.
+
+/** An array of the viewer's friends. */
+export function friendIds(viewer: string): string {
+  return `ARRAY(SELECT friend_id FROM friend WHERE friend.user_id = ${viewer})`;
+}
+
+/** An array of those whom the viewer blocked, or who blocked the viewer. */
+export function blockedIds(viewer: string): string {
+  return `ARRAY(
+    SELECT blocked_id FROM block WHERE block.blocker_id = ${viewer} UNION ALL
+    SELECT blocker_id FROM block WHERE block.blocked_id = ${viewer})`;
+}
+
+/** Neither of the two has blocked the other. The author may be null. */
+export function notBlocked(author: string, viewer: string): string {
+  return `(${author} = ANY (${blockedIds(viewer)})) IS NOT TRUE`;
+}
+
+/** The one rule for who may see a trail. A viewer of 'NULL' is a stranger. */
+export function canSeeTrail(trail: string, viewer: string): string {
+  const owner = `${trail}.owner_id`;
+  return `(${trail}.deleted_at IS NULL AND NOT ${trail}.hidden AND (
+    ${trail}.visibility = 'public' AND ${notBlocked(owner, viewer)}
+    OR ${owner} = ${viewer}
+    OR ${trail}.visibility = 'friends' AND ${owner} = ANY (${friendIds(viewer)})))`;
+}
+
+const IS_VISIBLE = `SELECT FROM trail t WHERE t.id = $2 AND ${canSeeTrail('t', '$1')}`;
+
+export async function isTrailVisible(
+  db: Queryable,
+  viewerId: string,
+  trailId: string,
+): Promise<boolean> {
+  return (await db.run(IS_VISIBLE, [viewerId, trailId])) > 0;
+}

@@ -1,0 +1,3 @@
+import type { RefusalTable } from './refusalTable.ts';
+
+export const mapRefusals = {} satisfies RefusalTable;

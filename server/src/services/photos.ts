@@ -1,0 +1,44 @@
+import type { AppContext } from '../context.ts';
+import {
+  forgetPhotos,
+  listReleasedPhotos,
+  registerPhoto,
+} from '../db/photos.ts';
+import { cleanPhoto } from '../lib/cleanPhoto.ts';
+import { newPhotoName } from '../lib/media.ts';
+
+/** Gives the photo's address, once its file is safely on disk. */
+export async function storePhoto(
+  { db, media, now }: AppContext,
+  upload: { ownerId: string; uploadId: string },
+  bytes: Buffer,
+): Promise<string> {
+  const jpeg = await cleanPhoto(bytes);
+  const name = await registerPhoto(db, {
+    ...upload,
+    name: newPhotoName(),
+    uploadedAt: new Date(now()),
+  });
+  await media.write(name, jpeg);
+  return media.urlOf(name);
+}
+
+/**
+ * Call it after a commit that let photos go, as deleting a pin or an account
+ * does. It never fails: what it cannot remove now is left to housekeeping.
+ */
+export async function removeReleasedPhotos({
+  db,
+  log,
+  media,
+}: AppContext): Promise<void> {
+  try {
+    const names = await listReleasedPhotos(db);
+    if (names.length > 0) {
+      await Promise.all(names.map(media.remove));
+      await forgetPhotos(db, names);
+    }
+  } catch (err) {
+    log.warn({ err }, 'Released photos could not be removed yet');
+  }
+}
