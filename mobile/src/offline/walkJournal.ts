@@ -1,5 +1,6 @@
 import { fixSchema, idField, type Fix } from '@evenway/core';
 import { z } from 'zod';
+import { guidanceProgressSchema } from './guidanceProgress.ts';
 import type { Shelf } from './shelf.ts';
 
 const headSchema = z.object({
@@ -12,7 +13,8 @@ const headSchema = z.object({
   elapsedMs: z.number(),
   /** A recording that awaits its form. */
   stopped: z.boolean(),
-  guidance: z.unknown(),
+  /** Guidance can find the walker again, so losing it must not cost the walk. */
+  guidance: guidanceProgressSchema.nullable().catch(null),
   questionPinIds: z.array(idField),
 });
 export type WalkHead = z.infer<typeof headSchema>;

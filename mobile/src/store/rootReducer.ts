@@ -8,6 +8,7 @@ import { positionSlice } from './position/slice.ts';
 import { preferencesSlice } from './preferences/slice.ts';
 import { savedTrailsSlice } from './savedTrails/slice.ts';
 import { sessionSlice, signedOut } from './session/slice.ts';
+import { walkSlice } from './walk/slice.ts';
 
 const slices = combineSlices(
   reads,
@@ -19,6 +20,7 @@ const slices = combineSlices(
   preferencesSlice,
   savedTrailsSlice,
   sessionSlice,
+  walkSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

@@ -9,6 +9,7 @@ import { positionSaga } from './position/saga.ts';
 import { startPreferences } from './preferences/saga.ts';
 import { savedTrailsSaga } from './savedTrails/saga.ts';
 import { sessionSaga } from './session/saga.ts';
+import { walkSaga } from './walk/saga.ts';
 
 export function* rootSaga(): Saga {
   yield* fork(phoneSaga);
@@ -20,5 +21,6 @@ export function* rootSaga(): Saga {
     noticesSaga,
     liveSaga,
     savedTrailsSaga,
+    walkSaga,
   ]);
 }

@@ -22,8 +22,8 @@ import { noticeRaised } from './slice.ts';
 
 export const noticeReceived = createAction<Notice>('notices/received');
 
-// A walk's badges are celebrated on its Summary.
 const EARNS_BADGES = [
+  'uploadWalk',
   'createPin',
   'commentOnPin',
   'createTrail',
@@ -49,6 +49,14 @@ function* showNotice({ payload: notice }: PayloadAction<Notice>): Saga {
 function* showBadges({
   payload,
 }: AnswerTo<(typeof EARNS_BADGES)[number]>): Saga {
+  const { finished, summaryOpen } = yield* select(
+    ({ walk }: RootState) => walk,
+  );
+  const id = 'id' in payload.input && payload.input.id;
+  if (summaryOpen && (id === finished?.walkId || id === finished?.trailId)) {
+    // The Summary celebrates these itself.
+    return;
+  }
   for (const code of payload.reply.newBadges) {
     yield* put(noticeRaised({ kind: 'badge', code }));
   }

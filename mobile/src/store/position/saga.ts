@@ -1,3 +1,4 @@
+import { fixSchema } from '@evenway/core';
 import type { Task } from 'redux-saga';
 import { call, cancel, fork, put } from 'typed-redux-saga';
 import {
@@ -15,7 +16,12 @@ function* watchPosition(): Saga {
   const { location } = (yield* getServices()).device;
   yield* dispatchFrom(emit =>
     location.watch({
-      onFix: fix => emit(fixReceived(fix)),
+      onFix(fix) {
+        // One impossible fix would make the server refuse a whole walk.
+        if (fixSchema.safeParse(fix).success) {
+          emit(fixReceived(fix));
+        }
+      },
       onDenied: () => emit(accessAnswered('denied')),
     }),
   );

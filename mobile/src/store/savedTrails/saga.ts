@@ -80,7 +80,7 @@ function* freshenDetail(
   const copy = yield* call(account.trails.readSaved, trailId);
   if (
     copy &&
-    system.nowMs() - copy.keptAtMs < FRESH_FOR_MS &&
+    Math.abs(system.nowMs() - copy.keptAtMs) < FRESH_FOR_MS &&
     copy.reply.trail.name === name &&
     copy.reply.trail.verdict === verdict &&
     copy.reply.trail.openPinCount === openPinCount &&

@@ -1,0 +1,97 @@
+import {
+  boundsOf,
+  fromLineString,
+  MAX_PIN_ACCURACY_M,
+  noteOwnPin,
+  padBounds,
+  startGuidance,
+  turnBack,
+  viewGuidance,
+  type TrailDetail,
+} from '@evenway/core';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import { delay, put, select, takeEvery } from 'typed-redux-saga';
+import type { Account } from '../../offline/account.ts';
+import type { OutboxEntry } from '../../offline/outboxEntry.ts';
+import { answerTo } from '../calls/actions.ts';
+import { reads } from '../calls/reads.ts';
+import { refreshReads } from '../calls/refresh.ts';
+import { getServices, runThunk, type Saga } from '../effects.ts';
+import { areaLeft, areaWatched } from '../live/slice.ts';
+import { entriesKept } from '../outbox/slice.ts';
+import { courseOf, type Guide } from './guide.ts';
+import { selectFollowed } from './selectors.ts';
+import { followedChanged, progressed, turnedBack } from './slice.ts';
+
+const WATCHER = 'walk';
+/** A socket can die unnoticed, and a missed hazard costs more than a request. */
+const RECHECK_TRAIL_MS = 60_000;
+
+function* showGuidance({ course, state }: Guide): Saga {
+  yield* put(progressed({ guidance: viewGuidance(course, state) }));
+}
+
+function* adopt(account: Account, guide: Guide, fetched: TrailDetail): Saga {
+  const before = yield* select(selectFollowed);
+  if (before?.trail.id !== fetched.trail.id) {
+    return;
+  }
+  const keptAtMs = (yield* getServices()).device.system.nowMs();
+  void account.trails.keepFollowed({ reply: fetched, keptAtMs });
+  const detail = copyWithStructuralSharing(before, fetched);
+  if (detail === before) {
+    return;
+  }
+  if (detail.trail.path !== before.trail.path) {
+    // The owner trimmed the line, so distances along the old one mean nothing.
+    const { passedPinIds, ownPins } = guide.state;
+    guide.state = { ...startGuidance(), passedPinIds, ownPins };
+  }
+  guide.course = courseOf(detail);
+  yield* put(followedChanged(detail));
+  yield* showGuidance(guide);
+}
+
+function noteOwnPins(guide: Guide, entries: OutboxEntry[]): void {
+  for (const entry of entries) {
+    if (entry.kind === 'pin' && !guide.state.passedPinIds.includes(entry.id)) {
+      guide.state = noteOwnPin(guide.state, { ...entry.pin, id: entry.id });
+    }
+  }
+}
+
+/** Keeps the followed trail and its hazards current, with or without a screen. */
+export function* followTrail(
+  account: Account,
+  guide: Guide,
+  { trail }: TrailDetail,
+): Saga {
+  yield* showGuidance(guide);
+  yield* takeEvery(answerTo('trail'), ({ payload }) =>
+    adopt(account, guide, payload.reply),
+  );
+  yield* takeEvery(entriesKept, ({ payload }) => noteOwnPins(guide, payload));
+  yield* takeEvery(turnedBack, () => {
+    guide.state = turnBack(guide.course, guide.state);
+    return showGuidance(guide);
+  });
+
+  const line = boundsOf(fromLineString(trail.path));
+  const bounds = padBounds(line, MAX_PIN_ACCURACY_M);
+  yield* put(areaWatched({ watcher: WATCHER, bounds }));
+  const request = { name: 'trail', input: { trailId: trail.id } } as const;
+  const unsubscribe = yield* runThunk(
+    dispatch =>
+      dispatch(reads.endpoints.single.initiate(request, { forceRefetch: true }))
+        .unsubscribe,
+  );
+  try {
+    while (true) {
+      yield* delay(RECHECK_TRAIL_MS);
+      yield* runThunk(refreshReads([{ type: 'trail', id: trail.id }]));
+    }
+  } finally {
+    unsubscribe();
+    yield* put(areaLeft(WATCHER));
+  }
+}

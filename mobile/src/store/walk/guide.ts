@@ -1,0 +1,33 @@
+import {
+  buildCourse,
+  fromLineString,
+  startGuidance,
+  type Course,
+  type GuidanceState,
+  type TrailDetail,
+} from '@evenway/core';
+import {
+  guidanceProgressSchema,
+  type GuidanceProgress,
+} from '../../offline/guidanceProgress.ts';
+
+/** Shared by the sagas of one walk. The course is too large for the store. */
+export interface Guide {
+  course: Course;
+  state: GuidanceState;
+}
+
+export function courseOf({ trail, pins, landmarks }: TrailDetail): Course {
+  const points = fromLineString(trail.path);
+  return buildCourse({ points, gaps: trail.gaps, pins, landmarks });
+}
+
+/** Keeps the progress, and forgets the heading and the time spent off route. */
+export function resumeGuidance(
+  progress: GuidanceProgress | null,
+): GuidanceState {
+  return {
+    ...startGuidance(),
+    ...guidanceProgressSchema.safeParse(progress).data,
+  };
+}

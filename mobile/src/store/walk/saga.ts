@@ -1,0 +1,89 @@
+import { call, cancel, fork, put, select } from 'typed-redux-saga';
+import type { Account } from '../../offline/account.ts';
+import type { GuidanceProgress } from '../../offline/guidanceProgress.ts';
+import type { WalkChunk, WalkHead } from '../../offline/walkJournal.ts';
+import { runWhile, until, type Saga } from '../effects.ts';
+import { deliverCues } from './cues.ts';
+import { followTrail } from './following.ts';
+import { courseOf, resumeGuidance } from './guide.ts';
+import { createRecorder } from './recorder.ts';
+import {
+  selectFollowed,
+  selectIsUnderWay,
+  selectIsWalking,
+  selectWalk,
+} from './selectors.ts';
+import { progressed, walkOpened } from './slice.ts';
+import { stayAwake } from './stayAwake.ts';
+import { trackSegment, writeJournal } from './tracking.ts';
+
+function* serveWalk(
+  account: Account,
+  chunks: WalkChunk[],
+  progress: GuidanceProgress | null,
+): Saga {
+  const { startedAtMs } = yield* until(selectWalk);
+  const followed = yield* select(selectFollowed);
+  const recorder = createRecorder(startedAtMs, chunks);
+  const guide = followed && {
+    course: courseOf(followed),
+    state: resumeGuidance(progress),
+  };
+  const walk = { account, recorder, guide };
+  const work = yield* fork(function* () {
+    yield* put(progressed({ ...recorder.view(), lines: recorder.lines() }));
+    yield* deliverCues();
+    if (followed && guide) {
+      yield* fork(followTrail, account, guide, followed);
+    }
+    yield* fork(runWhile, selectIsWalking, () => trackSegment(walk));
+    yield* fork(runWhile, selectIsUnderWay, stayAwake);
+    yield* runWhile(
+      state => selectWalk(state)?.status === 'stopped',
+      () => writeJournal(walk),
+    );
+  });
+  yield* until(state => !selectWalk(state));
+  yield* cancel(work);
+  void account.trails.removeFollowed();
+}
+
+function* reopenWalk(account: Account, head: WalkHead): Saga {
+  const { id, trailId, startedAtMs, elapsedMs, questionPinIds } = head;
+  const chunks = yield* call(account.journal.readChunks, id);
+  const copy = trailId
+    ? yield* call(account.trails.readFollowed, trailId)
+    : null;
+  // In either case the journal stays as it is, for the next launch.
+  if (!chunks || (yield* select(selectWalk))) {
+    return;
+  }
+  yield* put(
+    walkOpened({
+      current: {
+        id,
+        kind: trailId ? 'follow' : 'record',
+        trailId,
+        status: head.stopped && !trailId ? 'stopped' : 'interrupted',
+        startedAtMs,
+        elapsedMs,
+        changedAtMs: head.lastActiveAtMs,
+      },
+      followed: copy?.reply ?? null,
+      questionPinIds,
+    }),
+  );
+  yield* serveWalk(account, chunks, head.guidance);
+}
+
+export function* walkSaga(account: Account): Saga {
+  const queued = yield* until(({ outbox }) => outbox.loaded && outbox.entries);
+  for (const head of yield* call(account.journal.listHeads)) {
+    if (!queued.some(({ id }) => id === head.id)) {
+      yield* reopenWalk(account, head);
+    }
+  }
+  while (true) {
+    yield* serveWalk(account, [], null);
+  }
+}
