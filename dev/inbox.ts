@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { clearTimeout, setTimeout } from 'node:timers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 

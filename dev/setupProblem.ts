@@ -5,3 +5,12 @@ export class SetupProblem extends Error {
     this.stack = message;
   }
 }
+
+/** Ends a command with the problem's one line. Any other error keeps its stack trace. */
+export function exitOnSetupProblem(error: unknown): never {
+  if (!(error instanceof SetupProblem)) {
+    throw error;
+  }
+  console.error(error.message);
+  process.exit(1);
+}
