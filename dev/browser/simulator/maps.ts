@@ -1,0 +1,48 @@
+import type { LatLng } from '@evenway/core';
+import type {
+  MapOverlay,
+  MapRegion,
+} from '../../../mobile/src/ports/mapView.ts';
+
+/** What the panel and the tests can learn from a map. */
+export interface MapProbe {
+  container: HTMLElement;
+  isIdle(): boolean;
+  region(): MapRegion;
+  overlays(): MapOverlay[];
+  /** How often each overlay's data has been sent to the map. */
+  sendCounts: Record<string, number>;
+  /** The ids of the layers that have something in view. */
+  drawnLayers(): string[];
+  /** In page coordinates. */
+  pixelOf(point: LatLng): { x: number; y: number };
+}
+
+export const openMaps = new Set<MapProbe>();
+
+/** Screens lower in the stack keep their maps, hidden. */
+export function mapOnScreen(): MapProbe | undefined {
+  return [...openMaps].findLast(({ container }) => container.checkVisibility());
+}
+
+let onPick: ((point: LatLng) => void) | null = null;
+
+/** Lets the panel have the next click on a map, in place of the app. */
+export const mapPicker = {
+  start(listener: (point: LatLng) => void): void {
+    onPick = listener;
+    document.body.classList.add('picking');
+  },
+
+  cancel(): void {
+    onPick = null;
+    document.body.classList.remove('picking');
+  },
+
+  take(point: LatLng): boolean {
+    const listener = onPick;
+    mapPicker.cancel();
+    listener?.(point);
+    return listener !== null;
+  },
+};
