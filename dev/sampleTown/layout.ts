@@ -124,7 +124,7 @@ export const MIRROR_POND: Blob = { centre: [215, 225], radiusM: 48 };
 
 export const byRiver = (x: number, northM = 0): Spot => [
   x,
-  RIVER_Y + 32 * Math.sin(x / 230 + 1) + northM,
+  RIVER_Y + 38 * Math.sin(x / 190 + 1) + northM,
 ];
 export const byBrook = (y: number, eastM = 0): Spot => [
   -574 + 14 * Math.sin(y / 60) + 6 * Math.sin(y / 27) + eastM,
@@ -162,7 +162,10 @@ export const PATHS = {
     onHill(TERRACE_M, RAMP_ANGLE),
   ],
   summit: curve(0, 1, 0.02, share =>
-    onHill(HILL.radiusM * (1 - share), 2 + 0.55 * Math.sin(share * 9)),
+    onHill(
+      HILL.radiusM * (1 - share),
+      1.7 + 1.1 * share * Math.sin(share * 11),
+    ),
   ),
   pilgrim: uphill(PILGRIM_ANGLE, HILL.radiusM, 30),
   orchard: curve(330, 760, 15, x => [x, -1160 + 70 * Math.sin(x / 70)]),

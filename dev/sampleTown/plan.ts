@@ -15,9 +15,9 @@ function bend([x, y]: Spot): Spot {
   const east =
     x -
     (fromRiver * swing * Math.cos(phase)) / 900 +
-    55 * Math.sin(y / 520 + x / 1700 + 1);
+    60 * Math.sin(y / 400 + x / 1100 + 1);
   const north =
-    y + swing * Math.sin(phase) + 45 * Math.sin(x / 480 - y / 1300 + 2.4);
+    y + swing * Math.sin(phase) + 55 * Math.sin(x / 370 - y / 1300 + 0.9);
   return [
     east * Math.cos(TILT) - north * Math.sin(TILT),
     east * Math.sin(TILT) + north * Math.cos(TILT),

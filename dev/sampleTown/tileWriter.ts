@@ -27,6 +27,7 @@ interface Tile {
 
 const MIN_ZOOM = 8;
 const MAX_ZOOM = 14;
+const TILE_FORMAT = { version: 2, extent: 4096 };
 const HEADER_BYTES = 127;
 
 /** One index for each layer and first zoom, so that no feature is indexed twice. */
@@ -61,7 +62,9 @@ function cutTiles({ features, bounds }: ArchiveContents): Tile[] {
         }
       }
       if (Object.keys(layers).length > 0) {
-        const bytes = gzipSync(fromGeojsonVt(layers), { level: 1 });
+        const bytes = gzipSync(fromGeojsonVt(layers, TILE_FORMAT), {
+          level: 1,
+        });
         tiles.push({ id: zxyToTileId(z, x, y), bytes });
       }
     }

@@ -76,7 +76,7 @@ const names = SAMPLE_TRAILS;
 const upBrook = brookPath(-35, 565);
 const brookAndBack = [...upBrook, ...upBrook.toReversed().slice(1)];
 const oldTown = through(-90, 60, -90, 330, -510, 330, -510, 640);
-const bridges = through(-90, -130, -90, -560, 330, -560, 330, -130);
+const bridges = through(330, -130, 330, -560, 850, -560, 850, -130);
 const windmill = through(3500, 780, 3900, 780, 3900, 330);
 
 const WALKWAYS: Walkway[] = [
