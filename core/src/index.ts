@@ -4,6 +4,7 @@ export * from './logo.ts';
 export * from './palette.ts';
 export * from './rules/fit.ts';
 export * from './rules/guidance/index.ts';
+export * from './rules/landmarks/index.ts';
 export * from './rules/limits.ts';
 export * from './rules/minutes.ts';
 export * from './rules/pinStatus.ts';

@@ -57,6 +57,9 @@ export function mapStylePath(theme: Theme, language: Language): string {
   return `/map/styles/${theme}/${language}.json`;
 }
 
+/** An invisible layer in every style. A line inserted before it leaves street names readable. */
+export const BELOW_LABELS = 'below-labels';
+
 export const mapCalls = {
   city: {
     method: 'GET',
