@@ -45,3 +45,20 @@ export function tilesCovering(bounds: Bounds, z: number): TileAddress[] {
   }
   return tiles;
 }
+
+export function tileKey({ z, x, y }: TileAddress): string {
+  return `${z}/${x}/${y}`;
+}
+
+/** A tile's own coordinates run from 0 to `extent`. */
+export function fromTile(
+  tile: TileAddress,
+  extent: number,
+  { x, y }: { x: number; y: number },
+): LatLng {
+  const tilesAcross = 2 ** tile.z;
+  return fromWorld({
+    x: (tile.x + x / extent) / tilesAcross,
+    y: (tile.y + y / extent) / tilesAcross,
+  });
+}
