@@ -45,14 +45,16 @@ export interface EvidenceSources {
 type Finding = Pick<FitReason, 'kind' | 'effect' | 'count'>;
 type PinReach = Pick<Pin, 'category' | 'accuracyM'>;
 
-const STOPS_WHEELS: readonly PinCategory[] = ['step', 'noRamp'];
+export function stopsWheels(category: PinCategory): boolean {
+  return category === 'step' || category === 'noRamp';
+}
 
 /** How near a line this pin must be to stop wheels on it; null if it never does. */
 export function blockingReachM({
   category,
   accuracyM,
 }: PinReach): number | null {
-  return STOPS_WHEELS.includes(category)
+  return stopsWheels(category)
     ? Math.max(PIN_BLOCKS_WITHIN_M, accuracyM ?? 0)
     : null;
 }

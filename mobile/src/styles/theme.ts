@@ -20,6 +20,12 @@ export const radius = {
   pill: 28,
 } as const;
 
+// Android falls back to the system font if a weight is asked of a one-weight family.
+export const ROUND_FONT = {
+  fontFamily: 'Comfortaa-Bold',
+  fontWeight: 'normal',
+} as const;
+
 export const TARGET_SIZE = 48;
 export const LARGE_TARGET_SIZE = 56;
 export const CAMERA_MOVE_MS = 400;

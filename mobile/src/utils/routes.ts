@@ -22,10 +22,12 @@ export type TrailSearch =
 
 export type StackParams = {
   SignIn: undefined;
+  Email: undefined;
+  Code: { email: string };
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  MapList: { search: TrailSearch | null; bounds: Bounds };
+  MapList: { search: TrailSearch; bounds: Bounds };
   TrailDetail: { trailId: string };
 
   /** Follows a trail or records one, whichever the store's walk does. */

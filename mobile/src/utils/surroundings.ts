@@ -22,10 +22,14 @@ export function useSurroundings(): Surroundings {
 /** False inside a screen that is mounted but covered by another. */
 export const InViewContext = createContext(true);
 
+export function useInView(): boolean {
+  return useContext(InViewContext);
+}
+
 /** Tells a screen reader the text when it appears or changes. */
 export function useAnnouncement(text: string | undefined): void {
   const { announce } = useSurroundings();
-  const inView = useContext(InViewContext);
+  const inView = useInView();
   useEffect(() => {
     if (text && inView) {
       announce(text);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useLook, usePalette } from '../../styles/theme.ts';
+import { ROUND_FONT, useLook, usePalette } from '../../styles/theme.ts';
 import type { Colour } from '../../styles/tones.ts';
 
 type Variant = keyof typeof variants;
@@ -65,7 +65,6 @@ const variants = StyleSheet.create({
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1, maxWidth: '100%' },
-  // Android falls back to the system font if a weight is asked of a one-weight family.
-  round: { fontFamily: 'Comfortaa-Bold', fontWeight: 'normal' },
+  round: ROUND_FONT,
   centred: { textAlign: 'center' },
 });

@@ -24,7 +24,7 @@ interface Props<Value> {
   layout: ChoiceLayout;
   choices: Choice<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   error?: string;
 }
 

@@ -7,14 +7,20 @@ import { Banner } from './Banner.tsx';
 interface Props {
   failure: CallFailure | undefined;
   onRetry?(): void;
+  onDismiss?(): void;
 }
 
-export function FailureBanner({ failure, onRetry }: Props): ReactNode {
+export function FailureBanner({
+  failure,
+  onRetry,
+  onDismiss,
+}: Props): ReactNode {
   const { t } = useTranslation();
   return (
     failure && (
       <Banner
         tone="alert"
+        onDismiss={onDismiss}
         icon="alert-circle-outline"
         text={describeFailure(t, failure)}
         action={onRetry && { label: t('common.tryAgain'), onPress: onRetry }}

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable.tsx';
 
 interface Props {
   title: string;
+  /** For a title that is a whole sentence, which bold would make heavy. */
+  plain?: boolean;
   /** Each on a line of its own. Empty ones are left out. */
   details?: (string | false | null | undefined)[];
   leading?: ReactNode;
@@ -18,6 +20,7 @@ interface Props {
 
 export function ListRow({
   title,
+  plain,
   details = [],
   leading,
   trailing,
@@ -28,7 +31,7 @@ export function ListRow({
     <>
       {leading}
       <Column fill>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant={plain ? 'body' : 'strong'}>{title}</AppText>
         {lines.map((line, index) => (
           <AppText key={index} variant="small">
             {line}

@@ -5,8 +5,14 @@ import { useSurroundings } from '../../utils/surroundings.ts';
 import { useFormat } from '../../utils/useFormat.ts';
 import { Banner } from './Banner.tsx';
 
+interface Props {
+  read: Read<unknown>;
+  /** In place of the usual sentence. */
+  describeAge?(age: string): string;
+}
+
 /** Says that what is on the screen may be out of date, and how old it is. */
-export function OfflineBanner({ read }: { read: Read<unknown> }): ReactNode {
+export function OfflineBanner({ read, describeAge }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { online } = useSurroundings();
@@ -15,14 +21,15 @@ export function OfflineBanner({ read }: { read: Read<unknown> }): ReactNode {
     return null;
   }
   const cause = online ? t('common.serverAway') : t('common.offline');
+  const age = keptAtMs !== undefined && format.age(keptAtMs);
   return (
     <Banner
       tone="caution"
       icon="cloud-off-outline"
       text={
-        keptAtMs === undefined
-          ? cause
-          : `${cause} ${t('common.keptCopy', { age: format.age(keptAtMs) })}`
+        age
+          ? `${cause} ${describeAge?.(age) ?? t('common.keptCopy', { age })}`
+          : cause
       }
       action={
         online ? { label: t('common.tryAgain'), onPress: refetch } : undefined

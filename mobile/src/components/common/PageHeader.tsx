@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LARGE_TARGET_SIZE, space } from '../../styles/theme.ts';
-import { InViewContext } from '../../utils/surroundings.ts';
+import { useInView } from '../../utils/surroundings.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Row } from './Layout.tsx';
@@ -29,7 +29,7 @@ export function PageHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const heading = useRef<View>(null);
-  const inView = useContext(InViewContext);
+  const inView = useInView();
 
   // A keyboard or switch user starts each page from its top.
   useEffect(() => {

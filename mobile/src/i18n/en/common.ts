@@ -26,6 +26,8 @@ export const common = {
   nothingKept: 'This will load as soon as you’re connected again.',
   unreachable: 'Can’t reach Evenway. Check your connection and try again.',
   serverTrouble: 'Something went wrong on our side. Try again in a moment.',
+  fileNotSaved:
+    'The file couldn’t be saved. Check that the phone has room, and try again.',
   loadFailed: 'This didn’t load',
   gone: 'Not available',
   leave: {
@@ -33,5 +35,6 @@ export const common = {
     message: 'What you entered here will be lost.',
     stay: 'Keep editing',
   },
+  tabWaiting: '{{title}}, {{waiting}} waiting',
   tabs: { Map: 'Map', Feed: 'Feed', Friends: 'Friends', Me: 'Me' },
 };

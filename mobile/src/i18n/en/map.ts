@@ -1,1 +1,87 @@
-export const map = {};
+export const map = {
+  label: 'Street map. The List button gives all that is on it.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  locate: 'Go to my location',
+  record: 'Record',
+  dropPin: 'Drop pin',
+  backToWalk: 'Back to walk',
+  searchArea: 'Search this area',
+  away: '{{distance}} away',
+  locationDenied:
+    'Location is off, so the map shows the city hall. Turn it on to get trails near you.',
+  locationApproximate:
+    'Your location is only approximate. Walks and pins need precise location.',
+  cityTrails: {
+    loading: 'The city’s trails are still loading.',
+    unavailable:
+      'City trails are unavailable right now. Community trails still show.',
+  },
+  noStreets: 'No street map is set up here yet. Trails and pins still show.',
+  pinsFailed: 'Obstacle pins didn’t load, so the map may not show them all.',
+  search: {
+    label: 'Search places',
+    found_one: '1 place found',
+    found_other: '{{count}} places found',
+    none: 'No place by that name',
+    noneHint: 'Try part of the name, or its Korean spelling.',
+  },
+  placeKind: {
+    trail: 'Trail',
+    area: 'Area',
+    station: 'Station',
+    park: 'Park',
+    street: 'Street',
+    place: 'Place',
+  },
+  toilet: {
+    access: {
+      public: 'Open to all',
+      customers: 'Customers only',
+      unknown: 'Who may use it is not known',
+    },
+    wheelchair: {
+      yes: 'Wheelchair accessible',
+      limited: 'Limited wheelchair access',
+      no: 'No wheelchair access',
+      unknown: 'Wheelchair access not known',
+    },
+  },
+  filter: {
+    suitsMe: 'Suits me',
+    length: 'Length',
+    lengthQuestion: 'How long a trail?',
+    anyLength: 'Any length',
+    upTo: 'Up to {{length}}',
+  },
+  strip: {
+    nearest: 'Nearest first',
+    stepFreeFirst: 'Step-free first, then nearest',
+    inArea_one: '1 trail in this area',
+    inArea_other: '{{count}} trails in this area',
+    zoomIn: 'Zoom in to see more',
+    title: 'Trails',
+    locating: 'Finding where you are…',
+    loading: 'Looking for trails…',
+    noSearch: 'Move the map and choose Search this area to see trails.',
+    noneNearby:
+      'No trails within {{distance}}. Move the map to look further, or record the first.',
+    noneInArea: 'No trails cross this area. Zoom out, or record the first.',
+    noneFiltered: 'No trails here match your filters.',
+    found_one: '1 trail found',
+    found_other: '{{count}} trails found',
+  },
+  list: {
+    open: 'List',
+    title: 'On the map',
+    show: 'Show',
+    trails: 'Trails',
+    pins: 'Obstacles',
+    landmarks: 'Features',
+    noPins: 'No open pins in view',
+    noPinsHint:
+      'Nobody has reported an obstacle here. That doesn’t prove the way is clear.',
+    noLandmarks: 'No mapped steps, toilets or benches in view',
+    noLandmarksHint: 'The map is incomplete, so there may still be some.',
+  },
+};

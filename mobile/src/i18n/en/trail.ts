@@ -1,1 +1,129 @@
-export const trail = {};
+export const trail = {
+  title: 'Trail',
+  mapLabel: 'Map of the trail. Along the way, below, lists what is on it.',
+  start: 'Start',
+  end: 'End',
+  startAndEnd: 'Start and end',
+  length: 'Length',
+  time: 'Time',
+  rating: 'Rating',
+  outOfFive: '{{rating}} / 5',
+  unrated: 'None',
+  rated: 'rated {{rating}} of 5',
+  pinWarning_one: '1 open pin',
+  pinWarning_other: '{{count}} open pins',
+  saveOffline: 'Save {{name}} for offline use',
+  startWalk: 'Start walk',
+  shareToFeed: 'Share to feed',
+  shareLink: 'Share link',
+  pinsAge: 'Pins were last checked {{age}}. There may be newer ones.',
+  exportGpx: 'Export as GPX',
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    message:
+      'It leaves every map, and posts about it are hidden. Pins on it stay, and so does your walk.',
+  },
+  saving: {
+    waiting: 'Waiting to save for offline use',
+    saving: 'Saving for offline use…',
+    saved: 'Saved for offline use, {{megabytes}} MB',
+    failed: 'This trail isn’t fully saved, so it may not work offline.',
+  },
+  someone: 'a neighbour',
+  origin: {
+    city: 'From the city’s open data',
+    recorded: 'Walked and recorded by {{nickname}}',
+    imported: 'Imported from a file by {{nickname}}, not walked',
+  },
+  blocked: {
+    title: 'This trail is reported blocked',
+    message:
+      'You may not get through. Evenway will warn you before each known obstacle.',
+    confirm: 'Start anyway',
+  },
+  verdictFor: {
+    wheelchair: 'For a wheelchair',
+    walker: 'For a walker or cane',
+    pram: 'For a pram',
+    general: 'For general walking',
+  },
+  moreReasons: 'More reasons',
+  reason: {
+    blockingPin: '{{category}}: reported right on the trail',
+    pin: '{{category}}: reported on or beside the trail',
+    mappedSteps_one: 'The line runs along a flight of steps.',
+    mappedSteps_other: 'The line runs along {{count}} flights of steps.',
+    cityWarning_one:
+      'The city warns of a difficult spot on the trail or at its ends.',
+    cityWarning_other:
+      'The city warns of {{count}} difficult spots on the trail or at its ends.',
+    cityGood: 'The city found it fit for wheelchairs and prams.',
+    cityFair:
+      'The city graded it fair: usable in a powered wheelchair or with a companion.',
+    steepSlope: 'Part of it is steep.',
+    uncheckedGap_one:
+      'One stretch was never recorded, so nobody has checked it.',
+    uncheckedGap_other:
+      '{{count}} stretches were never recorded, so nobody has checked them.',
+    makerStepFree: 'Its maker walked it and says it is step-free.',
+    importedStepFree:
+      'It is tagged step-free, but it came from a file and was not walked here.',
+    noEvidence: 'Nobody has vouched for this trail yet. It may have steps.',
+    completed: {
+      wheelchair: 'Completed by {{people}} wheelchair users',
+      walker: 'Completed by {{people}} people with a walker or cane',
+      pram: 'Completed by {{people}} people with a pram',
+      general: 'Completed by {{people}} people on foot',
+    },
+  },
+  source: {
+    city: 'City survey',
+    maker: 'The maker’s word',
+    pin: 'Pin',
+    map: 'Street map',
+    walkers: 'Recorded walks',
+  },
+  undated: '{{source}}, date not known',
+  datedSource: {
+    city: 'City survey, {{when}}',
+    maker: 'From the maker, {{when}}',
+    pin: 'Pin, last confirmed {{when}}',
+    map: 'Street map, {{when}}',
+    walkers: 'Recorded walks, last in {{when}}',
+  },
+  way: {
+    title: 'Along the way',
+    at: 'at {{distance}}',
+    aside: '{{distance}} off the trail',
+    gapLength: '{{distance}} that nobody recorded',
+    openPins: 'Open pins',
+    noneReported: 'None reported',
+    withoutSeat: 'Longest with no known seat',
+    more: 'Show {{more}} more',
+    caveat:
+      'Only what has been mapped or reported is listed. There may be more.',
+  },
+  facts: {
+    title: 'Access notes',
+    stepFree: {
+      reported: 'A step is reported',
+      mapped: 'The map shows steps',
+      gaps: 'Partly unchecked',
+      city: 'Yes, says the city',
+      recorded: 'Yes, says its maker',
+      imported: 'Claimed, not walked',
+    },
+    slope: 'Slope',
+    slopes: {
+      flat: 'Flat, up to 1°',
+      gentle: 'Gentle, up to 3°',
+      steep: 'Steep parts, 4–6°',
+      verySteep: 'Very steep parts, 7° or more',
+    },
+    gentle: 'Gentle',
+    surface: 'Surface',
+    width: 'Width',
+    restSpot: 'Rest spot',
+    onTheWay: 'On the way',
+  },
+};

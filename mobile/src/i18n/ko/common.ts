@@ -27,6 +27,8 @@ export const common = {
   unreachable:
     '서버에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
   serverTrouble: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+  fileNotSaved:
+    '파일을 저장하지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
   loadFailed: '불러오지 못했어요',
   gone: '볼 수 없는 내용이에요',
   leave: {
@@ -34,5 +36,6 @@ export const common = {
     message: '입력한 내용이 사라져요.',
     stay: '계속 작성',
   },
+  tabWaiting: '{{title}}, 대기 중 {{waiting}}건',
   tabs: { Map: '지도', Feed: '피드', Friends: '친구', Me: '나' },
 };

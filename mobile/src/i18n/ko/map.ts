@@ -1,1 +1,87 @@
-export const map = {};
+export const map = {
+  label: '지도. 목록 버튼을 누르면 지도에 있는 내용을 모두 볼 수 있어요.',
+  zoomIn: '확대',
+  zoomOut: '축소',
+  locate: '내 위치로 이동',
+  record: '기록',
+  dropPin: '핀 남기기',
+  backToWalk: '산책으로',
+  searchArea: '이 지역에서 검색',
+  away: '{{distance}} 거리',
+  locationDenied:
+    '위치가 꺼져 있어 시청 주변을 보여 드려요. 위치를 켜면 가까운 산책로를 추천해요.',
+  locationApproximate:
+    '대략적인 위치만 받고 있어요. 산책과 핀에는 정확한 위치가 필요해요.',
+  cityTrails: {
+    loading: '시에서 제공하는 산책로를 불러오고 있어요.',
+    unavailable:
+      '지금은 시 제공 산책로를 불러올 수 없어요. 커뮤니티 산책로는 볼 수 있어요.',
+  },
+  noStreets: '아직 배경 지도가 준비되지 않았어요. 산책로와 핀은 볼 수 있어요.',
+  pinsFailed: '장애물 핀을 불러오지 못해 지도에 빠진 핀이 있을 수 있어요.',
+  search: {
+    label: '장소 검색',
+    found_one: '장소 1곳을 찾았어요',
+    found_other: '장소 {{count}}곳을 찾았어요',
+    none: '그런 이름의 장소가 없어요',
+    noneHint: '이름의 일부만 입력해 보세요.',
+  },
+  placeKind: {
+    trail: '산책로',
+    area: '지역',
+    station: '역',
+    park: '공원',
+    street: '도로',
+    place: '장소',
+  },
+  toilet: {
+    access: {
+      public: '누구나 이용',
+      customers: '손님만 이용',
+      unknown: '개방 여부 정보 없음',
+    },
+    wheelchair: {
+      yes: '휠체어 이용 가능',
+      limited: '휠체어 이용 제한적',
+      no: '휠체어 이용 불가',
+      unknown: '휠체어 이용 정보 없음',
+    },
+  },
+  filter: {
+    suitsMe: '나에게 맞는 길',
+    length: '길이',
+    lengthQuestion: '얼마나 긴 산책로를 찾으세요?',
+    anyLength: '길이 상관없음',
+    upTo: '{{length}} 이하',
+  },
+  strip: {
+    nearest: '가까운 순',
+    stepFreeFirst: '계단 없는 길 먼저, 가까운 순',
+    inArea_one: '이 지역 산책로 1개',
+    inArea_other: '이 지역 산책로 {{count}}개',
+    zoomIn: '더 보려면 지도를 확대하세요',
+    title: '산책로',
+    locating: '현재 위치를 찾는 중…',
+    loading: '산책로를 찾는 중…',
+    noSearch: '지도를 옮긴 뒤 ‘이 지역에서 검색’을 누르면 산책로가 나와요.',
+    noneNearby:
+      '{{distance}} 안에 산책로가 없어요. 지도를 옮겨 찾거나 첫 산책로를 기록해 보세요.',
+    noneInArea:
+      '이 지역을 지나는 산책로가 없어요. 지도를 축소하거나 첫 산책로를 기록해 보세요.',
+    noneFiltered: '필터에 맞는 산책로가 없어요.',
+    found_one: '산책로 1개를 찾았어요',
+    found_other: '산책로 {{count}}개를 찾았어요',
+  },
+  list: {
+    open: '목록',
+    title: '지도 목록',
+    show: '보기',
+    trails: '산책로',
+    pins: '장애물',
+    landmarks: '시설·계단',
+    noPins: '이 화면에는 미해결 핀이 없어요',
+    noPinsHint: '제보된 장애물이 없을 뿐, 길이 막히지 않았다는 뜻은 아니에요.',
+    noLandmarks: '이 화면에는 지도에 표시된 계단, 화장실, 벤치가 없어요',
+    noLandmarksHint: '지도에 빠진 곳이 있을 수 있어요.',
+  },
+};

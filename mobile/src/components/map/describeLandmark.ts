@@ -1,0 +1,14 @@
+import type { Landmark } from '@evenway/core';
+import type { TFunction } from 'i18next';
+
+/** The lines to show under a landmark's kind. */
+export function describeLandmark(
+  t: TFunction,
+  { kind, name, access, wheelchair }: Landmark,
+): (string | null)[] {
+  const use =
+    kind === 'toilet'
+      ? `${t(`map.toilet.access.${access ?? 'unknown'}`)} · ${t(`map.toilet.wheelchair.${wheelchair ?? 'unknown'}`)}`
+      : null;
+  return [name, use];
+}
