@@ -1,0 +1,85 @@
+import type { Bounds, LatLng, TrailFilter } from '@evenway/core';
+import { useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
+import { useCamera, type Camera } from '../components/map/useCamera.ts';
+import type { CameraTarget, MapRegion } from '../ports/mapView.ts';
+import { selectFix, selectNearbyOrigin } from '../store/position/slice.ts';
+import type { RootState } from '../store/rootReducer.ts';
+import type { TrailSearch } from '../utils/routes.ts';
+import { useAppSelector } from './useStore.ts';
+
+const NEIGHBOURHOOD_ZOOM = 14.6;
+
+export interface MapBrowsing {
+  camera: Camera;
+  initialCamera: CameraTarget;
+  view: Bounds | null;
+  search: TrailSearch | null;
+  filter: TrailFilter;
+  /** The map has been moved since the trails on it were fetched. */
+  moved: boolean;
+  setFilter(filter: TrailFilter): void;
+  onRegionChange(region: MapRegion): void;
+  zoomBy(levels: number, center?: LatLng): void;
+  goTo(place: LatLng): void;
+  searchArea(): void;
+  locate(): void;
+}
+
+/** Where the home map looks, and which trails it asks for. `home` is the user, or else the city hall. */
+export function useMapBrowsing(home: LatLng): MapBrowsing {
+  const store = useStore<RootState>();
+  const camera = useCamera();
+  const origin = useAppSelector(selectNearbyOrigin);
+  const [view, setView] = useState<Bounds | null>(null);
+  const [area, setArea] = useState<Bounds | null>(null);
+  const [moved, setMoved] = useState(false);
+  const [filter, setFilter] = useState<TrailFilter>({});
+
+  const followsUser = !moved && area === null;
+  const { lat, lng } = home;
+  useEffect(() => {
+    if (followsUser) {
+      camera.moveTo({
+        center: selectFix(store.getState()) ?? { lat, lng },
+        zoom: NEIGHBOURHOOD_ZOOM,
+      });
+    }
+  }, [camera, store, followsUser, lat, lng]);
+
+  return {
+    camera,
+    initialCamera: { center: home, zoom: NEIGHBOURHOOD_ZOOM },
+    view,
+    search: area
+      ? { kind: 'area', bounds: area, filter }
+      : origin && { kind: 'nearby', origin, filter },
+    filter,
+    moved,
+    setFilter,
+    onRegionChange: ({ bounds, byGesture }) => {
+      setView(bounds);
+      setMoved(before => before || byGesture);
+    },
+    zoomBy: (levels, center) => {
+      setMoved(true);
+      camera.zoomBy(levels, center);
+    },
+    goTo: place => {
+      setMoved(true);
+      camera.moveTo({ center: place, zoom: NEIGHBOURHOOD_ZOOM });
+    },
+    searchArea: () => {
+      setMoved(false);
+      setArea(view);
+    },
+    locate: () => {
+      setMoved(false);
+      setArea(null);
+      camera.moveTo({
+        center: selectFix(store.getState()) ?? home,
+        zoom: NEIGHBOURHOOD_ZOOM,
+      });
+    },
+  };
+}

@@ -1,0 +1,161 @@
+import {
+  boundsContain,
+  distanceM,
+  type Bounds,
+  type LatLng,
+} from '@evenway/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/common/AppText.tsx';
+import { ChoiceGroup } from '../components/common/ChoiceGroup.tsx';
+import { EmptyNotice } from '../components/common/EmptyNotice.tsx';
+import { FailureBanner } from '../components/common/FailureBanner.tsx';
+import { IconDisc } from '../components/common/IconDisc.tsx';
+import { LANDMARK_EMBLEMS } from '../components/common/icons.ts';
+import { ListRow } from '../components/common/ListRow.tsx';
+import { Page } from '../components/common/Page.tsx';
+import { ReadList } from '../components/common/ReadList.tsx';
+import { describeLandmark } from '../components/map/describeLandmark.ts';
+import { landmarkSpot } from '../components/map/markerOverlays.ts';
+import { PinRow } from '../components/pins/PinRow.tsx';
+import { TrailCard } from '../components/trails/TrailCard.tsx';
+import { useHere } from '../hooks/useHere.ts';
+import { useThingsInView } from '../hooks/useThingsInView.ts';
+import { useTrailActions } from '../hooks/useTrailActions.ts';
+import { useTrailSearch } from '../hooks/useTrailSearch.ts';
+
+import { space } from '../styles/theme.ts';
+import type { ScreenProps, TrailSearch } from '../utils/routes.ts';
+import { useFormat } from '../utils/useFormat.ts';
+
+const TOPICS = ['trails', 'pins', 'landmarks'] as const;
+
+function TrailList({ search }: { search: TrailSearch }): ReactNode {
+  const { read, title, whyEmpty } = useTrailSearch(search);
+  const { actions, savedIds, failure, dismissFailure } = useTrailActions();
+  return (
+    <ReadList
+      read={read}
+      items={read.data?.trails ?? []}
+      keyOf={({ id }) => id}
+      renderItem={trail => (
+        <TrailCard
+          trail={trail}
+          saved={savedIds.includes(trail.id)}
+          {...actions}
+        />
+      )}
+      empty={<EmptyNotice icon="map-search-outline" title={whyEmpty} />}
+      header={
+        <>
+          <FailureBanner failure={failure} onDismiss={dismissFailure} />
+          <AppText variant="heading">{title}</AppText>
+        </>
+      }
+    />
+  );
+}
+
+function MarkerList({
+  topic,
+  bounds,
+}: {
+  topic: 'pins' | 'landmarks';
+  bounds: Bounds;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const here = useHere();
+  const { pins, pinsRead, landmarksRead } = useThingsInView(bounds);
+  const away = (spot: LatLng): string | undefined =>
+    here
+      ? t('map.away', { distance: format.distance(distanceM(here, spot)) })
+      : undefined;
+  const header = (topic === 'pins' ? pinsRead : landmarksRead).data
+    ?.truncated && <AppText variant="heading">{t('map.strip.zoomIn')}</AppText>;
+
+  return topic === 'pins' ? (
+    <ReadList
+      read={pinsRead}
+      header={header}
+      items={pins.filter(pin => boundsContain(bounds, pin))}
+      keyOf={({ id }) => id}
+      renderItem={pin => (
+        <PinRow
+          pin={pin}
+          place={away(pin)}
+          onOpen={pinId => navigation.navigate('PinDetail', { pinId })}
+        />
+      )}
+      empty={
+        <EmptyNotice
+          icon="map-marker-outline"
+          title={t('map.list.noPins')}
+          hint={t('map.list.noPinsHint')}
+        />
+      }
+    />
+  ) : (
+    <ReadList
+      read={landmarksRead}
+      header={header}
+      items={landmarksRead.data?.landmarks ?? []}
+      keyOf={({ id }) => id}
+      renderItem={landmark => (
+        <ListRow
+          title={[
+            t(`terms.landmark.${landmark.kind}`),
+            away(landmarkSpot(landmark)),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          details={describeLandmark(t, landmark)}
+          leading={<IconDisc {...LANDMARK_EMBLEMS[landmark.kind]} />}
+        />
+      )}
+      empty={
+        <EmptyNotice
+          icon="map-outline"
+          title={t('map.list.noLandmarks')}
+          hint={t('map.list.noLandmarksHint')}
+        />
+      }
+    />
+  );
+}
+
+/** All that the map shows, for those who cannot see it or point at it. */
+export function MapListScreen({ route }: ScreenProps<'MapList'>): ReactNode {
+  const { t } = useTranslation();
+  const { search, bounds } = route.params;
+  const [topic, setTopic] = useState<(typeof TOPICS)[number]>('trails');
+  return (
+    <Page ownScroll title={t('map.list.title')}>
+      <View style={styles.topics}>
+        <ChoiceGroup
+          labelHidden
+          layout="pills"
+          label={t('map.list.show')}
+          choices={TOPICS.map(value => ({
+            value,
+            label: t(`map.list.${value}`),
+          }))}
+          value={topic}
+          onChange={setTopic}
+        />
+      </View>
+      {topic === 'trails' ? (
+        <TrailList search={search} />
+      ) : (
+        <MarkerList key={topic} topic={topic} bounds={bounds} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  topics: { paddingHorizontal: space.l, paddingBottom: space.m },
+});

@@ -1,0 +1,69 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common/Banner.tsx';
+import { OfflineBanner } from '../../components/common/OfflineBanner.tsx';
+import { useRead } from '../../hooks/useRead.ts';
+import type { TrailResults } from '../../hooks/useTrailSearch.ts';
+import type { Read } from '../../utils/read.ts';
+import { useSurroundings } from '../../utils/surroundings.ts';
+import { LocationBanner } from './LocationBanner.tsx';
+
+interface Props {
+  trailsRead: TrailResults['read'];
+  pinsRead: Read<unknown>;
+}
+
+const CITY_TRAILS_POLL_MS = 3000;
+
+function DismissibleNote({ text }: { text: string }): ReactNode {
+  const [dismissed, setDismissed] = useState(false);
+  return (
+    !dismissed && (
+      <Banner
+        tone="neutral"
+        icon="information-outline"
+        text={text}
+        onDismiss={() => setDismissed(true)}
+      />
+    )
+  );
+}
+
+export function HomeBanners({ trailsRead, pinsRead }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { online } = useSurroundings();
+  const hasMap = useRead('city', {}).data?.hasMap ?? true;
+  const { refetch } = trailsRead;
+  const cityTrails = trailsRead.data?.cityTrails ?? 'ready';
+
+  useEffect(() => {
+    if (cityTrails === 'loading') {
+      const timer = setInterval(refetch, CITY_TRAILS_POLL_MS);
+      return () => clearInterval(timer);
+    }
+  }, [cityTrails, refetch]);
+
+  const pinsAreOld =
+    pinsRead.failure !== undefined || pinsRead.keptAtMs !== undefined;
+  return (
+    <>
+      <LocationBanner deniedText={t('map.locationDenied')} />
+      <OfflineBanner read={trailsRead} />
+      {online && pinsAreOld && trailsRead.keptAtMs === undefined && (
+        <Banner
+          tone="caution"
+          icon="map-marker-alert-outline"
+          text={t('map.pinsFailed')}
+          action={{ label: t('common.tryAgain'), onPress: pinsRead.refetch }}
+        />
+      )}
+      {cityTrails !== 'ready' && (
+        <DismissibleNote
+          key={cityTrails}
+          text={t(`map.cityTrails.${cityTrails}`)}
+        />
+      )}
+      {!hasMap && <DismissibleNote text={t('map.noStreets')} />}
+    </>
+  );
+}
