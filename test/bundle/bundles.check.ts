@@ -27,9 +27,10 @@ for (const platform of ['android', 'ios']) {
   describe(`the ${platform} bundle`, () => {
     const bundle = path.join(root, `mobile/dist/${platform}.bundle`);
     assert.ok(existsSync(bundle), 'Run `npm run bundle` first.');
-    const sources: string[] = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'))
-      .sources.filter(path.isAbsolute)
-      .map(source => path.relative(root, source));
+    const sourceMap = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+    const sources: string[] = sourceMap.sources.map(source =>
+      path.relative(root, path.resolve(root, 'mobile', source)),
+    );
     const packages = new Set(
       sources.flatMap(
         source =>
@@ -55,6 +56,19 @@ for (const platform of ['android', 'ios']) {
         /^(react-native-web|react-dom|maplibre-gl|sax(es)?)$|xml|gpx/;
       assert.deepEqual(
         [...packages].filter(name => unwanted.test(name)),
+        [],
+      );
+    });
+
+    test('calls none of the newest built-ins, which Hermes may lack', () => {
+      const tooNew =
+        /\.toSorted\(|(Object|Map)\.groupBy|Promise\.withResolvers|Array\.fromAsync/;
+      assert.deepEqual(
+        sources.filter(
+          (source, index) =>
+            /^(core|mobile)\/src/.test(source) &&
+            tooNew.test(sourceMap.sourcesContent[index]),
+        ),
         [],
       );
     });

@@ -153,10 +153,9 @@ describe('on iOS', () => {
     expect(observing).toBe(false);
   });
 
-  test('restarts on return to the foreground, with no doubled fix', async () => {
+  test('resumes on return to the foreground, with no doubled fix', async () => {
     await answerPrompt(true);
     watch();
-    await location.startBackground(NOTICE);
     setAppState('background');
     setAppState('active');
     sendFix();
@@ -231,13 +230,25 @@ describe('on Android', () => {
     watch();
     sendError(2, 'Location not available (FusedLocationProvider).');
     closeNotificationShade();
+    jest.runAllTimers();
     expect(listener.onDenied).not.toHaveBeenCalled();
     expect(gps.startObserving).toHaveBeenCalledTimes(1);
 
     sendError(2, 'Location not available (FusedLocationProvider/settings).');
     closeNotificationShade();
+    jest.runAllTimers();
     expect(listener.onDenied).toHaveBeenCalledTimes(1);
     expect(gps.startObserving).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not try again once the watch has ended', async () => {
+    await answerPrompt(FINE, COARSE);
+    watch();
+    sendError(2, 'No location provider available.');
+    closeNotificationShade();
+    stopWatching();
+    jest.runAllTimers();
+    expect(gps.startObserving).toHaveBeenCalledTimes(1);
   });
 
   test('runs one location service, even if its notice is refused', async () => {

@@ -1,11 +1,6 @@
 import type { Language } from '@evenway/core';
 import Synthesizer from '@mhpdev/react-native-speech';
-import {
-  AccessibilityInfo,
-  AppState,
-  Platform,
-  Vibration as Motor,
-} from 'react-native';
+import { AccessibilityInfo, Platform, Vibration as Motor } from 'react-native';
 import type { ScreenReader, Speech, Vibration } from '../ports/cues.ts';
 
 const VOICES: Record<Language, string> = { en: 'en-US', ko: 'ko-KR' };
@@ -41,10 +36,7 @@ export const vibration: Vibration = {
 };
 
 export const screenReader: ScreenReader = {
-  // A screen reader ignores an app that is not in front, which must then speak for itself.
-  isOn: async () =>
-    AppState.currentState === 'active' &&
-    AccessibilityInfo.isScreenReaderEnabled(),
+  isOn: () => AccessibilityInfo.isScreenReaderEnabled(),
   announce(text) {
     AccessibilityInfo.announceForAccessibilityWithOptions(text, {
       queue: true,

@@ -8,7 +8,8 @@ import { createPositionWatch } from './positionWatch.ts';
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, POST_NOTIFICATIONS } =
   PermissionsAndroid.PERMISSIONS;
 const ANDROID_13 = 33;
-const RESTART_AFTER_SILENCE_MS = 3000;
+/** Lets the app end the watch first: one stopped just after it began is never released. */
+const RETRY_DELAY_MS = 1000;
 
 async function checkAccess(): Promise<LocationAccess> {
   if (await PermissionsAndroid.check(ACCESS_FINE_LOCATION)) {
@@ -50,39 +51,38 @@ export function createAndroidLocation(): Location {
     },
 
     watch(listener) {
-      let heardAtMs = 0;
+      let refused = false;
+      let retry: ReturnType<typeof setTimeout> | undefined;
+
+      function onDenied(): void {
+        refused = true;
+        listener.onDenied();
+      }
 
       function start(): void {
+        refused = false;
         if (access === 'denied') {
-          listener.onDenied();
-          return;
+          onDenied();
+        } else {
+          positions.start(
+            { ...listener, onDenied },
+            { precise: access === 'precise' },
+          );
         }
-        heardAtMs = Date.now();
-        positions.start(
-          {
-            onFix(fix) {
-              heardAtMs = Date.now();
-              listener.onFix(fix);
-            },
-            onDenied() {
-              heardAtMs = 0;
-              listener.onDenied();
-            },
-          },
-          { precise: access === 'precise' },
-        );
       }
 
       start();
       // A watch begun with location switched off stays dead. The switch is in the
       // notification shade, and closing that gives focus but no change of state.
       const focus = AppState.addEventListener('focus', () => {
-        if (Date.now() - heardAtMs > RESTART_AFTER_SILENCE_MS) {
-          start();
+        if (refused) {
+          clearTimeout(retry);
+          retry = setTimeout(start, RETRY_DELAY_MS);
         }
       });
       return () => {
         focus.remove();
+        clearTimeout(retry);
         positions.stop();
       };
     },

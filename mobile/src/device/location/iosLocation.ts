@@ -46,13 +46,7 @@ export function createIosLocation(): Location {
     served = wanted;
   }
 
-  watchForeground(inForeground => {
-    if (inForeground) {
-      // Starts afresh, in case iOS paused the updates.
-      served = undefined;
-    }
-    followOnlyWhenWanted();
-  });
+  watchForeground(followOnlyWhenWanted);
 
   return {
     async requestAccess() {
