@@ -22,18 +22,18 @@ export function seededRandom(seed: number): () => number {
   };
 }
 
-/** Smoothed Gauss-Markov drift of unit variance. Each call is one second on. */
+/** Gauss-Markov drift of unit variance, then smoothed. Each call is one second on. */
 export function createDrift(random: () => number): () => number {
   const gaussian = (): number =>
     Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
   const kept = Math.exp(-1 / MEMORY_S);
-  const lostToSmoothing = Math.sqrt(1 + SMOOTHING_S / MEMORY_S);
+  const followed = 1 - Math.exp(-1 / SMOOTHING_S);
   let raw = gaussian();
   let smooth = raw;
   const next = (): number => {
     raw = raw * kept + gaussian() * Math.sqrt(1 - kept * kept);
-    smooth += (raw - smooth) / SMOOTHING_S;
-    return smooth * lostToSmoothing;
+    smooth += (raw - smooth) * followed;
+    return smooth;
   };
   for (let second = 0; second < WARM_UP_S; second++) {
     next();

@@ -7,7 +7,7 @@
 import type { Fix } from '../../contract/walks.ts';
 import { metresToEnd, type Direction, type Progress } from './course.ts';
 import { closestApproaches, runsNear, type Stations } from './stations.ts';
-import { judgeStride, offsetCost, type StrideJudge } from './strideCost.ts';
+import { judgeStride, MAX_MISFIT, offsetCost } from './strideCost.ts';
 
 const MAX_GUESSES = 32;
 const MAX_COST = 20;
@@ -47,8 +47,11 @@ function reversed({ station, direction, cost }: Guess): Guess {
   return { station, direction: opposite, cost, since: station, walked: 0 };
 }
 
-function areApart(line: Stations, one: Guess, other: Guess): boolean {
-  return Math.abs(one.station - other.station) * line.spacingM > RIVAL_BEYOND_M;
+function areRivals(line: Stations, one: Guess, other: Guess): boolean {
+  return (
+    one.direction !== other.direction ||
+    Math.abs(one.station - other.station) * line.spacingM > RIVAL_BEYOND_M
+  );
 }
 
 /** Both directions at each place where the line comes by. */
@@ -69,17 +72,27 @@ function seedsAt(line: Stations, fix: Fix, awayM: number): Guess[] {
     });
 }
 
-/** The best few, cheapest first, with no two telling the same story. */
-function shortlist(guesses: Guess[]): Guess[] {
-  const cheapest = new Map<number, Guess>();
-  for (const guess of guesses) {
-    const key =
-      (Math.floor(guess.station / STATIONS_PER_GUESS) + 1) * guess.direction;
-    if (guess.cost < (cheapest.get(key)?.cost ?? Infinity)) {
-      cheapest.set(key, guess);
-    }
+/** The cheapest guess for each few metres of line and each direction. */
+type Pool = Map<number, Guess>;
+
+function slotOf(station: number, direction: Direction): number {
+  return (Math.floor(station / STATIONS_PER_GUESS) + 1) * direction;
+}
+
+/** Adds a guess, moved on by some stations, unless the pool has a cheaper one there. */
+function offer(pool: Pool, guess: Guess, stations = 0, extraCost = 0): void {
+  const { direction, since } = guess;
+  const station = guess.station + stations * direction;
+  const cost = guess.cost + extraCost;
+  const slot = slotOf(station, direction);
+  if (cost < (pool.get(slot)?.cost ?? Infinity)) {
+    const walked = guess.walked + stations;
+    pool.set(slot, { station, direction, cost, since, walked });
   }
-  const sorted = [...cheapest.values()].sort(
+}
+
+function shortlist(pool: Pool): Guess[] {
+  const sorted = [...pool.values()].sort(
     (first, second) => first.cost - second.cost,
   );
   return sorted
@@ -90,26 +103,15 @@ function shortlist(guesses: Guess[]): Guess[] {
 
 /** People tend to start at an end, and more often at the first. */
 export function firstGuesses(line: Stations, fix: Fix, awayM: number): Guess[] {
-  return shortlist(
-    seedsAt(line, fix, awayM).map(seed => {
-      const missedM = line.lengthM - metresToEnd(line, progressOf(line, seed));
-      const cost =
-        seed.cost +
-        Math.min(START_MIDWAY_COST, missedM * START_COST_PER_M_MISSED) +
-        (seed.direction > 0 ? 0 : START_REVERSED_COST);
-      return { ...seed, cost };
-    }),
-  );
-}
-
-function advance(guess: Guess, judge: StrideJudge, extraCost: number): Guess {
-  const { stations, cost } = judge(guess.station, guess.direction);
-  return {
-    ...guess,
-    station: guess.station + stations * guess.direction,
-    cost: guess.cost + cost + extraCost,
-    walked: guess.walked + stations,
-  };
+  const pool: Pool = new Map();
+  for (const seed of seedsAt(line, fix, awayM)) {
+    const missedM = line.lengthM - metresToEnd(line, progressOf(line, seed));
+    const cost =
+      Math.min(START_MIDWAY_COST, missedM * START_COST_PER_M_MISSED) +
+      (seed.direction > 0 ? 0 : START_REVERSED_COST);
+    offer(pool, seed, 0, cost);
+  }
+  return shortlist(pool);
 }
 
 /** A detour, a short cut or a lost signal most likely ends a little way ahead. */
@@ -141,29 +143,28 @@ export function nextGuesses(
   const [leader] = guesses;
   const judge = judgeStride(line, stride.from, stride.to);
   const awayCost = stride.awayM * REVERSAL_COST_PER_M_AWAY;
-  const next: Guess[] = [];
+  const pool: Pool = new Map();
+  const advance = (guess: Guess, extraCost: number): void =>
+    judge(guess.station, guess.direction).forEach((cost, stations) =>
+      offer(pool, guess, stations, cost + extraCost),
+    );
   for (const guess of guesses) {
     const isCloseRival =
-      guess.cost < RIVAL_HELD_AT_COST && areApart(line, guess, leader);
-    next.push(advance(guess, judge, isCloseRival ? RIVAL_COST_PER_STRIDE : 0));
-    if (guess.cost < REVERSAL_COST) {
-      next.push(advance(reversed(guess), judge, REVERSAL_COST + awayCost));
-    }
+      guess.cost < RIVAL_HELD_AT_COST && areRivals(line, guess, leader);
+    advance(guess, isCloseRival ? RIVAL_COST_PER_STRIDE : 0);
   }
-  const bestCost = Math.min(MAX_COST, ...next.map(({ cost }) => cost));
+  advance(reversed(leader), REVERSAL_COST + awayCost);
+  const bestCost = Math.min(...[...pool.values()].map(({ cost }) => cost));
+  const jumpCost = Math.min(bestCost, MAX_MISFIT) + JUMP_COST + awayCost;
   for (const seed of seedsAt(line, stride.to, stride.awayM)) {
-    next.push(jump(line, leader, seed, bestCost + JUMP_COST + awayCost));
+    offer(pool, jump(line, leader, seed, jumpCost));
   }
-  return shortlist(next);
+  return shortlist(pool);
 }
 
 /** The leading story, told the other way from here. */
 export function turnedGuesses(line: Stations, guesses: Guess[]): Guess[] {
-  const [leader] = guesses;
   return guesses
-    .filter(
-      guess =>
-        guess.direction === leader.direction && !areApart(line, guess, leader),
-    )
+    .filter(guess => !areRivals(line, guess, guesses[0]))
     .map(reversed);
 }

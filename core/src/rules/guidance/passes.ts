@@ -62,13 +62,18 @@ export function passesOf(
     })),
   );
 
-  return mergeOverlapping(visits).map(({ approaches }) => {
+  return mergeOverlapping(visits).flatMap(({ approaches }) => {
     const { awayM, point } = least(approaches, near => near.awayM);
     const closest = approaches.filter(
       near => near.awayM <= awayM + EQUALLY_CLOSE_M,
     );
     const from = least(closest, near => near.station).station;
     const to = least(closest, near => -near.station).station;
+    // What lies just before a loop's end is not also passed at its start.
+    const onlyAtAnEnd = to === 0 || from === line.points.length - 1;
+    if (onlyAtAnEnd && awayM > nearestM + EQUALLY_CLOSE_M) {
+      return [];
+    }
     return {
       key: `${id}@${from}`,
       fromM: from * line.spacingM,

@@ -85,7 +85,7 @@ export function stepGuidance(
     alerts.push({ kind: 'backOnRoute' });
   }
   if (state.matchedFix && !isAway) {
-    cueAlongLine(course, { state, alerts }, !hadJoined);
+    cueAlongLine(course, { state, alerts }, fix, !hadJoined);
   }
   return { state, alerts };
 }

@@ -13,17 +13,16 @@ const ERROR_MEMORY_MS = 60_000;
 const STRIDE_VARIANCE_M2 = 1;
 /** A misfit this small is no evidence, and one wild fix is no more than this much. */
 const FREE_MISFIT = 0.3;
-const MAX_MISFIT = 4;
+export const MAX_MISFIT = 4;
 /** Breaks ties, and in the end outweighs any story that leaves the walker behind. */
 const PULL_PER_M2 = 1 / 800;
-const SPARE_ADVANCE_M = 8;
+/** A stride round a hairpin covers more line than ground. */
+const HURRY_COST = 0.5;
+const SPARE_ADVANCE_M = 10;
 const MAX_ADVANCE_M = 300;
 
-/** How many stations on from here a stride most likely ends, and at what cost. */
-export type StrideJudge = (
-  station: number,
-  direction: Direction,
-) => { stations: number; cost: number };
+/** The cost of a stride's ending 0, 1, 2 and so on stations on from here. */
+export type StrideJudge = (station: number, direction: Direction) => number[];
 
 function errorM(fix: Fix): number {
   return Math.max(MIN_ERROR_M, fix.accuracyM / 2);
@@ -51,7 +50,7 @@ export function judgeStride(line: Stations, from: Fix, to: Fix): StrideJudge {
     const expectedY =
       kept * (from.lat - points[station].lat) * METRES_PER_DEGREE_LAT;
     const room = direction > 0 ? points.length - 1 - station : station;
-    const best = { stations: 0, cost: Infinity };
+    const costs: number[] = [];
     for (
       let stations = 0;
       stations <= Math.min(room, maxStations);
@@ -63,15 +62,12 @@ export function judgeStride(line: Stations, from: Fix, to: Fix): StrideJudge {
       const misfit =
         ((x - expectedX) ** 2 + (y - expectedY) ** 2) / (2 * variance);
       const hurry = Math.max(0, (stations - 1) * spacingM - movedM) / movedM;
-      const cost =
+      costs.push(
         Math.min(MAX_MISFIT, Math.max(0, misfit - FREE_MISFIT)) +
-        hurry +
-        (x * x + y * y) * PULL_PER_M2;
-      if (cost < best.cost) {
-        best.stations = stations;
-        best.cost = cost;
-      }
+          hurry * HURRY_COST +
+          (x * x + y * y) * PULL_PER_M2,
+      );
     }
-    return best;
+    return costs;
   };
 }

@@ -6,7 +6,7 @@ import {
   type MeasuredLine,
 } from '../../geo/index.ts';
 import { createPointGrid } from './pointGrid.ts';
-import { splitAtGaps } from './trailShape.ts';
+import { shapeTrail, splitAtGaps } from './trailShape.ts';
 
 const SAMPLE_M = 4;
 /** Room for the GPS error of the walk and of a recorded trail together. */
@@ -17,8 +17,6 @@ const CORRIDOR_M = 20;
  * leaves the trail has to come back within about 10 m of the same place.
  */
 const PIECE_SAMPLES = 32 / SAMPLE_M;
-/** Nobody knows which way a longer hop went. */
-const MAX_HOP_M = 60;
 const END_SLACK_M = 8;
 const MIN_WALKED_SHARE = 0.7;
 
@@ -30,11 +28,10 @@ function sample(line: MeasuredLine, marginM = 0): LatLng[] {
   );
 }
 
+/** Nobody knows which way the walker went while the signal was lost. */
 function splitAtLostSignal(line: readonly LatLng[]): LatLng[][] {
-  const gaps = [...line.keys()].filter(
-    index => distanceM(line[index], line[index + 1] ?? line[index]) > MAX_HOP_M,
-  );
-  return splitAtGaps(line, gaps);
+  const { points, gaps } = shapeTrail([line], null);
+  return splitAtGaps(points, gaps);
 }
 
 /** The parts of the walk that stay in the trail's corridor, longest first. */

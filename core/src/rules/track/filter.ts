@@ -1,12 +1,12 @@
 import type { Fix } from '../../contract/walks.ts';
 import { distanceM } from '../../geo/index.ts';
 import { MAX_FIX_ACCURACY_M, MAX_WALKING_SPEED_MPS } from '../limits.ts';
+import type { TrackPoint } from './pen.ts';
 import {
   extendStroke,
   finishStroke,
   startStroke,
   type Stroke,
-  type TrackPoint,
 } from './stroke.ts';
 
 /** The receiver's clock and the phone's differ a little. */

@@ -1,5 +1,5 @@
 export * from './coverage.ts';
 export * from './filter.ts';
 export * from './measure.ts';
-export type { TrackPoint } from './stroke.ts';
+export type { TrackPoint } from './pen.ts';
 export * from './trailShape.ts';

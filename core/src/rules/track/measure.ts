@@ -8,7 +8,7 @@ import {
   type TrackChange,
   type TrackState,
 } from './filter.ts';
-import type { TrackPoint } from './stroke.ts';
+import type { TrackPoint } from './pen.ts';
 
 /** Whole numbers, rounded once. */
 export interface TrackTotals {

@@ -1,33 +1,30 @@
 import type { Fix } from '../../contract/walks.ts';
-import {
-  boundsOf,
-  cornersOf,
-  distanceM,
-  type LatLng,
-} from '../../geo/index.ts';
+import { boundsOf, cornersOf, distanceM } from '../../geo/index.ts';
+import { liftPen, movePen, type Pen, type TrackPoint } from './pen.ts';
 
 const REST_WINDOW_MS = 15_000;
 const REST_BOX_M = 10;
-const MIN_HOP_M = 2;
+/** A slow hairpin on a ramp looks like a rest, but not for this long. */
+const MIN_REST_MS = 35_000;
+/** It takes more to end a long rest than to begin one. */
+const LONG_REST_MS = 60_000;
+const LONG_REST_BOX_M = 12;
 /** Further than drift goes, so a very slow walk or sparse fixes still draw a line. */
-const MIN_HOP_AT_REST_M = 18;
+const BEYOND_DRIFT_M = 18;
 /** Bounds the window, however fast fixes arrive. */
-const MIN_SAMPLE_GAP_MS = 500;
-
-export interface TrackPoint extends LatLng {
-  startsLine: boolean;
-}
+const MIN_SAMPLE_GAP_MS = 800;
 
 /** One unbroken line in the making, from which rests are left out. */
-export interface Stroke {
+export interface Stroke extends Pen {
   newest: Fix;
   fixCount: number;
   /** The fixes that await a verdict, after those that they are judged against. */
   recent: Fix[];
   waitingCount: number;
-  /** The last point kept. */
-  tip: LatLng;
-  lengthM: number;
+  /** The time of the last fix that was judged to be moving. */
+  movingAtMs: number;
+  /** The fixes since then, until they prove to be a rest. */
+  lull: Fix[];
 }
 
 export interface StrokeStep {
@@ -41,26 +38,34 @@ export function startStroke(fix: Fix): Stroke {
     fixCount: 1,
     recent: [fix],
     waitingCount: 0,
+    movingAtMs: fix.timeMs,
+    lull: [],
     tip: { lat: fix.lat, lng: fix.lng },
+    straight: [],
     lengthM: 0,
   };
 }
 
-function isAtRest(fix: Fix, recent: Fix[]): boolean {
+/** The diagonal of the box that holds the fixes on either side of this one. */
+function spreadM(fix: Fix, recent: Fix[]): number {
   const around = recent.filter(
     ({ timeMs }) => Math.abs(timeMs - fix.timeMs) <= REST_WINDOW_MS,
   );
-  return distanceM(...cornersOf(boundsOf(around))) < REST_BOX_M;
+  return distanceM(...cornersOf(boundsOf(around)));
 }
 
-function drawTo({ stroke, settled }: StrokeStep, { lat, lng }: LatLng): void {
-  // The first point waits for a second, so a lone bad fix is never drawn.
-  if (stroke.lengthM === 0) {
-    settled.push({ ...stroke.tip, startsLine: true });
+function judge({ stroke, settled }: StrokeStep, fix: Fix): void {
+  const stillMs = fix.timeMs - stroke.movingAtMs;
+  const boxM = stillMs >= LONG_REST_MS ? LONG_REST_BOX_M : REST_BOX_M;
+  const lull = stillMs >= MIN_REST_MS ? [fix] : [...stroke.lull, fix];
+  const moving =
+    spreadM(fix, stroke.recent) >= boxM ||
+    distanceM(stroke.straight.at(-1) ?? stroke.tip, fix) > BEYOND_DRIFT_M;
+  if (moving) {
+    lull.forEach(point => movePen(stroke, point, settled));
+    stroke.movingAtMs = fix.timeMs;
   }
-  settled.push({ lat, lng, startsLine: false });
-  stroke.lengthM += distanceM(stroke.tip, { lat, lng });
-  stroke.tip = { lat, lng };
+  stroke.lull = moving ? [] : lull;
 }
 
 /** Judges the waiting fixes up to a time. Changes the draft that it is given. */
@@ -71,13 +76,7 @@ function settle(draft: Stroke, untilMs: number): StrokeStep {
     if (fix.timeMs > untilMs) {
       break;
     }
-    const hopM = distanceM(draft.tip, fix);
-    if (
-      hopM >= MIN_HOP_AT_REST_M ||
-      (hopM >= MIN_HOP_M && !isAtRest(fix, draft.recent))
-    ) {
-      drawTo(step, fix);
-    }
+    judge(step, fix);
   }
   return step;
 }
@@ -98,9 +97,6 @@ export function extendStroke(stroke: Stroke, fix: Fix): StrokeStep {
 
 export function finishStroke(stroke: Stroke): StrokeStep {
   const step = settle({ ...stroke }, Infinity);
-  const { tip, newest, lengthM } = step.stroke;
-  if (distanceM(tip, newest) > (lengthM > 0 ? 0 : MIN_HOP_M)) {
-    drawTo(step, newest);
-  }
+  liftPen(step.stroke, stroke.newest, step.settled);
   return step;
 }
