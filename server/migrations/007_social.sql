@@ -1,5 +1,34 @@
 -- Up Migration
 
+-- A hidden account is excluded from search, and cannot post, review or add friends.
+ALTER TABLE account ADD hidden boolean NOT NULL DEFAULT false;
+
+-- Every suffix of every nickname_key, which turns a substring search into an index range scan.
+CREATE TABLE nickname_suffix (
+  is_full_key boolean,
+  suffix text COLLATE "C",
+  user_id uuid,
+  PRIMARY KEY (is_full_key, suffix, user_id)
+);
+
+CREATE FUNCTION index_nickname() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  FOR start_index IN 1 .. coalesce(length(OLD.nickname_key), 0) LOOP
+    DELETE FROM nickname_suffix
+    WHERE (is_full_key, suffix, user_id) = (start_index = 1, substr(OLD.nickname_key, start_index), OLD.id);
+  END LOOP;
+  INSERT INTO nickname_suffix
+  SELECT start_index = 1, substr(NEW.nickname_key, start_index), NEW.id
+  FROM generate_series(1, length(NEW.nickname_key)) start_index;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER index_nickname AFTER INSERT OR DELETE ON account
+FOR EACH ROW EXECUTE FUNCTION index_nickname();
+CREATE TRIGGER index_changed_nickname AFTER UPDATE ON account
+FOR EACH ROW WHEN (OLD.nickname_key IS DISTINCT FROM NEW.nickname_key)
+EXECUTE FUNCTION index_nickname();
+
 CREATE TABLE friendship (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   requester_id uuid NOT NULL REFERENCES account ON DELETE CASCADE,
@@ -10,8 +39,8 @@ CREATE TABLE friendship (
 );
 CREATE UNIQUE INDEX one_friendship_per_pair
 ON friendship (least(requester_id, addressee_id), greatest(requester_id, addressee_id));
-CREATE INDEX ON friendship (requester_id);
-CREATE INDEX ON friendship (addressee_id);
+CREATE INDEX ON friendship (requester_id, status);
+CREATE INDEX ON friendship (addressee_id, status);
 
 -- Each accepted friendship from both sides, so that one index scan lists a person's friends.
 CREATE TABLE friend (
@@ -82,8 +111,9 @@ CREATE TABLE post (
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX ON post (created_at, id);
-CREATE INDEX ON post (user_id);
+CREATE INDEX ON post (created_at, id) WHERE audience = 'public';
+CREATE INDEX ON post (user_id, audience, created_at, id);
+CREATE INDEX ON post (trail_id);
 CREATE INDEX ON post (walk_id) WHERE walk_id IS NOT NULL;
 
 CREATE TRIGGER remember_deleted_id AFTER DELETE ON post
@@ -98,9 +128,35 @@ CREATE TABLE post_like (
 );
 CREATE INDEX ON post_like (user_id);
 
+CREATE FUNCTION count_likes() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE post SET like_count = like_count + CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END
+  WHERE id = coalesce(NEW.post_id, OLD.post_id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER count_likes AFTER INSERT OR DELETE ON post_like
+FOR EACH ROW EXECUTE FUNCTION count_likes();
+
+CREATE TABLE badge (
+  code text PRIMARY KEY,
+  title text NOT NULL,
+  rule jsonb NOT NULL
+);
+
+INSERT INTO badge VALUES
+  ('firstWalk', 'First walk', '{"metric": "walks", "threshold": 1}'),
+  ('distance5km', '5 km walked', '{"metric": "distanceM", "threshold": 5000}'),
+  ('distance20km', '20 km walked', '{"metric": "distanceM", "threshold": 20000}'),
+  ('distance50km', '50 km walked', '{"metric": "distanceM", "threshold": 50000}'),
+  ('streak7days', '7-day streak', '{"metric": "streakDays", "threshold": 7}'),
+  ('firstTrail', 'First trail published', '{"metric": "publishedTrails", "threshold": 1}'),
+  ('pins10', '10 pins', '{"metric": "pins", "threshold": 10}'),
+  ('confirmations10', '10 pin confirmations', '{"metric": "confirmedPins", "threshold": 10}');
+
 CREATE TABLE user_badge (
   user_id uuid REFERENCES account ON DELETE CASCADE,
-  badge_code text,
+  badge_code text REFERENCES badge,
   -- The walk, trail, pin or comment that earned it.
   cause_id uuid NOT NULL,
   earned_at timestamptz(3) NOT NULL DEFAULT now(),
@@ -116,3 +172,18 @@ CREATE TABLE push_token (
 );
 CREATE INDEX ON push_token (user_id);
 CREATE INDEX ON push_token (session_id);
+
+CREATE TABLE report (
+  id uuid PRIMARY KEY,
+  reporter_id uuid REFERENCES account ON DELETE SET NULL,
+  target text NOT NULL CHECK (target IN ('trail', 'pin', 'comment', 'post', 'review', 'user')),
+  target_id uuid NOT NULL,
+  author_id uuid REFERENCES account ON DELETE CASCADE,
+  -- A snapshot of the target's text, which its author can still edit.
+  reported_text text NOT NULL,
+  reason text NOT NULL,
+  note text NOT NULL,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX ON report (reporter_id);
+CREATE INDEX ON report (author_id);

@@ -1,11 +1,11 @@
 import type { CheckedInput } from '@evenway/core';
-import { Refusal } from '../lib/refusal.ts';
-import { searchKey } from '../lib/text.ts';
+import { FieldRefusal, Refusal } from '../lib/refusal.ts';
 import { USER_COLUMNS, type UserRow } from './accounts.ts';
 import { violates, type Queryable } from './database.ts';
+import { toNicknameKey } from './people.ts';
 
 type ProfileChange = Omit<CheckedInput<'updateMe'>, 'avatarUrl'> & {
-  /** The name of a photo; null takes the avatar away. */
+  /** A photo's file name; null removes the avatar. */
   avatar?: string | null;
 };
 
@@ -24,11 +24,14 @@ export async function updateProfile(
   userId: string,
   { nickname, mobilityProfile, notifications, avatar }: ProfileChange,
 ): Promise<UserRow | undefined> {
+  if (nickname && !toNicknameKey(nickname)) {
+    throw new FieldRefusal('nickname', 'characters');
+  }
   try {
     return await db.row(UPDATE_PROFILE, [
       userId,
       nickname,
-      nickname && searchKey(nickname),
+      nickname && toNicknameKey(nickname),
       mobilityProfile,
       notifications,
       avatar !== undefined,
@@ -39,4 +42,48 @@ export async function updateProfile(
       ? new Refusal('nicknameTaken')
       : error;
   }
+}
+
+function findAccountStatus(
+  db: Queryable,
+  userId: string,
+): Promise<{ hasNickname: boolean; hidden: boolean } | undefined> {
+  return db.row(
+    'SELECT nickname IS NOT NULL AS "hasNickname", hidden FROM account WHERE id = $1',
+    [userId],
+  );
+}
+
+export async function requireUnhiddenAccount(
+  db: Queryable,
+  userId: string,
+): Promise<void> {
+  if ((await findAccountStatus(db, userId))?.hidden) {
+    throw new Refusal('accountHidden');
+  }
+}
+
+/** Guards writes that show the nickname to other users: throws if it is unset or the account is hidden. */
+export async function requirePublicProfile(
+  db: Queryable,
+  userId: string,
+): Promise<void> {
+  const status = await findAccountStatus(db, userId);
+  if (!status?.hasNickname || status.hidden) {
+    throw new Refusal(status?.hidden ? 'accountHidden' : 'nicknameNeeded');
+  }
+}
+
+/** Stores one token per session. A known `token` is reassigned to the session that registers it. */
+export async function savePushToken(
+  db: Queryable,
+  session: { userId: string; sessionId: string },
+  { token, platform }: CheckedInput<'registerPushToken'>,
+): Promise<void> {
+  await db.run(
+    `WITH replaced AS (DELETE FROM push_token WHERE session_id = $2 AND token <> $3)
+     INSERT INTO push_token (user_id, session_id, token, platform) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (token) DO UPDATE SET user_id = $1, session_id = $2, platform = $4`,
+    [session.userId, session.sessionId, token, platform],
+  );
 }

@@ -1,17 +1,30 @@
+import { dateInZone } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import { toUser } from '../db/accounts.ts';
+import { streamAccountExport } from '../db/dataExport.ts';
 import { attachPhotos } from '../db/photos.ts';
-import { updateProfile } from '../db/profiles.ts';
+import {
+  requireUnhiddenAccount,
+  savePushToken,
+  updateProfile,
+} from '../db/profiles.ts';
 import { photoNameIn } from '../lib/media.ts';
 import { found } from '../lib/refusal.ts';
+import { deleteAccount } from '../services/accountDeletion.ts';
 import { removeReleasedPhotos } from '../services/photos.ts';
+import { getProgress } from '../services/progress.ts';
 import type { TopicHandlers } from './handlers.ts';
 
-export function meHandlers(context: AppContext): Partial<TopicHandlers<'me'>> {
-  const { db, media } = context;
+export function meHandlers(context: AppContext): TopicHandlers<'me'> {
+  const { db, media, now, settings } = context;
   return {
+    me: (_input, { userId }) => getProgress(context, userId),
+
     async updateMe({ avatarUrl, ...change }, { userId }) {
       const avatar = avatarUrl && photoNameIn(avatarUrl);
+      if (change.nickname || avatar) {
+        await requireUnhiddenAccount(db, userId);
+      }
       const user = await db.transaction(async tx => {
         const updated = await updateProfile(tx, userId, { ...change, avatar });
         if (avatar !== undefined) {
@@ -23,6 +36,25 @@ export function meHandlers(context: AppContext): Partial<TopicHandlers<'me'>> {
         await removeReleasedPhotos(context);
       }
       return { user: toUser(user, media) };
+    },
+
+    async deleteMe(_input, { userId }) {
+      await deleteAccount(context, userId);
+      return {};
+    },
+
+    async exportMe(_input, { userId }) {
+      const { user } = await getProgress(context, userId);
+      return {
+        fileName: `evenway-${dateInZone(now(), settings.cityTimeZone)}.json`,
+        contentType: 'application/json',
+        text: streamAccountExport(db, media, user),
+      };
+    },
+
+    async registerPushToken(token, session) {
+      await savePushToken(db, session, token);
+      return {};
     },
   };
 }

@@ -4,8 +4,8 @@ import type { BadgeCode, BadgeMetric } from '../../contract/vocabulary.ts';
 /** A row of the server's badge table. */
 export type BadgeRule = Pick<Badge, 'code' | 'metric' | 'threshold'>;
 
-/** A metric left out has not been measured, and earns nothing. */
-export type BadgeMeasures = Partial<Record<BadgeMetric, number>>;
+/** A null or omitted metric was not computed and counts as 0. */
+export type BadgeMeasures = Partial<Record<BadgeMetric, number | null>>;
 
 function measureOf({ metric }: BadgeRule, measures: BadgeMeasures): number {
   return measures[metric] ?? 0;
