@@ -1,8 +1,42 @@
 import type { AppContext } from '../context.ts';
+import { isTrailVisible } from '../db/access.ts';
+import { toPage } from '../db/paging.ts';
+import { requirePublicProfile } from '../db/profiles.ts';
+import { deleteOwnReview, listReviews, saveReview } from '../db/reviews.ts';
+import { found, Refusal } from '../lib/refusal.ts';
 import type { TopicHandlers } from './handlers.ts';
 
-export function reviewHandlers(
-  _context: AppContext,
-): Partial<TopicHandlers<'reviews'>> {
-  return {};
+export function reviewHandlers({
+  db,
+  now,
+}: AppContext): TopicHandlers<'reviews'> {
+  return {
+    async reviews(page, { userId }) {
+      const rows = await listReviews(db, userId, page);
+      if (
+        rows.length === 0 &&
+        !(await isTrailVisible(db, userId, page.trailId))
+      ) {
+        throw new Refusal('notFound');
+      }
+      const { items, nextCursor } = toPage(rows, row => [
+        row.createdAt,
+        row.id,
+      ]);
+      return { reviews: items, nextCursor };
+    },
+
+    async reviewTrail(review, { userId }) {
+      await requirePublicProfile(db, userId);
+      return {
+        review: found(await saveReview(db, userId, review, new Date(now()))),
+      };
+    },
+
+    // No visibility check: authors can delete a review after losing access to its trail.
+    async deleteReview({ trailId }, { userId }) {
+      await deleteOwnReview(db, userId, trailId);
+      return {};
+    },
+  };
 }

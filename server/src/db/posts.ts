@@ -1,0 +1,180 @@
+import type { Audience, CheckedInput, Post, Visibility } from '@evenway/core';
+import type { Media } from '../lib/media.ts';
+import { canSeeTrail, friendIds, notBlocked } from './access.ts';
+import type { Queryable } from './database.ts';
+import { PAGE_LIMIT, readCursor } from './paging.ts';
+import { buildPersonColumns, toPerson, type PersonRow } from './people.ts';
+import {
+  toTrailSummary,
+  trailSummaryColumns,
+  type TrailSummaryRow,
+} from './trailSummaries.ts';
+
+interface PostRow extends PersonRow, TrailSummaryRow {
+  id: string;
+  walk: Post['walk'];
+  caption: string;
+  rating: number | null;
+  audience: Audience;
+  likeCount: number;
+  liked: boolean;
+  createdAt: string;
+}
+
+const VIEWER_AND_FRIENDS = `(${friendIds('$1')} || $1::uuid)`;
+
+/**
+ * The posts `p` that the viewer `$1` may see, with their trails `t`. OFFSET 0
+ * keeps the planner from starting at the trails or the accounts.
+ */
+export const VISIBLE_POSTS = `
+  post p, LATERAL (SELECT * FROM trail t WHERE t.id = p.trail_id AND ${canSeeTrail('t', '$1')} OFFSET 0) t
+  WHERE NOT p.hidden AND (
+    p.audience = 'public' AND ${notBlocked('p.user_id', '$1')} OR p.user_id = ANY ${VIEWER_AND_FRIENDS})`;
+
+const buildPostQuery = (id: string): string => `
+  SELECT p.id, ${buildPersonColumns('a')}, p.caption, p.rating, p.audience,
+    p.like_count AS "likeCount", iso_time(p.created_at) AS "createdAt",
+    p.like_count > 0 AND EXISTS (SELECT FROM post_like WHERE post_id = p.id AND user_id = $1 OFFSET 0) AS liked,
+    (SELECT json_build_object('distanceM', distance_m, 'durationS', duration_s)
+      FROM walk WHERE id = p.walk_id) AS walk,
+    ${trailSummaryColumns('t', '$1')}
+  FROM account a, ${VISIBLE_POSTS} AND p.id = ${id} AND a.id = p.user_id`;
+
+// A single scan by time would read and discard strangers' friends-only posts. Instead, one page
+// of public posts bounds the time range of an index scan per friend.
+const FEED = `
+  WITH public_page AS (
+    SELECT p.created_at, p.id FROM ${VISIBLE_POSTS}
+      AND p.audience = 'public' AND (p.created_at, p.id) < ($2, $3)
+    ORDER BY p.created_at DESC, p.id DESC LIMIT ${PAGE_LIMIT}
+  ), candidate AS (
+    TABLE public_page UNION ALL
+    SELECT created_at, id FROM post
+    WHERE user_id = ANY ${VIEWER_AND_FRIENDS} AND audience = 'friends'
+      AND created_at <= $2 AND (created_at < $2 OR id < $3)
+      AND created_at >= coalesce((SELECT min(created_at) FROM public_page HAVING count(*) = ${PAGE_LIMIT}), '-infinity')
+    ORDER BY created_at DESC, id DESC
+  )
+  SELECT visible_post.* FROM candidate, LATERAL (${buildPostQuery('candidate.id')} OFFSET 0) visible_post
+  ORDER BY candidate.created_at DESC, candidate.id DESC LIMIT ${PAGE_LIMIT}`;
+
+const POST_BY_ID = buildPostQuery('$2');
+
+export function toPost(row: PostRow, media: Media): Post {
+  const { userId, nickname, avatarUrl } = toPerson(row, media);
+  return {
+    id: row.id,
+    userId,
+    nickname,
+    avatarUrl,
+    trailId: row.t_id,
+    trail: toTrailSummary(row),
+    walk: row.walk,
+    caption: row.caption,
+    rating: row.rating,
+    audience: row.audience,
+    likeCount: row.likeCount,
+    liked: row.liked,
+    createdAt: row.createdAt,
+  };
+}
+
+export function listFeed(
+  db: Queryable,
+  viewerId: string,
+  cursor: string | undefined,
+): Promise<PostRow[]> {
+  return db.rows(FEED, [viewerId, ...readCursor(cursor)]);
+}
+
+export function findPost(
+  db: Queryable,
+  viewerId: string,
+  postId: string,
+): Promise<PostRow | undefined> {
+  return db.row(POST_BY_ID, [viewerId, postId]);
+}
+
+export async function findPostAuthorId(
+  db: Queryable,
+  postId: string,
+): Promise<string | undefined> {
+  const post = await db.row<{ authorId: string }>(
+    'SELECT user_id AS "authorId" FROM post WHERE id = $1',
+    [postId],
+  );
+  return post?.authorId;
+}
+
+/** Undefined if `trailId` is not visible to the author, or `walkId` is not their finished walk. */
+export function findTrailToShare(
+  db: Queryable,
+  authorId: string,
+  { trailId, walkId }: CheckedInput<'createPost'>,
+): Promise<{ ownerId: string | null; visibility: Visibility } | undefined> {
+  return db.row(
+    `SELECT owner_id AS "ownerId", visibility FROM trail t
+     WHERE id = $2 AND ${canSeeTrail('t', '$1')} AND ($3::uuid IS NULL OR EXISTS (
+       SELECT FROM walk WHERE id = $3 AND user_id = $1 AND status = 'finished'))`,
+    [authorId, trailId, walkId],
+  );
+}
+
+export async function insertPost(
+  db: Queryable,
+  authorId: string,
+  post: CheckedInput<'createPost'>,
+  now: Date,
+): Promise<void> {
+  await db.run(
+    `INSERT INTO post (user_id, id, trail_id, walk_id, caption, audience, created_at, rating)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, coalesce($8, (
+       SELECT rating FROM review WHERE $9 AND user_id = $1 AND trail_id = $3 AND NOT hidden)))
+     ON CONFLICT DO NOTHING`,
+    [
+      authorId,
+      post.id,
+      post.trailId,
+      post.walkId,
+      post.caption,
+      post.audience,
+      now,
+      post.rating,
+      post.rating === undefined,
+    ],
+  );
+}
+
+/** Returns true if the post is now deleted, including by an earlier request. */
+export async function deleteOwnPost(
+  db: Queryable,
+  authorId: string,
+  postId: string,
+): Promise<boolean> {
+  await db.run('DELETE FROM post WHERE id = $2 AND user_id = $1', [
+    authorId,
+    postId,
+  ]);
+  return (await db.run('SELECT FROM deleted_id WHERE id = $1', [postId])) > 0;
+}
+
+const LIKE = `INSERT INTO post_like (post_id, user_id)
+  SELECT p.id, $1 FROM ${VISIBLE_POSTS} AND p.id = $2 ON CONFLICT DO NOTHING`;
+const UNLIKE = 'DELETE FROM post_like WHERE user_id = $1 AND post_id = $2';
+const LIKE_COUNT = `SELECT p.like_count AS "likeCount" FROM ${VISIBLE_POSTS} AND p.id = $2`;
+
+/** Returns the new count, or undefined if the post is not visible to the viewer. */
+export async function setLike(
+  db: Queryable,
+  viewerId: string,
+  postId: string,
+  liked: boolean,
+): Promise<Pick<Post, 'likeCount' | 'liked'> | undefined> {
+  await db.run(liked ? LIKE : UNLIKE, [viewerId, postId]);
+  const post = await db.row<{ likeCount: number }>(LIKE_COUNT, [
+    viewerId,
+    postId,
+  ]);
+  return post && { likeCount: post.likeCount, liked };
+}
