@@ -30,6 +30,12 @@ export const common = {
     'The file couldn’t be saved. Check that the phone has room, and try again.',
   loadFailed: 'This didn’t load',
   gone: 'Not available',
+  photo: {
+    camera: 'Take photo',
+    library: 'Choose photo',
+    denied: 'Evenway isn’t allowed to use the camera or your photos.',
+    failed: 'That photo couldn’t be opened. Try another.',
+  },
   leave: {
     title: 'Leave without saving?',
     message: 'What you entered here will be lost.',

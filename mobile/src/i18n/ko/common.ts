@@ -31,6 +31,12 @@ export const common = {
     '파일을 저장하지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
   loadFailed: '불러오지 못했어요',
   gone: '볼 수 없는 내용이에요',
+  photo: {
+    camera: '사진 찍기',
+    library: '사진 고르기',
+    denied: '카메라나 사진을 사용할 권한이 없어요.',
+    failed: '사진을 열지 못했어요. 다른 사진을 골라 주세요.',
+  },
   leave: {
     title: '저장하지 않고 나갈까요?',
     message: '입력한 내용이 사라져요.',
