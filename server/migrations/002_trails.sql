@@ -35,6 +35,9 @@ CREATE TABLE trail (
   bench_count int NOT NULL DEFAULT 0,
   rating_sum int NOT NULL DEFAULT 0,
   rating_count int NOT NULL DEFAULT 0,
+  shown_tags text[] GENERATED ALWAYS AS (tags
+    || CASE WHEN toilet_count > 0 THEN ARRAY['toilet'] END
+    || CASE WHEN bench_count > 0 THEN ARRAY['bench'] END) STORED,
   -- {mobility profile: {people, lastAt}}
   completions jsonb NOT NULL DEFAULT '{}',
 
@@ -85,6 +88,7 @@ CREATE TABLE saved_trail (
   saved_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (user_id, trail_id)
 );
+CREATE INDEX ON saved_trail (trail_id);
 
 CREATE FUNCTION copy_step_free() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

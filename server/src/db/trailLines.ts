@@ -69,6 +69,11 @@ export async function lockTrailLinks(tx: Queryable): Promise<void> {
   await tx.run('SELECT pg_advisory_xact_lock(trail_links_lock())');
 }
 
+/** Blocks writes to trail lines until the transaction ends. */
+export async function lockTrailLinksShared(tx: Queryable): Promise<void> {
+  await tx.run('SELECT pg_advisory_xact_lock_shared(trail_links_lock())');
+}
+
 export async function linkPins(
   tx: Queryable,
   trailIds: string[],

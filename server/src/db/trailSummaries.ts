@@ -10,6 +10,11 @@ import {
   type TrailSummary,
 } from '@evenway/core';
 
+interface Completions {
+  people: number;
+  lastAt: string;
+}
+
 /** Read it only through the functions below. */
 export interface TrailSummaryRow {
   t_profile: MobilityProfile | null;
@@ -24,11 +29,9 @@ export interface TrailSummaryRow {
   t_blocking: number;
   t_steps: number;
   t_warnings: number;
-  t_toilets: number;
-  t_benches: number;
   t_rating_sum: number;
   t_ratings: number;
-  t_completions: Partial<Record<MobilityProfile, { people: number }>> | null;
+  t_completions: Partial<Record<MobilityProfile, Completions>> | null;
   t_grade: CityGrade | null;
   t_slope: Slope | null;
 }
@@ -41,11 +44,10 @@ export function profileOf(viewer: string): string {
 /** The columns of a `TrailSummaryRow`. Their prefix keeps them apart from a query's own. */
 export function trailSummaryColumns(t: string, viewer: string): string {
   return `${profileOf(viewer)} AS t_profile,
-    ${t}.id AS t_id, ${t}.name AS t_name, ${t}.origin AS t_origin, ${t}.tags::text AS t_tags,
+    ${t}.id AS t_id, ${t}.name AS t_name, ${t}.origin AS t_origin, ${t}.shown_tags::text AS t_tags,
     ${t}.length_m AS t_length, ${t}.gap_count AS t_gaps, ${t}.outline AS t_outline,
     ${t}.open_pin_count AS t_pins, ${t}.blocking_pin_count AS t_blocking,
     ${t}.steps_count AS t_steps, ${t}.warning_count AS t_warnings,
-    ${t}.toilet_count AS t_toilets, ${t}.bench_count AS t_benches,
     ${t}.rating_sum AS t_rating_sum, ${t}.rating_count AS t_ratings,
     nullif(${t}.completions, '{}') AS t_completions,
     ${t}.city_grade AS t_grade, ${t}.slope AS t_slope`;
@@ -54,6 +56,13 @@ export function trailSummaryColumns(t: string, viewer: string): string {
 /** The account may be deleted while its request runs; the strictest profile is then the safe one. */
 export function viewerProfile(row: TrailSummaryRow): MobilityProfile {
   return row.t_profile ?? 'wheelchair';
+}
+
+/** Returns the completions by users with the viewer's mobility profile. */
+export function getViewerCompletions(
+  row: TrailSummaryRow,
+): Completions | undefined {
+  return row.t_completions?.[viewerProfile(row)];
 }
 
 export function toTrailEvidence(row: TrailSummaryRow): TrailEvidence {
@@ -67,7 +76,7 @@ export function toTrailEvidence(row: TrailSummaryRow): TrailEvidence {
     blockingPinCount: row.t_blocking,
     stepsCount: row.t_steps,
     cityWarningCount: row.t_warnings,
-    completionCount: row.t_completions?.[viewerProfile(row)]?.people ?? 0,
+    completionCount: getViewerCompletions(row)?.people ?? 0,
   };
 }
 
@@ -77,12 +86,7 @@ export function toTrailSummary(row: TrailSummaryRow): TrailSummary {
     id: row.t_id,
     name: row.t_name,
     source: row.t_origin === 'city' ? 'public' : 'user',
-    tags: TRAIL_TAGS.filter(
-      tag =>
-        row.t_tags.includes(tag) ||
-        (tag === 'toilet' && row.t_toilets > 0) ||
-        (tag === 'bench' && row.t_benches > 0),
-    ),
+    tags: TRAIL_TAGS.filter(tag => row.t_tags.includes(tag)),
     lengthM: row.t_length,
     estMinutes: estimateMinutes(row.t_length, profile),
     openPinCount: row.t_pins,

@@ -1,8 +1,109 @@
+import type { CallReply } from '@evenway/core';
 import type { AppContext } from '../context.ts';
+import {
+  findOriginalLines,
+  findTrailRecord,
+  listOwnTrails,
+} from '../db/ownTrails.ts';
+import {
+  addSavedTrail,
+  listSavedTrails,
+  removeSavedTrail,
+} from '../db/savedTrails.ts';
+import { findTrailDetail } from '../db/trailDetail.ts';
+import { findNearbyTrails, findTrailsInView } from '../db/trailSearch.ts';
+import { found, Refusal } from '../lib/refusal.ts';
+import { awardBadges } from '../services/badges.ts';
+import { createTrail, updateTrail, removeTrail } from '../services/trails.ts';
 import type { TopicHandlers } from './handlers.ts';
 
-export function trailHandlers(
-  _context: AppContext,
-): Partial<TopicHandlers<'trails'>> {
-  return {};
+export function trailHandlers(context: AppContext): TopicHandlers<'trails'> {
+  const { db, cityTrails } = context;
+
+  async function buildWriteReply(
+    userId: string,
+    trailId: string,
+    published: boolean,
+  ): Promise<CallReply<'createTrail'>> {
+    const { trail } = found(
+      await findTrailDetail(context, userId, trailId),
+    ).detail;
+    const newBadges = published
+      ? await awardBadges(context, userId, ['publishedTrails'], trailId)
+      : [];
+    return { trail, newBadges };
+  }
+
+  return {
+    async nearbyTrails(search, { userId }) {
+      const status = await cityTrails.ensureFresh();
+      return {
+        trails: await findNearbyTrails(db, userId, search),
+        cityTrails: status,
+      };
+    },
+
+    async trailsInView(search, { userId }) {
+      const status = await cityTrails.ensureFresh();
+      return {
+        ...(await findTrailsInView(db, userId, search)),
+        cityTrails: status,
+      };
+    },
+
+    async trail({ trailId }, { userId }) {
+      const { detail, detailsPending } = found(
+        await findTrailDetail(context, userId, trailId),
+      );
+      if (!detailsPending) {
+        return detail;
+      }
+      await cityTrails.completeDetails(trailId);
+      return found(await findTrailDetail(context, userId, trailId)).detail;
+    },
+
+    async createTrail(input, { userId }) {
+      await createTrail(context, userId, input);
+      return buildWriteReply(userId, input.id, input.visibility !== 'private');
+    },
+
+    async trailOriginal({ trailId }, { userId }) {
+      const trail = await findTrailRecord(db, userId, trailId);
+      if (!trail?.visible || trail.ownerId !== userId) {
+        throw new Refusal('notFound');
+      }
+      const { form, origin } = trail;
+      return {
+        form,
+        origin,
+        lines: found(await findOriginalLines(db, trailId)),
+      };
+    },
+
+    async updateTrail(change, { userId }) {
+      const { published } = await updateTrail(context, userId, change);
+      return buildWriteReply(userId, change.trailId, published);
+    },
+
+    async deleteTrail({ trailId }, { userId }) {
+      await removeTrail(context, userId, trailId);
+      return {};
+    },
+
+    myTrails: ({ cursor }, { userId }) => listOwnTrails(db, userId, cursor),
+
+    savedTrails: async (_input, { userId }) => ({
+      trails: await listSavedTrails(db, userId),
+    }),
+
+    async saveTrail({ trailId }, { userId }) {
+      await addSavedTrail(db, userId, trailId);
+      return {};
+    },
+
+    async unsaveTrail({ trailId }, { userId }) {
+      await removeSavedTrail(db, userId, trailId);
+      return {};
+    },
+  };
 }

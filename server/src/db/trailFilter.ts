@@ -1,0 +1,108 @@
+import {
+  MOBILITY_PROFILES,
+  verdictFor,
+  type TrailEvidence,
+  type TrailFilter,
+} from '@evenway/core';
+import type { Queryable } from './database.ts';
+import {
+  toTrailEvidence,
+  viewerProfile,
+  type TrailSummaryRow,
+} from './trailSummaries.ts';
+
+const HAZARD_COLUMNS = {
+  openPinCount: 'open_pin_count',
+  stepsCount: 'steps_count',
+  cityWarningCount: 'warning_count',
+  gapCount: 'gap_count',
+} satisfies Partial<Record<keyof TrailEvidence, string>>;
+
+const BEST_EVIDENCE: TrailEvidence = {
+  origin: 'recorded',
+  cityGrade: 'good',
+  slope: 'flat',
+  taggedStepFree: true,
+  completionCount: Infinity,
+  openPinCount: 0,
+  blockingPinCount: 0,
+  stepsCount: 0,
+  cityWarningCount: 0,
+  gapCount: 0,
+};
+
+/**
+ * `verdictFor` alone decides verdicts. A hazard that prevents `suits` even with
+ * `BEST_EVIDENCE` prevents it on every trail, so SQL can exclude those rows first.
+ */
+const SUITS_PREFILTER = Object.entries(HAZARD_COLUMNS)
+  .filter(([hazard]) =>
+    MOBILITY_PROFILES.every(
+      profile =>
+        verdictFor(profile, { ...BEST_EVIDENCE, [hazard]: 1 }) !== 'suits',
+    ),
+  )
+  .map(([, column]) => `AND t.${column} = 0`)
+  .join(' ');
+
+/** Multiples of `resultCount` to fetch on successive attempts, until enough rows match the verdict. */
+const OVERFETCH_FACTORS = [4, 40, 400, 1e6];
+
+interface SearchOptions {
+  resultCount: number;
+  /** The statement's own parameters; the filter's are numbered after them. */
+  parameterCount: number;
+  /** `conditions` is empty, or starts with AND and refers to the trail alias `t`. */
+  buildStatement(conditions: string, limit: number): string;
+}
+
+type Search<Row> = (
+  db: Queryable,
+  values: unknown[],
+  filter: TrailFilter,
+) => Promise<Row[]>;
+
+/** Creates a search for the first `resultCount` trails that match a filter, in the statement's order. */
+export function createFilteredSearch<Row extends TrailSummaryRow>({
+  resultCount,
+  parameterCount,
+  buildStatement,
+}: SearchOptions): Search<Row> {
+  const conditions = `AND t.shown_tags @> $${parameterCount + 1}
+    AND t.length_m <= coalesce($${parameterCount + 2}, t.length_m)`;
+  // Hides the conditions' selectivity from the planner, so that it keeps the ordered index scan.
+  const toOpaquePredicate = (sql: string): string =>
+    `AND (true ${sql}) IS DISTINCT FROM false`;
+  const unfilteredSql = buildStatement('', resultCount);
+  const filteredSql = buildStatement(
+    toOpaquePredicate(conditions),
+    resultCount,
+  );
+  const verdictAttempts = OVERFETCH_FACTORS.map(factor => ({
+    limit: resultCount * factor,
+    sql: buildStatement(
+      toOpaquePredicate(`${conditions} ${SUITS_PREFILTER}`),
+      resultCount * factor,
+    ),
+  }));
+
+  return async (db, values, { verdict, tags = [], maxLengthM }) => {
+    const valuesWithFilter = [...values, tags, maxLengthM];
+    if (!verdict) {
+      return tags.length > 0 || maxLengthM
+        ? db.rows(filteredSql, valuesWithFilter)
+        : db.rows(unfilteredSql, values);
+    }
+    let matches: Row[] = [];
+    for (const { limit, sql } of verdictAttempts) {
+      const rows = await db.rows<Row>(sql, valuesWithFilter);
+      matches = rows.filter(
+        row => verdictFor(viewerProfile(row), toTrailEvidence(row)) === verdict,
+      );
+      if (matches.length >= resultCount || rows.length < limit) {
+        break;
+      }
+    }
+    return matches.slice(0, resultCount);
+  };
+}
