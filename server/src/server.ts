@@ -11,8 +11,10 @@ import { createMailer } from './lib/mail.ts';
 import { openMedia } from './lib/media.ts';
 import { listeningUrl, type Settings } from './lib/settings.ts';
 import { createTokenKeys } from './lib/tokens.ts';
+import { startLiveServer, type LiveServer } from './live/liveServer.ts';
 import { openStreetMap } from './map/streetMap.ts';
 import { createCityTrails } from './openData/cityTrails.ts';
+import { startCleanupJob } from './services/cleanup.ts';
 import { startGatekeeper } from './services/gatekeeper.ts';
 import { createRateLimits } from './services/rateLimits.ts';
 
@@ -49,7 +51,9 @@ export async function startServer(
 
   const db = openDatabase(settings.databaseUrl, log);
   const opened: { close(): Promise<void> }[] = [];
+  let liveServer: LiveServer | undefined;
   async function closeAll(): Promise<void> {
+    liveServer?.close();
     await http.drain();
     await Promise.all(opened.map(part => part.close()));
     await db.pool.end();
@@ -77,6 +81,8 @@ export async function startServer(
       gatekeeper: await startGatekeeper(db, keys, listener),
       limits: createRateLimits(db, settings.rateLimitFactor),
     };
+    opened.push(startCleanupJob(context));
+    liveServer = startLiveServer(context, http.server, listener);
     http.serve(createApp(context));
     log.info({ url: http.url, migrations }, 'Evenway is listening');
 
