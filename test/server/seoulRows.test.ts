@@ -122,9 +122,11 @@ test('poor lines, obstacles and short fair pieces are warnings, never trails', (
   );
 });
 
-test('coordinates may be an array, and the parts of a multi-line are not bridged', () => {
+test('coordinates may be an array or text, and the parts of a multi-line are not bridged', () => {
   const line = positions(eastward(0, 200));
   assert.deepEqual(trailWith({ COT_COORD_DATA: line }), trailWith({}));
+  const asText = line.map(position => position.map(String));
+  assert.deepEqual(trailWith({ COT_COORD_DATA: asText }), trailWith({}));
   const parts = [line, positions(eastward(300, 500))];
   const { trails } = build([
     rowWith({ COT_COORD_TYPE: '4', COT_COORD_DATA: parts }),

@@ -48,9 +48,10 @@ const STORE = `
       wheelchair = excluded.wheelchair, outline = excluded.outline,
       surveyed_at = excluded.surveyed_at, shape = excluded.shape
     WHERE l IS DISTINCT FROM excluded
-    RETURNING shape
+    RETURNING id, shape
   )
-  SELECT trail_id AS id FROM trail_landmark JOIN gone ON gone.id = landmark_id
+  SELECT trail_id AS id FROM trail_landmark
+  WHERE landmark_id = ANY (ARRAY(SELECT id FROM gone UNION ALL SELECT id FROM written))
   UNION
   SELECT trail_id FROM written, LATERAL (
     SELECT trail_id FROM trail_line

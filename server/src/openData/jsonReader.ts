@@ -4,6 +4,7 @@ import { readText } from './values.ts';
 export const MAX_PAGES = 500;
 const MAX_DOWNLOAD_MB = 128;
 const REPLY_TIMEOUT_MS = 60_000;
+const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 interface JsonReply {
   status: number;
@@ -28,19 +29,22 @@ function unreachable(error: unknown): ProviderError {
   );
 }
 
-/** Reads the replies of one download, which share one limit on size. */
+/** Creates the reader for one download. Its requests share one size limit and one deadline. */
 export function createJsonReader(signal: AbortSignal): JsonReader {
   let bytesLeft = MAX_DOWNLOAD_MB * 1024 * 1024;
+  const deadline = performance.now() + DOWNLOAD_TIMEOUT_MS;
 
-  async function receive(url: URL): Promise<{ status: number; body: Buffer }> {
-    const timeLimit = new AbortController();
+  async function fetchBody(
+    url: URL,
+  ): Promise<{ status: number; body: Buffer }> {
+    const timeout = new AbortController();
     const timer = setTimeout(
-      () => timeLimit.abort(new ProviderError('The service took too long.')),
-      REPLY_TIMEOUT_MS,
+      () => timeout.abort(new ProviderError('The request timed out.')),
+      Math.min(REPLY_TIMEOUT_MS, deadline - performance.now()),
     );
     try {
       const response = await fetch(url, {
-        signal: AbortSignal.any([signal, timeLimit.signal]),
+        signal: AbortSignal.any([signal, timeout.signal]),
       });
       const chunks: Uint8Array[] = [];
       for await (const chunk of response.body ?? []) {
@@ -59,7 +63,7 @@ export function createJsonReader(signal: AbortSignal): JsonReader {
   }
 
   return async url => {
-    const { status, body } = await receive(url);
+    const { status, body } = await fetchBody(url);
     try {
       const text = new TextDecoder('utf-8', { fatal: true }).decode(body);
       return { status, json: JSON.parse(text) };

@@ -18,3 +18,9 @@ export interface Provider {
 
 /** A failure whose message is safe to log: it holds no address and no key. */
 export class ProviderError extends Error {}
+
+export function toLogFields(error: unknown): object {
+  return error instanceof ProviderError
+    ? { reason: error.message }
+    : { err: error };
+}

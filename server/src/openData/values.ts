@@ -1,4 +1,4 @@
-import { fromPosition, type LatLng } from '@evenway/core';
+import type { LatLng } from '@evenway/core';
 
 const MAX_TEXT_LENGTH = 200;
 // ArcGIS tables spell an empty cell this way, and exports keep the spelling.
@@ -17,23 +17,27 @@ export function readText(value: unknown): string | null {
   return text === '' || SPELLED_NULL.test(text) ? null : text;
 }
 
-function isPosition(value: unknown): value is number[] {
-  return (
-    Array.isArray(value) &&
-    typeof value[0] === 'number' &&
-    typeof value[1] === 'number' &&
-    Math.abs(value[0]) <= 180 &&
-    Math.abs(value[1]) < 90 &&
-    (value[0] !== 0 || value[1] !== 0)
-  );
+function readNumber(value: unknown): number {
+  return typeof value === 'number' ? value : Number(readText(value) ?? NaN);
 }
 
-/** Null unless every position is in degrees: skipping one would invent a short cut. */
-export function readPoints(positions: unknown): LatLng[] | null {
-  return Array.isArray(positions) &&
-    positions.length > 0 &&
-    positions.every(isPosition)
-    ? positions.map(fromPosition)
+function readPoint(position: unknown): LatLng | null {
+  if (!Array.isArray(position)) {
+    return null;
+  }
+  const lng = readNumber(position[0]);
+  const lat = readNumber(position[1]);
+  const isUnset = lng === 0 && lat === 0;
+  return Math.abs(lng) <= 180 && Math.abs(lat) <= 90 && !isUnset
+    ? { lat, lng }
+    : null;
+}
+
+/** Returns null unless all `positions` are in degrees: omitting one would change the geometry. */
+function readPoints(positions: unknown[]): LatLng[] | null {
+  const points = positions.map(readPoint);
+  return points.length > 0 && points.every(point => point !== null)
+    ? points
     : null;
 }
 

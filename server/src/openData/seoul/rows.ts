@@ -85,9 +85,7 @@ function readShapes(row: SeoulRow, grade: Grade): LatLng[][] {
   const type = readText(row.COT_COORD_TYPE) ?? '';
   const lines = readCoordinates(row.COT_COORD_DATA);
   if (lines.length === 0) {
-    return readLines([
-      [Number(row.COT_COORD_X || NaN), Number(row.COT_COORD_Y || NaN)],
-    ]);
+    return readLines([[row.COT_COORD_X, row.COT_COORD_Y]]);
   }
   if (SPOT_TYPES.includes(type)) {
     return lines.flat().map(point => [point]);
