@@ -48,6 +48,8 @@ export function openMap(
     maxZoom: MAP_ZOOM.max,
     attributionControl: false,
     boxZoom: false,
+    // A fade would render about 20 frames after every position fix.
+    fadeDuration: 0,
     dragRotate: false,
     keyboard: false,
     touchPitch: false,

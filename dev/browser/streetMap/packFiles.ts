@@ -1,6 +1,7 @@
 import type { Bounds } from '@evenway/core';
 import type { StyleSpecification } from 'maplibre-gl';
 import { MAP_ZOOM } from '../../../mobile/src/ports/mapView.ts';
+import { tilesCovering } from '../../../server/src/map/tileGrid.ts';
 
 // Latin letters and punctuation. MapLibre draws the rest from the system's fonts.
 const GLYPH_RANGES = ['0-255', '256-511', '8192-8447'];
@@ -11,17 +12,8 @@ function fromTo(first: number, last: number): number[] {
 }
 
 function tileUrls(template: string, bounds: Bounds, zoom: number): string[] {
-  const column = (lng: number): number =>
-    Math.floor(((lng + 180) / 360) * 2 ** zoom);
-  const row = (lat: number): number =>
-    Math.floor(
-      (0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)) *
-        2 ** zoom,
-    );
-  return fromTo(column(bounds.west), column(bounds.east)).flatMap(x =>
-    fromTo(row(bounds.north), row(bounds.south)).map(y =>
-      template.replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`),
-    ),
+  return tilesCovering(bounds, zoom).map(({ z, x, y }) =>
+    template.replace('{z}/{x}/{y}', `${z}/${x}/${y}`),
   );
 }
 

@@ -1,0 +1,31 @@
+import type { BrowserContext } from 'playwright-core';
+
+/**
+ * Returns a live array of the uncaught errors in `context`. A request to any
+ * host but that of `serverUrl` is aborted and counts as an error.
+ */
+export async function collectPageErrors(
+  context: BrowserContext,
+  serverUrl: string,
+) {
+  const errors: string[] = [];
+  const isExternal = (url: URL) =>
+    /^(http|ws)s?:$/.test(url.protocol) && url.host !== new URL(serverUrl).host;
+
+  context.on('weberror', webError => {
+    const error = webError.error();
+    errors.push(error.stack || error.message);
+  });
+  await context.route(isExternal, route => {
+    errors.push(`Request to an external host: ${route.request().url()}`);
+    return route.abort();
+  });
+  context.on('page', page =>
+    page.on('websocket', socket => {
+      if (isExternal(new URL(socket.url()))) {
+        errors.push(`WebSocket to an external host: ${socket.url()}`);
+      }
+    }),
+  );
+  return errors;
+}
