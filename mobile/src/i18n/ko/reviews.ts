@@ -1,1 +1,39 @@
-export const reviews = {};
+export const reviews = {
+  title: '후기',
+  count_one: '후기 1개',
+  count_other: '후기 {{count}}개',
+  rated: '5점 만점에 {{rating}}점',
+  yours: '내 후기',
+  by: '{{nickname}} 님의 후기',
+  seeAll: '후기 모두 보기',
+  write: '후기 쓰기',
+  edit: '후기 수정',
+  empty: {
+    title: '아직 후기가 없어요',
+    hint: '다녀오셨나요? 다음에 갈 분을 위해 어땠는지 알려 주세요.',
+  },
+  stars: {
+    label: '내 별점',
+    choice_one: '1점, {{meaning}}',
+    choice_other: '{{count}}점, {{meaning}}',
+    clear: '별점 지우기',
+    unrated: '선택 안 함',
+    veryPoor: '많이 불편해요',
+    poor: '불편해요',
+    fair: '보통이에요',
+    good: '좋아요',
+    excellent: '아주 좋아요',
+  },
+  form: {
+    body: '후기 내용(선택)',
+    placeholder: '노면과 경사, 쉴 곳은 어땠나요?',
+    hint: '이 산책로를 볼 수 있는 사람에게 닉네임과 함께 보여요.',
+    replaces: '전에 쓴 후기가 있어요. 저장하면 그 후기가 수정돼요.',
+    submit: '후기 저장',
+    saved: '후기를 저장했어요.',
+  },
+  deletion: {
+    title: '후기를 삭제할까요?',
+    message: '내 별점도 이 산책로의 평균에서 빠져요.',
+  },
+};
