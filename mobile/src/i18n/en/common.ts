@@ -6,6 +6,7 @@ export const common = {
   delete: 'Delete',
   discard: 'Discard',
   dismiss: 'Dismiss',
+  done: 'Done',
   edit: 'Edit',
   report: 'Report',
   save: 'Save',

@@ -6,6 +6,7 @@ export const common = {
   delete: '삭제',
   discard: '버리기',
   dismiss: '알림 닫기',
+  done: '완료',
   edit: '수정',
   report: '신고',
   save: '저장',
