@@ -65,6 +65,9 @@ export const meCalls = {
       lifetime: totalsSchema,
       week: totalsSchema,
       days: z.array(daySchema),
+      streakDays: z
+        .int()
+        .describe('Consecutive days with a walk, ending today or yesterday'),
       badges: z.array(badgeSchema),
     }),
   },

@@ -15,12 +15,13 @@ interface BadgeState extends BadgeMeasures {
 
 export const FINISHED_WALKS = `walk WHERE user_id = $1 AND status = 'finished'`;
 export const ENDED_AT_MS = `(date_part('epoch', ended_at) * 1000)::bigint`;
+export const WALK_END_TIMES_MS = `(SELECT json_agg(${ENDED_AT_MS}) FROM ${FINISHED_WALKS})`;
 
 /** The subquery that computes each metric for user `$1`. */
 const METRIC_QUERIES: Record<BadgeMetric, string> = {
   walks: `(SELECT count(*) FROM ${FINISHED_WALKS})`,
   distanceM: `(SELECT sum(distance_m) FROM ${FINISHED_WALKS})`,
-  streakDays: `(SELECT json_agg(${ENDED_AT_MS}) FROM ${FINISHED_WALKS})`,
+  streakDays: WALK_END_TIMES_MS,
   publishedTrails: `(SELECT count(*) FROM trail
     WHERE owner_id = $1 AND visibility <> 'private' AND deleted_at IS NULL)`,
   pins: `(SELECT count(*) FROM pin WHERE author_id = $1)`,

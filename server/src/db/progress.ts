@@ -10,6 +10,7 @@ import {
   BADGES_OF_USER,
   ENDED_AT_MS,
   FINISHED_WALKS,
+  WALK_END_TIMES_MS,
   buildLockedMetricSql,
 } from './badges.ts';
 import type { Queryable } from './database.ts';
@@ -31,9 +32,8 @@ interface ProgressRow extends UserRow {
   confirmedPins: number | null;
 }
 
-// Covers the 7-day chart and a streak that ended yesterday, in any time zone.
-const RECENT_DAYS = `(SELECT 2 + greatest(${DAYS_PER_WEEK}, max((rule->'threshold')::int))
-  FROM badge WHERE rule->>'metric' = 'streakDays')`;
+// Covers the 7-day chart and a 7-day streak that ended yesterday, in any time zone.
+const RECENT_DAYS = DAYS_PER_WEEK + 2;
 
 const PROGRESS = `
   SELECT ${USER_COLUMNS}, walk_totals.*, badge_state.*
@@ -41,7 +41,7 @@ const PROGRESS = `
     SELECT count(*) AS walks,
       coalesce(sum(distance_m), 0) AS "distanceM", coalesce(sum(duration_s), 0) AS "durationS",
       coalesce(json_agg(ARRAY[${ENDED_AT_MS}, distance_m, duration_s]) FILTER (
-        WHERE ended_at > (SELECT $2::timestamptz - ${RECENT_DAYS} * interval '1 day')), '[]') AS "recentWalks"
+        WHERE ended_at > (SELECT $2::timestamptz - interval '${RECENT_DAYS} days')), '[]') AS "recentWalks"
     FROM ${FINISHED_WALKS}
   ) walk_totals, (
     SELECT json_agg(json_build_array(code, rule->>'metric', rule->'threshold', iso_time(earned_at))) AS badges,
@@ -58,6 +58,17 @@ export function readProgress(
   now: Date,
 ): Promise<ProgressRow | undefined> {
   return db.row(PROGRESS, [userId, now]);
+}
+
+export async function listWalkEndTimesMs(
+  db: Queryable,
+  userId: string,
+): Promise<number[]> {
+  const [{ timesMs }] = await db.rows<{ timesMs: number[] | null }>(
+    `SELECT ${WALK_END_TIMES_MS} AS "timesMs"`,
+    [userId],
+  );
+  return timesMs ?? [];
 }
 
 // `distance_m > 0`: an empty walk must not change `reachedAtMs`, the tie-breaker.

@@ -1,6 +1,9 @@
 import {
   BADGE_CODES,
   badgeWithProgress,
+  currentStreak,
+  dateInZone,
+  DAYS_PER_WEEK,
   recentWalking,
   walkTotals,
   type BadgeMeasures,
@@ -8,13 +11,24 @@ import {
 } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import { toUser } from '../db/accounts.ts';
-import { readProgress } from '../db/progress.ts';
+import { listWalkEndTimesMs, readProgress } from '../db/progress.ts';
 import { found } from '../lib/refusal.ts';
 
+async function getFullStreakDays(
+  { db, now, settings }: AppContext,
+  userId: string,
+): Promise<number> {
+  const toDate = (timeMs: number): string =>
+    dateInZone(timeMs, settings.cityTimeZone);
+  const endTimesMs = await listWalkEndTimesMs(db, userId);
+  return currentStreak(endTimesMs.map(toDate), toDate(now()));
+}
+
 export async function getProgress(
-  { db, media, now, settings }: AppContext,
+  context: AppContext,
   userId: string,
 ): Promise<CallReply<'me'>> {
+  const { db, media, now, settings } = context;
   const nowMs = now();
   const {
     walks,
@@ -28,7 +42,7 @@ export async function getProgress(
     ...user
   } = found(await readProgress(db, userId, new Date(nowMs)));
 
-  const { week, days, streakDays } = recentWalking(
+  const recent = recentWalking(
     recentWalks.map(([endedAtMs, distanceM, durationS]) => ({
       endedAtMs,
       distanceM,
@@ -37,6 +51,11 @@ export async function getProgress(
     nowMs,
     settings.cityTimeZone,
   );
+  // `recentWalks` is a bounded window, which truncates a streak of a week or more.
+  const streakDays =
+    recent.streakDays < DAYS_PER_WEEK
+      ? recent.streakDays
+      : await getFullStreakDays(context, userId);
   const measures: Required<BadgeMeasures> = {
     walks,
     distanceM,
@@ -48,8 +67,9 @@ export async function getProgress(
   return {
     user: toUser(user, media),
     lifetime: walkTotals(walks, distanceM, durationS),
-    week,
-    days,
+    week: recent.week,
+    days: recent.days,
+    streakDays,
     badges: badges
       .sort(
         ([firstCode], [secondCode]) =>
