@@ -17,7 +17,7 @@ const LIST = `
 const SAVE = `
   INSERT INTO review AS r (user_id, trail_id, rating, body, created_at)
   SELECT $1::uuid, t.id, $3, $4, $5 FROM trail t WHERE t.id = $2 AND ${canSeeTrail('t', '$1')}
-  ON CONFLICT (user_id, trail_id) DO UPDATE SET rating = $3, body = $4
+  ON CONFLICT (user_id, trail_id) DO UPDATE SET rating = $3, body = $4 WHERE NOT r.hidden
   RETURNING ${COLUMNS}`;
 
 export function listReviews(
@@ -28,7 +28,10 @@ export function listReviews(
   return db.rows(LIST, [viewerId, trailId, ...readCursor(cursor)]);
 }
 
-/** Undefined if the trail is not visible to the author. A trigger updates the trail's rating. */
+/**
+ * Undefined if the trail is not visible to the author, or their review is hidden.
+ * A trigger updates the trail's rating.
+ */
 export function saveReview(
   db: Queryable,
   authorId: string,

@@ -3,7 +3,7 @@ import { isTrailVisible } from '../db/access.ts';
 import { toPage } from '../db/paging.ts';
 import { requirePublicProfile } from '../db/profiles.ts';
 import { deleteOwnReview, listReviews, saveReview } from '../db/reviews.ts';
-import { found, Refusal } from '../lib/refusal.ts';
+import { Refusal } from '../lib/refusal.ts';
 import type { TopicHandlers } from './handlers.ts';
 
 export function reviewHandlers({
@@ -26,11 +26,14 @@ export function reviewHandlers({
       return { reviews: items, nextCursor };
     },
 
-    async reviewTrail(review, { userId }) {
+    async reviewTrail(input, { userId }) {
       await requirePublicProfile(db, userId);
-      return {
-        review: found(await saveReview(db, userId, review, new Date(now()))),
-      };
+      const review = await saveReview(db, userId, input, new Date(now()));
+      if (!review) {
+        const isVisible = await isTrailVisible(db, userId, input.trailId);
+        throw new Refusal(isVisible ? 'reviewHidden' : 'notFound');
+      }
+      return { review };
     },
 
     // No visibility check: authors can delete a review after losing access to its trail.

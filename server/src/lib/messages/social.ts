@@ -11,6 +11,11 @@ export const socialRefusals = {
     en: 'This account was restricted after a report, so it cannot do this.',
     ko: '신고로 이용이 제한된 계정이라 이 기능을 쓸 수 없어요.',
   },
+  reviewHidden: {
+    status: 403,
+    en: 'Your review of this trail was hidden after a report, so it cannot be changed.',
+    ko: '이 산책로에 쓴 후기는 신고로 숨김 처리되어 고칠 수 없어요.',
+  },
   trailPrivate: {
     status: 409,
     en: 'This trail is private. Open it to friends or to everyone, then share it.',
