@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { TabBar } from '../components/common/TabBar.tsx';
+import { useRead } from '../hooks/useRead.ts';
 import { FeedScreen } from '../screens/FeedScreen.tsx';
+import { FriendsScreen } from '../screens/FriendsScreen.tsx';
 import { MapHomeScreen } from '../screens/MapHomeScreen.tsx';
 import type { TabParams } from '../utils/routes.ts';
 import { frameScreen } from './ScreenFrame.tsx';
@@ -9,6 +11,7 @@ import { frameScreen } from './ScreenFrame.tsx';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function MainTabs(): ReactNode {
+  const requestCount = useRead('friends', {}).data?.incoming.length;
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -17,6 +20,11 @@ export function MainTabs(): ReactNode {
     >
       <Tab.Screen name="Map" component={MapHomeScreen} />
       <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen
+        name="Friends"
+        component={FriendsScreen}
+        options={{ tabBarBadge: requestCount }}
+      />
     </Tab.Navigator>
   );
 }

@@ -22,6 +22,7 @@ export const common = {
   moreFor: 'More for {{subject}}',
   counter: '{{used}} of {{max}}',
   offline: 'You’re offline.',
+  offlineForm: 'You’re offline. You’ll need a connection to send this.',
   serverAway: 'Evenway isn’t answering.',
   keptCopy: 'This was last updated {{age}}.',
   nothingKept: 'This will load as soon as you’re connected again.',

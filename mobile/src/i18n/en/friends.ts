@@ -20,7 +20,6 @@ export const friends = {
   status: {
     incoming: 'Asked {{age}}',
     outgoing: 'Sent {{age}}',
-    friend: 'Your friend',
   },
   request: {
     label: 'Add',

@@ -28,7 +28,6 @@ export const reviews = {
     body: 'Your review (optional)',
     placeholder: 'How were the surface, the slopes and the places to rest?',
     hint: 'Anyone who can see this trail can read it, with your nickname.',
-    replaces: 'You’ve reviewed this trail before. Saving updates that review.',
     submit: 'Save review',
     saved: 'Your review is saved.',
   },

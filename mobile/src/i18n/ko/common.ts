@@ -22,6 +22,7 @@ export const common = {
   moreFor: '{{subject}} 메뉴',
   counter: '{{used}}/{{max}}자',
   offline: '오프라인 상태예요.',
+  offlineForm: '오프라인 상태예요. 인터넷에 연결돼야 보낼 수 있어요.',
   serverAway: '서버가 응답하지 않아요.',
   keptCopy: '{{age}} 받아 둔 내용이에요.',
   nothingKept: '인터넷에 다시 연결되면 바로 불러올게요.',

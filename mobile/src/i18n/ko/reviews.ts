@@ -28,7 +28,6 @@ export const reviews = {
     body: '후기 내용(선택)',
     placeholder: '노면과 경사, 쉴 곳은 어땠나요?',
     hint: '이 산책로를 볼 수 있는 사람에게 닉네임과 함께 보여요.',
-    replaces: '전에 쓴 후기가 있어요. 저장하면 그 후기가 수정돼요.',
     submit: '후기 저장',
     saved: '후기를 저장했어요.',
   },

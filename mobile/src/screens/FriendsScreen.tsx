@@ -1,0 +1,122 @@
+import type { CallReply } from '@evenway/core';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyNotice } from '../components/common/EmptyNotice.tsx';
+import { FoldingSection } from '../components/common/FoldingSection.tsx';
+import { OfflineBanner } from '../components/common/OfflineBanner.tsx';
+import { Page } from '../components/common/Page.tsx';
+import { Panel } from '../components/common/Panel.tsx';
+import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
+import { RefreshButton } from '../components/common/RefreshButton.tsx';
+import { SearchField } from '../components/common/SearchField.tsx';
+import { RankingPanel } from '../components/friends/RankingPanel.tsx';
+import type { FriendLists } from '../components/friends/relations.ts';
+import { useRead } from '../hooks/useRead.ts';
+import { useRefetchOnTabReturn } from '../hooks/useRefetchOnTabReturn.ts';
+import { useSearchText } from '../hooks/useSearchText.ts';
+import { useUserId } from '../hooks/useUserId.ts';
+import type { Read } from '../utils/read.ts';
+import { PeopleList } from './parts/PeopleList.tsx';
+import { PeopleSearchResults } from './parts/PeopleSearchResults.tsx';
+
+interface OverviewProps {
+  lists: FriendLists;
+  rankingRead: Read<CallReply<'ranking'>>;
+}
+
+function PeoplePanel({
+  lists,
+  section,
+}: {
+  lists: FriendLists;
+  section: keyof FriendLists;
+}): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`friends.sections.${section}`);
+  return (
+    lists[section].length > 0 && (
+      <Panel title={title}>
+        <PeopleList title={title} people={lists[section]} lists={lists} />
+      </Panel>
+    )
+  );
+}
+
+function Overview({ lists, rankingRead }: OverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  const { friends, incoming, outgoing, blocked } = lists;
+  const blockedTitle = t('friends.sections.blocked');
+  return (
+    <>
+      {friends.length + incoming.length + outgoing.length === 0 && (
+        <EmptyNotice
+          icon="account-group-outline"
+          title={t('friends.empty.title')}
+          hint={t('friends.empty.hint')}
+        />
+      )}
+      <PeoplePanel lists={lists} section="incoming" />
+      {rankingRead.data && userId ? (
+        <RankingPanel {...rankingRead.data} userId={userId} />
+      ) : (
+        <ReadPlaceholder read={rankingRead} />
+      )}
+      <PeoplePanel lists={lists} section="outgoing" />
+      <PeoplePanel lists={lists} section="friends" />
+      {blocked.length > 0 && (
+        <FoldingSection icon="account-cancel-outline" title={blockedTitle}>
+          <PeopleList title={blockedTitle} people={blocked} lists={lists} />
+        </FoldingSection>
+      )}
+    </>
+  );
+}
+
+export function FriendsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useSearchText(searchText);
+  const listsRead = useRead('friends', {});
+  const rankingRead = useRead('ranking', {});
+  const { data: lists, refetch: refetchLists } = listsRead;
+  const { refetch: refetchRanking } = rankingRead;
+  const refetch = useCallback(() => {
+    refetchLists();
+    refetchRanking();
+  }, [refetchLists, refetchRanking]);
+  useRefetchOnTabReturn(refetch);
+  const combinedRead = {
+    ...listsRead,
+    keptAtMs: rankingRead.keptAtMs ?? listsRead.keptAtMs,
+    fetching: listsRead.fetching || rankingRead.fetching,
+    refetch,
+  };
+
+  return (
+    <Page
+      root
+      title={t('common.tabs.Friends')}
+      refresh={combinedRead}
+      actions={
+        <RefreshButton label={t('friends.refresh')} read={combinedRead} />
+      }
+    >
+      <SearchField
+        label={t('friends.search.label')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      {!lists && <ReadPlaceholder read={combinedRead} />}
+      {lists && query !== null && (
+        <PeopleSearchResults query={query} lists={lists} />
+      )}
+      {lists && query === null && (
+        <>
+          <OfflineBanner read={combinedRead} />
+          <Overview lists={lists} rankingRead={rankingRead} />
+        </>
+      )}
+    </Page>
+  );
+}

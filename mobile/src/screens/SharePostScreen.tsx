@@ -1,0 +1,67 @@
+import type { Post } from '@evenway/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyNotice } from '../components/common/EmptyNotice.tsx';
+import { VISIBILITY_ICONS } from '../components/common/icons.ts';
+import { Page } from '../components/common/Page.tsx';
+import { SuccessPage } from '../components/common/SuccessPage.tsx';
+import { useAppSelector } from '../hooks/useStore.ts';
+import { useUserId } from '../hooks/useUserId.ts';
+import { selectRefused } from '../store/outbox/selectors.ts';
+import type { ScreenProps } from '../utils/routes.ts';
+import { PostForm } from './parts/PostForm.tsx';
+import { UploadedTrailGate } from './parts/UploadedTrailGate.tsx';
+
+export function SharePostScreen({
+  route,
+  navigation,
+}: ScreenProps<'SharePost'>): ReactNode {
+  const { t } = useTranslation();
+  const { trailId, walkId } = route.params;
+  const userId = useUserId();
+  const isWalkRefused = useAppSelector(state =>
+    selectRefused(state).some(({ id }) => id === walkId),
+  );
+  const [post, setPost] = useState<Post>();
+  const title = t('feed.share.title');
+
+  if (post) {
+    return (
+      <SuccessPage
+        title={title}
+        message={t('feed.share.success.title')}
+        hint={t(`feed.share.success.${post.audience}`)}
+        secondaryAction={{
+          label: t('feed.share.success.openFeed'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
+        }}
+      />
+    );
+  }
+  return (
+    <UploadedTrailGate title={title} trailId={trailId} walkId={walkId}>
+      {detail =>
+        detail.trail.visibility === 'public' ||
+        detail.trail.ownerId === userId ? (
+          <PostForm
+            detail={detail}
+            walkId={isWalkRefused ? undefined : walkId}
+            onPosted={setPost}
+          />
+        ) : (
+          <Page title={title}>
+            <EmptyNotice
+              icon={VISIBILITY_ICONS.friends}
+              title={t('feed.share.ownerOnly.title')}
+              hint={t('feed.share.ownerOnly.hint')}
+              action={{
+                label: t('reviews.write'),
+                onPress: () => navigation.replace('WriteReview', { trailId }),
+              }}
+            />
+          </Page>
+        )
+      }
+    </UploadedTrailGate>
+  );
+}

@@ -1,0 +1,96 @@
+import { reviewFormSchema, type TrailDetail } from '@evenway/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '../components/common/FormField.tsx';
+import { OfflineFormBanner } from '../components/common/OfflineFormBanner.tsx';
+import { Page } from '../components/common/Page.tsx';
+import { SubmitFooter } from '../components/common/SubmitFooter.tsx';
+import { useLeaveGuard } from '../components/common/useLeaveGuard.tsx';
+import { TrailSubject } from '../components/feed/TrailSubject.tsx';
+import { StarInput } from '../components/reviews/StarInput.tsx';
+import { useOwnReview } from '../hooks/useOwnReview.ts';
+import { useWrite } from '../hooks/useWrite.ts';
+import type { ScreenProps } from '../utils/routes.ts';
+import { useSurroundings } from '../utils/surroundings.ts';
+import { UploadedTrailGate } from './parts/UploadedTrailGate.tsx';
+
+function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { announce } = useSurroundings();
+  const submission = useWrite('reviewTrail');
+  const ownReview = useOwnReview(detail.reviews);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(reviewFormSchema),
+    defaultValues: { body: '' },
+    // `detail` may be a stale cache entry; a fresher review fills only unedited fields.
+    values: ownReview && { rating: ownReview.rating, body: ownReview.body },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const rating = useController({ control, name: 'rating' });
+  const leaveGuard = useLeaveGuard(
+    Object.keys(formState.dirtyFields).length > 0,
+  );
+
+  const submitReview = handleSubmit(async values => {
+    const result = await submission.send({
+      ...values,
+      trailId: detail.trail.id,
+    });
+    // The user may have left while the call was in flight.
+    if (result.ok && navigation.isFocused()) {
+      announce(t('reviews.form.saved'));
+      leaveGuard.allowLeaving();
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <Page
+      title={t(ownReview ? 'reviews.edit' : 'reviews.write')}
+      footer={
+        <SubmitFooter
+          work={submission}
+          label={t('reviews.form.submit')}
+          onPress={submitReview}
+        />
+      }
+    >
+      <OfflineFormBanner />
+      <TrailSubject trail={detail.trail} />
+      <StarInput
+        label={t('reviews.stars.label')}
+        value={rating.field.value}
+        onChange={rating.field.onChange}
+        error={rating.fieldState.error?.message}
+      />
+      <FormField
+        multiline
+        control={control}
+        name="body"
+        limit="review"
+        label={t('reviews.form.body')}
+        placeholder={t('reviews.form.placeholder')}
+        hint={t('reviews.form.hint')}
+      />
+      {leaveGuard.question}
+    </Page>
+  );
+}
+
+export function WriteReviewScreen({
+  route,
+}: ScreenProps<'WriteReview'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <UploadedTrailGate
+      title={t('reviews.write')}
+      trailId={route.params.trailId}
+    >
+      {detail => <ReviewForm detail={detail} />}
+    </UploadedTrailGate>
+  );
+}
