@@ -1,4 +1,5 @@
 import type { CallReply } from '@evenway/core';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNotice } from '../components/common/EmptyNotice.tsx';
@@ -86,6 +87,8 @@ export function FriendsScreen(): ReactNode {
     refetchRanking();
   }, [refetchLists, refetchRanking]);
   useRefetchOnTabReturn(refetch);
+  // Cleared on blur, or old results would hide the request that a notification points to.
+  useFocusEffect(useCallback(() => () => setSearchText(''), []));
   const combinedRead = {
     ...listsRead,
     keptAtMs: rankingRead.keptAtMs ?? listsRead.keptAtMs,

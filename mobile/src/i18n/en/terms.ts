@@ -37,14 +37,4 @@ export const terms = {
     cityObstacle: 'Obstacle noted by the city',
   },
   uncheckedGap: 'Unchecked gap',
-  badge: {
-    firstWalk: 'First walk',
-    distance5km: '5 km',
-    distance20km: '20 km',
-    distance50km: '50 km',
-    streak7days: '7-day streak',
-    firstTrail: 'First trail',
-    pins10: '10 pins',
-    confirmations10: '10 pin checks',
-  },
 };

@@ -41,14 +41,4 @@ export const terms = {
     cityObstacle: '시 조사 장애물',
   },
   uncheckedGap: '미확인 구간',
-  badge: {
-    firstWalk: '첫 산책',
-    distance5km: '5 km',
-    distance20km: '20 km',
-    distance50km: '50 km',
-    streak7days: '7일 연속',
-    firstTrail: '첫 산책로',
-    pins10: '핀 10개',
-    confirmations10: '핀 확인 10개',
-  },
 };

@@ -24,7 +24,7 @@ const EMBLEMS: Record<AppNotice['kind'], Emblem> = {
 function describeNotice(t: TFunction, notice: AppNotice): string {
   switch (notice.kind) {
     case 'badge':
-      return t('notices.badge', { name: t(`terms.badge.${notice.code}`) });
+      return t('notices.badge', { name: t(`me.badges.${notice.code}.title`) });
     case 'storage':
       return t(`notices.${notice.problem}`);
     default:
