@@ -56,6 +56,10 @@ export const pinFormSchema = z.object({
   note: textField('pinNote'),
 });
 
+export const commentFormSchema = z.object({
+  body: textField('comment').min(1, problem('emptyComment')),
+});
+
 const photoUrls = z
   .array(mediaUrlField)
   .max(MAX_PIN_PHOTOS, problem('photoCount'));
@@ -163,9 +167,7 @@ export const pinCalls = {
     method: 'PATCH',
     path: '/pins/:pinId/comments/:commentId',
     summary: "Changes the text of the caller's comment.",
-    input: oneComment.extend({
-      body: textField('comment').min(1, problem('emptyComment')),
-    }),
+    input: oneComment.extend(commentFormSchema.shape),
     reply: z.object({ comment: pinCommentSchema }),
   },
   deleteComment: {

@@ -31,7 +31,7 @@ export type StackParams = {
   TrailDetail: { trailId: string };
 
   /** Follows a trail or records one, whichever the store's walk does. */
-  Walk: undefined;
+  Walk: { savedPinId?: string } | undefined;
   SaveRecording: undefined;
   WalkSummary: undefined;
   PastWalk: { walkId: string };
@@ -39,7 +39,7 @@ export type StackParams = {
   ImportGpx: undefined;
   SaveImport: { line: GpxLine };
 
-  DropPin: { trailId?: string };
+  DropPin: { fromWalk?: boolean };
   EditPin: { pinId: string };
   PinDetail: { pinId: string };
 

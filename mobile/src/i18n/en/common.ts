@@ -45,4 +45,6 @@ export const common = {
   },
   tabWaiting: '{{title}}, {{waiting}} waiting',
   tabs: { Map: 'Map', Feed: 'Feed', Friends: 'Friends', Me: 'Me' },
+  decrease: '{{label}}: less',
+  increase: '{{label}}: more',
 };

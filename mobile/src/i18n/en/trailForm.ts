@@ -1,1 +1,54 @@
-export const trailForm = {};
+export const trailForm = {
+  saveTitle: 'Save trail',
+  editTitle: 'Edit trail',
+  name: 'Trail name',
+  description: 'Description',
+  descriptionHint: 'Kerbs, slopes, surface, places to rest.',
+  tags: 'What is true of the whole trail?',
+  tagsHint:
+    'Choose Step-free only if there isn’t a single step. Wheelchair users will rely on it.',
+  visibility: 'Who can see it?',
+  visibilityHint: {
+    private: 'Only you.',
+    friends: 'You and your friends.',
+    public: 'Everyone on Evenway, with your nickname.',
+  },
+  previewLabel: 'Preview of the trail, {{length}} long',
+  length: 'Length: {{length}}',
+  trimmedLength: 'Others will see {{length}}. The grey ends stay hidden.',
+  gaps_one:
+    'One stretch wasn’t recorded. It will be dotted on the map and marked as unchecked.',
+  gaps_other:
+    '{{count}} stretches weren’t recorded. They will be dotted on the map and marked as unchecked.',
+  tooShort: 'A trail must be at least {{minLength}} m long.',
+  trim: {
+    question: 'Does it start or end at your home?',
+    required: 'Choose whether to hide or keep the ends of the trail.',
+    hide: 'Hide the ends',
+    hideHint: 'Nobody else sees where you set off or arrived.',
+    keep: 'Keep the whole line',
+    keepHint: 'Others see exactly where it starts and ends.',
+    unavailable: 'This trail is too short to hide its ends.',
+    startM: 'Hidden at the start',
+    endM: 'Hidden at the end',
+  },
+  saveWalkOnly: 'Save the walk without a trail',
+  discard: 'Discard recording',
+  gpx: {
+    title: 'Import GPX',
+    intro:
+      'Bring in a route from another app. It will be marked as imported, not walked.',
+    pick: 'Choose a GPX file',
+    pickAnother: 'Choose another file',
+    sizeLimit: 'Up to {{megabytes}} MB',
+    reading: 'Reading the file…',
+    pickFailed: 'The file couldn’t be opened. Try choosing it again.',
+    noLines: 'This file has no track or route',
+    noLinesHint: 'It may hold only waypoints. Choose another file.',
+    mapLabel: 'Map of the lines in the file. They are listed below.',
+    choose: 'Which line?',
+    unnamedLine: 'Line {{number}}',
+    tooShort: '{{length}}, too short to save',
+    continue: 'Continue',
+  },
+};

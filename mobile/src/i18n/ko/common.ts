@@ -46,4 +46,6 @@ export const common = {
   },
   tabWaiting: '{{title}}, 대기 중 {{waiting}}건',
   tabs: { Map: '지도', Feed: '피드', Friends: '친구', Me: '나' },
+  decrease: '{{label}} 줄이기',
+  increase: '{{label}} 늘리기',
 };

@@ -1,1 +1,54 @@
-export const trailForm = {};
+export const trailForm = {
+  saveTitle: '산책로 저장',
+  editTitle: '산책로 수정',
+  name: '산책로 이름',
+  description: '설명',
+  descriptionHint: '턱, 경사, 노면, 쉴 곳 등을 알려 주세요.',
+  tags: '산책로 전체에 해당하는 것은?',
+  tagsHint:
+    '계단이나 턱이 하나도 없을 때만 ‘계단 없음’을 골라 주세요. 휠체어 이용자가 이 정보를 믿고 가요.',
+  visibility: '누가 볼 수 있나요?',
+  visibilityHint: {
+    private: '나만 볼 수 있어요.',
+    friends: '나와 친구가 볼 수 있어요.',
+    public: '모든 이용자가 내 닉네임과 함께 볼 수 있어요.',
+  },
+  previewLabel: '산책로 미리보기, 길이 {{length}}',
+  length: '길이: {{length}}',
+  trimmedLength: '다른 사람에게는 {{length}}만 보여요. 회색 구간은 숨겨져요.',
+  gaps_one:
+    '기록되지 않은 구간이 1곳 있어요. 지도에 점선과 함께 미확인으로 표시돼요.',
+  gaps_other:
+    '기록되지 않은 구간이 {{count}}곳 있어요. 지도에 점선과 함께 미확인으로 표시돼요.',
+  tooShort: '산책로는 {{minLength}} m 이상이어야 해요.',
+  trim: {
+    question: '집에서 시작하거나 끝나나요?',
+    required: '산책로의 양 끝을 숨길지 그대로 둘지 골라 주세요.',
+    hide: '양 끝 숨기기',
+    hideHint: '출발한 곳과 도착한 곳이 다른 사람에게 보이지 않아요.',
+    keep: '전체 그대로 두기',
+    keepHint: '시작과 끝 위치가 다른 사람에게 그대로 보여요.',
+    unavailable: '산책로가 짧아 양 끝을 숨길 수 없어요.',
+    startM: '시작 부분에서 숨길 거리',
+    endM: '끝 부분에서 숨길 거리',
+  },
+  saveWalkOnly: '산책로 없이 산책 기록만 저장',
+  discard: '기록 버리기',
+  gpx: {
+    title: 'GPX 가져오기',
+    intro:
+      '다른 앱의 경로를 가져와요. 직접 걷지 않고 가져온 산책로로 표시돼요.',
+    pick: 'GPX 파일 선택',
+    pickAnother: '다른 파일 선택',
+    sizeLimit: '최대 {{megabytes}} MB',
+    reading: '파일을 읽는 중…',
+    pickFailed: '파일을 열지 못했어요. 다시 선택해 주세요.',
+    noLines: '이 파일에는 트랙이나 경로가 없어요',
+    noLinesHint: '지점만 들어 있을 수 있어요. 다른 파일을 선택해 주세요.',
+    mapLabel: '파일에 든 경로 지도. 목록은 아래에 있어요.',
+    choose: '어느 경로를 가져올까요?',
+    unnamedLine: '경로 {{number}}',
+    tooShort: '{{length}}, 너무 짧아 저장할 수 없음',
+    continue: '계속',
+  },
+};

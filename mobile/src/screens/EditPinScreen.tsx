@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../components/common/Page.tsx';
+import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
+import { PinFormPage, type PinForm } from '../components/pins/PinFormPage.tsx';
+import { usePin } from '../hooks/usePin.ts';
+import { usePinPhotos } from '../hooks/usePinPhotos.ts';
+import { useAppDispatch } from '../hooks/useStore.ts';
+import type { CallFailure } from '../ports/backend.ts';
+import { editPin } from '../store/outbox/pins.ts';
+import { discardUnsent } from '../store/outbox/queue.ts';
+import type { ScreenProps } from '../utils/routes.ts';
+
+export function EditPinScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditPin'>): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { pinId } = route.params;
+  const { pin, read, unsentPhotos, photoUris } = usePin(pinId);
+  const photos = usePinPhotos(photoUris);
+  const [failure, setFailure] = useState<CallFailure>();
+
+  async function savePin(
+    form: PinForm,
+    allowLeaving: () => void,
+  ): Promise<void> {
+    const { addedFiles, removedUris } = photos;
+    // Left undefined unless a photo was removed, so that an upload finishing meanwhile is not dropped.
+    const photoUrls =
+      removedUris.length > 0
+        ? pin?.photoUrls.filter(url => !removedUris.includes(url))
+        : undefined;
+    for (const { id, file } of unsentPhotos) {
+      if (removedUris.includes(file.uri)) {
+        await dispatch(discardUnsent(id));
+      }
+    }
+    const result = await dispatch(
+      editPin({ pinId, ...form, photoUrls, photos: addedFiles }),
+    );
+    if (!result.ok) {
+      setFailure(result.failure);
+      return;
+    }
+    photos.retainFiles();
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  if (!pin) {
+    return (
+      <Page title={t('pins.form.editTitle')}>
+        <ReadPlaceholder read={read} />
+      </Page>
+    );
+  }
+  return (
+    <PinFormPage
+      title={t('pins.form.editTitle')}
+      initialValues={{ category: pin.category, note: pin.note }}
+      photoField={photos.field}
+      hasPhotoChanges={photos.hasChanges}
+      failure={failure}
+      onSubmit={savePin}
+    />
+  );
+}

@@ -1,0 +1,144 @@
+import {
+  boundsOf,
+  commentFormSchema,
+  padBounds,
+  RESOLVES_TO_CLOSE,
+  type CallReply,
+  type PinAction,
+} from '@evenway/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/common/AppText.tsx';
+import { Banner } from '../components/common/Banner.tsx';
+import { Button } from '../components/common/Button.tsx';
+import { FormField } from '../components/common/FormField.tsx';
+import { OfflineBanner } from '../components/common/OfflineBanner.tsx';
+import { Page } from '../components/common/Page.tsx';
+import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
+import { useLeaveGuard } from '../components/common/useLeaveGuard.tsx';
+import { PhotoGallery } from '../components/pins/PhotoGallery.tsx';
+import { PinHeading } from '../components/pins/PinHeading.tsx';
+import { PinMap } from '../components/pins/PinMap.tsx';
+import { VoteButtons } from '../components/pins/VoteButtons.tsx';
+import { useLiveArea } from '../hooks/useLiveArea.ts';
+import { useMapSurface } from '../hooks/useMapSurface.ts';
+import { usePin } from '../hooks/usePin.ts';
+import { usePinComment } from '../hooks/usePinComment.ts';
+import type { ScreenProps } from '../utils/routes.ts';
+import { PinMenu } from './parts/PinMenu.tsx';
+import { PinThread } from './parts/PinThread.tsx';
+import { PinUploadBanners } from './parts/PinUploadBanners.tsx';
+
+const LIVE_AREA_RADIUS_M = 10;
+
+function ResolveProgress({ reply }: { reply: CallReply<'pin'> }): ReactNode {
+  const { t } = useTranslation();
+  const { status, resolveCount } = reply.pin;
+  if (status !== 'open' || resolveCount === 0) {
+    return null;
+  }
+  const progress = t('pins.vote.progress', {
+    resolveCount,
+    required: RESOLVES_TO_CLOSE,
+  });
+  return (
+    <Banner
+      tone="brand"
+      icon="account-check-outline"
+      text={
+        reply.resolvedByMe ? `${progress} ${t('pins.vote.mine')}` : progress
+      }
+    />
+  );
+}
+
+export function PinDetailScreen({
+  route,
+}: ScreenProps<'PinDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { pinId } = route.params;
+  const surface = useMapSurface();
+  const { pin, read, photoUris, unsentPhotos } = usePin(pinId);
+  const { sendComment, sendingAction, failure } = usePinComment(pinId);
+  const { control, handleSubmit, getValues, reset, formState } = useForm({
+    resolver: zodResolver(commentFormSchema),
+    defaultValues: { body: '' },
+  });
+  const { question } = useLeaveGuard(formState.isDirty && pin !== undefined);
+  useLiveArea(pin ? padBounds(boundsOf([pin]), LIVE_AREA_RADIUS_M) : null);
+
+  /** A vote carries the text typed so far, if there is any. */
+  async function submitAction(action: PinAction): Promise<void> {
+    if (action !== 'none' && getValues('body').trim() === '') {
+      await sendComment(action);
+      return;
+    }
+    await handleSubmit(async ({ body }) => {
+      if (await sendComment(action, body)) {
+        reset();
+      }
+    })();
+  }
+
+  if (!pin) {
+    return (
+      <Page title={t('pins.title')}>
+        <ReadPlaceholder read={read} />
+      </Page>
+    );
+  }
+  const reply = read.data;
+  const waitingPhotoCount = unsentPhotos.filter(photo => !photo.failure).length;
+  return (
+    <Page
+      title={t('pins.title')}
+      refresh={read}
+      actions={<PinMenu pin={pin} isAuthor={reply?.mine ?? true} />}
+      footer={
+        reply && (
+          <VoteButtons
+            sendingAction={sendingAction}
+            failure={failure}
+            canResolve={pin.status === 'open' && !reply.resolvedByMe}
+            onVote={submitAction}
+          />
+        )
+      }
+    >
+      <OfflineBanner read={read} />
+      <PinHeading pin={pin} />
+      {reply && <ResolveProgress reply={reply} />}
+      <PhotoGallery uris={photoUris} />
+      {waitingPhotoCount > 0 && (
+        <AppText variant="small">
+          {t('pins.photos.waiting', { count: waitingPhotoCount })}
+        </AppText>
+      )}
+      <PinUploadBanners pinId={pinId} />
+      <PinMap surface={surface} pin={pin} />
+      {reply && (
+        <>
+          <AppText variant="heading">{t('pins.thread.title')}</AppText>
+          <FormField
+            multiline
+            control={control}
+            name="body"
+            limit="comment"
+            label={t('pins.thread.add')}
+            hint={t('pins.thread.addHint')}
+          />
+          <Button
+            icon="send"
+            label={t('pins.thread.send')}
+            busyLabel={sendingAction === 'none' && t('common.saving')}
+            onPress={() => submitAction('none')}
+          />
+          <PinThread comments={reply.comments} />
+        </>
+      )}
+      {question}
+    </Page>
+  );
+}

@@ -1,0 +1,118 @@
+import { commentFormSchema, PAGE_SIZE, type PinComment } from '@evenway/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText.tsx';
+import { Button } from '../../components/common/Button.tsx';
+import { FormField } from '../../components/common/FormField.tsx';
+import { Column } from '../../components/common/Layout.tsx';
+import type { MenuItem } from '../../components/common/MoreMenu.tsx';
+import { Panel } from '../../components/common/Panel.tsx';
+import { SubmitFooter } from '../../components/common/SubmitFooter.tsx';
+import { TextButton } from '../../components/common/TextButton.tsx';
+import { CommentBubble } from '../../components/pins/CommentBubble.tsx';
+import { useWrite } from '../../hooks/useWrite.ts';
+
+interface EditorProps {
+  comment: PinComment;
+  onClose(): void;
+}
+
+function CommentEditor({ comment, onClose }: EditorProps): ReactNode {
+  const { t } = useTranslation();
+  const update = useWrite('updateComment');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(commentFormSchema),
+    defaultValues: { body: comment.body },
+  });
+  const saveComment = handleSubmit(async ({ body }) => {
+    const { id: commentId, pinId } = comment;
+    const { ok } = await update.send({ pinId, commentId, body });
+    if (ok) {
+      onClose();
+    }
+  });
+  return (
+    <Panel>
+      <FormField
+        autoFocus
+        multiline
+        control={control}
+        name="body"
+        limit="comment"
+        label={t('pins.thread.edit')}
+      />
+      <SubmitFooter
+        work={update}
+        label={t('common.save')}
+        onPress={saveComment}
+      />
+      <TextButton label={t('common.cancel')} onPress={onClose} />
+    </Panel>
+  );
+}
+
+function ThreadEntry({ comment }: { comment: PinComment }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useWrite('deleteComment');
+  const [isEditing, setEditing] = useState(false);
+  const { id: commentId, pinId } = comment;
+  if (isEditing) {
+    return (
+      <CommentEditor comment={comment} onClose={() => setEditing(false)} />
+    );
+  }
+  const authorItems: MenuItem[] = [
+    {
+      icon: 'pencil-outline',
+      label: t('common.edit'),
+      onPress: () => setEditing(true),
+    },
+    {
+      icon: 'delete-outline',
+      label: t('common.delete'),
+      confirm: {
+        title: t('pins.thread.deleteTitle'),
+        message: t('pins.thread.deleteMessage'),
+      },
+      onPress: () => deletion.send({ pinId, commentId }),
+    },
+  ];
+  const reportItem: MenuItem = {
+    icon: 'flag-outline',
+    label: t('common.report'),
+    onPress: () =>
+      navigation.navigate('Report', { target: 'comment', targetId: commentId }),
+  };
+  return (
+    <CommentBubble
+      comment={comment}
+      menuItems={comment.mine ? authorItems : [reportItem]}
+    />
+  );
+}
+
+export function PinThread({ comments }: { comments: PinComment[] }): ReactNode {
+  const { t } = useTranslation();
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  if (comments.length === 0) {
+    return <AppText colour="inkSoft">{t('pins.thread.empty')}</AppText>;
+  }
+  return (
+    <Column gap="s">
+      {comments.slice(0, shownCount).map(comment => (
+        <ThreadEntry key={comment.id} comment={comment} />
+      ))}
+      {shownCount < comments.length && (
+        <Button
+          kind="outline"
+          label={t('common.showMore')}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+    </Column>
+  );
+}
