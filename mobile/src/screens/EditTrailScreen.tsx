@@ -1,0 +1,47 @@
+import { fromLineString } from '@evenway/core';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../components/common/Page.tsx';
+import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
+import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
+import { useMapSurface } from '../hooks/useMapSurface.ts';
+import { useRead } from '../hooks/useRead.ts';
+import { useWrite } from '../hooks/useWrite.ts';
+import type { ScreenProps } from '../utils/routes.ts';
+
+export function EditTrailScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditTrail'>): ReactNode {
+  const { t } = useTranslation();
+  const { trailId } = route.params;
+  const surface = useMapSurface();
+  const read = useRead('trailOriginal', { trailId });
+  const update = useWrite('updateTrail');
+  const lineStrings = read.data?.lines;
+  const lines = useMemo(() => lineStrings?.map(fromLineString), [lineStrings]);
+
+  if (!read.data || !lines) {
+    return (
+      <Page title={t('trailForm.editTitle')}>
+        <ReadPlaceholder read={read} />
+      </Page>
+    );
+  }
+  return (
+    <TrailFormPage
+      title={t('trailForm.editTitle')}
+      surface={surface}
+      untrimmedLines={lines}
+      initialValues={read.data.form}
+      failure={update.failure}
+      onSubmit={async (form, allowLeaving) => {
+        const { ok } = await update.send({ trailId, ...form });
+        if (ok) {
+          allowLeaving();
+          navigation.goBack();
+        }
+      }}
+    />
+  );
+}
