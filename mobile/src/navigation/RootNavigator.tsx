@@ -11,6 +11,7 @@ import { CodeScreen } from '../screens/CodeScreen.tsx';
 import { EmailScreen } from '../screens/EmailScreen.tsx';
 import { LaunchScreen } from '../screens/LaunchScreen.tsx';
 import { MapListScreen } from '../screens/MapListScreen.tsx';
+import { InterruptedWalkPrompt } from '../screens/parts/InterruptedWalkPrompt.tsx';
 import { NoticeToast } from '../screens/parts/NoticeToast.tsx';
 import { SignInScreen } from '../screens/SignInScreen.tsx';
 import { TrailDetailScreen } from '../screens/TrailDetailScreen.tsx';
@@ -85,6 +86,7 @@ export function RootNavigator(): ReactNode {
               : newcomerScreens}
         </Stack.Navigator>
         {hasProfile && <NoticeToast />}
+        {hasProfile && <InterruptedWalkPrompt />}
         <TrailLinkOpener />
       </Column>
     </NavigationContainer>

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { EdgePadding } from '../../ports/mapView.ts';
+import { createStyles, floating, radius, space } from '../../styles/theme.ts';
+import { Column } from '../common/Layout.tsx';
+import { Page } from '../common/Page.tsx';
+import { PageHeader } from '../common/PageHeader.tsx';
+import { useMapRoom } from '../map/useMapRoom.ts';
+
+interface Props {
+  title: string;
+  headerButtons: ReactNode;
+  messages: ReactNode;
+  /** `padding` gives the edges of the map that the layout covers. */
+  renderMap(padding: EdgePadding): ReactNode;
+  mapControls: ReactNode;
+  question: ReactNode;
+  dashboard: ReactNode;
+  mainButton: ReactNode;
+}
+
+const OVERLAY_PADDING = { top: 240, right: 48, bottom: 340, left: 48 };
+const INSET_PADDING = { top: 32, right: 32, bottom: 88, left: 32 };
+
+function OverlayLayout(props: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column fill>
+      {props.renderMap(OVERLAY_PADDING)}
+      <SafeAreaView style={styles.safeArea}>
+        <Column fill gap="s" style={styles.overlay}>
+          <View style={styles.panel}>
+            <PageHeader title={props.title} actions={props.headerButtons} />
+          </View>
+          <ScrollView
+            style={styles.messages}
+            contentContainerStyle={styles.messageList}
+          >
+            {props.messages}
+          </ScrollView>
+          <View style={styles.spacer} />
+          {props.question || props.mapControls}
+          <Column gap="s" style={[styles.panel, styles.dashboard]}>
+            {props.dashboard}
+            {props.mainButton}
+          </Column>
+        </Column>
+      </SafeAreaView>
+    </Column>
+  );
+}
+
+function ScrollingLayout(props: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Page
+      title={props.title}
+      actions={props.headerButtons}
+      footer={props.mainButton}
+    >
+      <Column gap="s">{props.messages}</Column>
+      {props.question}
+      {props.dashboard}
+      <View style={styles.mapInset}>
+        {props.renderMap(INSET_PADDING)}
+        {props.mapControls}
+      </View>
+    </Page>
+  );
+}
+
+/** Panels float over a full-screen map. With large text or in landscape they would hide it, so the page scrolls. */
+export function WalkLayout(props: Props): ReactNode {
+  return useMapRoom() === 'roomy' ? (
+    <OverlayLayout {...props} />
+  ) : (
+    <ScrollingLayout {...props} />
+  );
+}
+
+const useStyles = createStyles(palette => ({
+  safeArea: { flex: 1, pointerEvents: 'box-none' },
+  overlay: { padding: space.s, pointerEvents: 'box-none' },
+  panel: {
+    ...floating(palette),
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+  dashboard: { padding: space.m },
+  messages: { flexGrow: 0 },
+  messageList: { gap: space.xs },
+  spacer: { flexGrow: 1, pointerEvents: 'none' },
+  mapInset: {
+    height: 280,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    padding: space.s,
+    borderRadius: radius.card,
+  },
+}));

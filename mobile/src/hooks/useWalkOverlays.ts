@@ -1,0 +1,81 @@
+import { fromLineString, splitAtGaps, type Pin } from '@evenway/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { endsOverlay } from '../components/map/endsOverlay.ts';
+import {
+  landmarkOverlay,
+  pinOverlay,
+  positionOverlay,
+} from '../components/map/markerOverlays.ts';
+import { createProgressOverlay } from '../components/map/progressOverlay.ts';
+import { trailOverlay } from '../components/map/trailOverlay.ts';
+import { useCoveredOverlays } from '../components/walk/useCoveredOverlays.ts';
+import type { MapOverlay } from '../ports/mapView.ts';
+import { selectFix } from '../store/position/slice.ts';
+import {
+  selectFollowed,
+  selectGuidance,
+  selectTrack,
+} from '../store/walk/selectors.ts';
+import { usePalette } from '../styles/theme.ts';
+import { useSurroundings } from '../utils/surroundings.ts';
+import type { DrawnTrack } from '../utils/walkTypes.ts';
+import { useLiveArea } from './useLiveArea.ts';
+import { useAppSelector } from './useStore.ts';
+import { useThingsInView } from './useThingsInView.ts';
+import { useWalkArea } from './useWalkArea.ts';
+
+function useTrackOverlay(part: keyof DrawnTrack): MapOverlay {
+  const palette = usePalette();
+  const lines = useAppSelector(state => selectTrack(state)[part]);
+  const isFollowing = useAppSelector(selectFollowed) !== null;
+  const color = isFollowing ? palette.lineCovered : palette.lineActive;
+  const width = isFollowing ? 2 : 6;
+  return useMemo(
+    () => createProgressOverlay(`track-${part}`, lines, color, width),
+    [part, lines, color, width],
+  );
+}
+
+function mergePins(...pinLists: Pin[][]): Pin[] {
+  return [...new Map(pinLists.flat().map(pin => [pin.id, pin])).values()];
+}
+
+/** Each overlay is memoised separately, so a GPS fix sends the map only the ones it changed. */
+export function useWalkOverlays(): MapOverlay[] {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { nowMs } = useSurroundings();
+  const followed = useAppSelector(selectFollowed);
+  const covered = useAppSelector(state => selectGuidance(state)?.covered);
+  const fix = useAppSelector(selectFix);
+  const area = useWalkArea();
+  const { pins: areaPins, landmarksRead } = useThingsInView(area);
+  useLiveArea(area);
+
+  const path = followed?.trail.path;
+  const gaps = followed?.trail.gaps;
+  const trailPins = followed?.pins;
+  const landmarks = followed?.landmarks ?? landmarksRead.data?.landmarks;
+  const points = useMemo(() => (path ? fromLineString(path) : []), [path]);
+
+  return [
+    useTrackOverlay('earlier'),
+    useTrackOverlay('recent'),
+    useMemo(() => {
+      const parts = splitAtGaps(points, gaps ?? []);
+      return trailOverlay('trail', [{ kind: 'active', parts }], palette);
+    }, [points, gaps, palette]),
+    ...useCoveredOverlays(points, covered ?? null),
+    useMemo(
+      () => landmarkOverlay(landmarks ?? [], palette),
+      [landmarks, palette],
+    ),
+    useMemo(() => endsOverlay(t, points, palette), [t, points, palette]),
+    useMemo(
+      () => pinOverlay(mergePins(trailPins ?? [], areaPins), nowMs(), palette),
+      [trailPins, areaPins, nowMs, palette],
+    ),
+    useMemo(() => positionOverlay(fix, palette), [fix, palette]),
+  ];
+}

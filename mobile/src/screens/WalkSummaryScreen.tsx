@@ -1,0 +1,153 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/common/AppText.tsx';
+import { Banner } from '../components/common/Banner.tsx';
+import { Button } from '../components/common/Button.tsx';
+import { FailureBanner } from '../components/common/FailureBanner.tsx';
+import { Figures } from '../components/common/Figures.tsx';
+import { Column, Row } from '../components/common/Layout.tsx';
+import { Page } from '../components/common/Page.tsx';
+import { Panel } from '../components/common/Panel.tsx';
+import { NewBadgeCard } from '../components/walk/NewBadgeCard.tsx';
+import { WalkedMap } from '../components/walk/WalkedMap.tsx';
+import { useMapSurface } from '../hooks/useMapSurface.ts';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
+import { retryUnsent } from '../store/outbox/queue.ts';
+import {
+  selectQuestions,
+  selectSummary,
+  selectWalkedLines,
+  type WalkSummary,
+} from '../store/walk/selectors.ts';
+import { summaryClosed } from '../store/walk/slice.ts';
+import { formatClock } from '../utils/format.ts';
+import type { ScreenProps } from '../utils/routes.ts';
+import { useSurroundings } from '../utils/surroundings.ts';
+import { useFormat } from '../utils/useFormat.ts';
+import { PinQuestion } from './parts/PinQuestion.tsx';
+import { PinUploadBanners } from './parts/PinUploadBanners.tsx';
+
+function SyncStatus({ summary }: { summary: WalkSummary }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { online } = useSurroundings();
+  const { synced, refused, walkId } = summary;
+  const hasUploadFailed = useAppSelector(
+    state => state.outbox.setbacks[walkId] !== undefined,
+  );
+  if (synced) {
+    return null;
+  }
+  if (refused) {
+    return (
+      <FailureBanner
+        failure={refused.failure}
+        onRetry={() => dispatch(retryUnsent(refused.id))}
+      />
+    );
+  }
+  const isUploading = online && !hasUploadFailed;
+  return (
+    <Banner
+      quiet={isUploading}
+      tone={isUploading ? 'neutral' : 'caution'}
+      icon="cloud-upload-outline"
+      text={t(
+        isUploading ? 'walk.summary.uploading' : 'walk.summary.notSynced',
+      )}
+    />
+  );
+}
+
+export function WalkSummaryScreen({
+  navigation,
+}: ScreenProps<'WalkSummary'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const surface = useMapSurface();
+  const summary = useAppSelector(selectSummary);
+  const lines = useAppSelector(selectWalkedLines);
+  const questionPins = useAppSelector(selectQuestions);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => dispatch(summaryClosed())),
+    [navigation, dispatch],
+  );
+  if (!summary) {
+    return null;
+  }
+  const { walkId, trailId, trailName, distanceM, durationS, synced } = summary;
+
+  return (
+    <Page
+      root
+      title={t('walk.summary.title')}
+      footer={
+        <Button
+          large
+          icon="map-outline"
+          label={t('walk.summary.backToMap')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
+        />
+      }
+    >
+      {trailName !== null && <AppText variant="lead">{trailName}</AppText>}
+      <Panel>
+        <Figures
+          columns={3}
+          figures={[
+            {
+              label: t('walk.distance'),
+              value: format.distance(distanceM),
+              testID: 'summary-distance',
+            },
+            {
+              label: t('walk.summary.duration'),
+              value: formatClock(durationS),
+            },
+            {
+              label: t('walk.summary.averageSpeed'),
+              value: format.speed(distanceM, durationS),
+            },
+          ]}
+        />
+      </Panel>
+      <SyncStatus summary={summary} />
+      <PinUploadBanners />
+      {summary.newBadges.map(code => (
+        <NewBadgeCard key={code} code={code} />
+      ))}
+      {questionPins.length > 0 && (
+        <Column gap="s">
+          <AppText variant="heading">{t('walk.summary.questions')}</AppText>
+          <AppText variant="small">{t('walk.summary.questionsHint')}</AppText>
+          {questionPins.map(pin => (
+            <PinQuestion key={pin.id} pin={pin} />
+          ))}
+        </Column>
+      )}
+      <WalkedMap surface={surface} lines={lines} />
+      {trailId !== null && (
+        <Row wrap>
+          <Button
+            grow
+            kind="outline"
+            label={t('trail.shareToFeed')}
+            disabled={!synced}
+            onPress={() =>
+              navigation.navigate('SharePost', { trailId, walkId })
+            }
+          />
+          <Button
+            grow
+            kind="outline"
+            label={t('walk.summary.writeReview')}
+            disabled={!synced}
+            onPress={() => navigation.navigate('WriteReview', { trailId })}
+          />
+        </Row>
+      )}
+    </Page>
+  );
+}
