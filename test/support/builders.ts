@@ -175,3 +175,12 @@ export const insertBlock = (
     blocker.id,
     blocked.id,
   ]);
+
+export const getIds = (items: readonly { id: string }[]) =>
+  items.map(({ id }) => id);
+
+/** Starts `count` calls of `task` at once and waits for all of them. */
+export const runConcurrently = <Result>(
+  count: number,
+  task: (index: number) => Promise<Result>,
+) => Promise.all(Array.from({ length: count }, (_, index) => task(index)));

@@ -1,0 +1,238 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { offsetBy, type LatLng } from '@evenway/core';
+import { lockTrailLinks } from '../../server/src/db/trailLines.ts';
+import { replaceLandmarks } from '../../server/src/services/landmarks.ts';
+import {
+  allocatePosition,
+  buildEastwardLine,
+  buildWalkInput,
+  createPin,
+  importTrail,
+  insertCityTrail,
+  postComment,
+  recordTrail,
+  runConcurrently,
+} from '../support/builders.ts';
+import { startTestServer, type TestUser } from '../support/testServer.ts';
+
+const server = await startTestServer();
+after(server.close);
+const generalUser = await server.signUp();
+const signUpWheelchairUser = () =>
+  server.signUp({ mobilityProfile: 'wheelchair' });
+const viewer = await signUpWheelchairUser();
+
+async function getVerdict(trailId: string, user = viewer) {
+  const { trail } = await user.call('trail', { trailId });
+  assert.equal(trail.fit.verdict, trail.verdict);
+  return trail.verdict;
+}
+
+test('a stepFree tag on a recorded walk gives suits, with the maker as source', async () => {
+  const trail = await recordTrail(
+    viewer,
+    buildEastwardLine(allocatePosition()),
+    { tags: ['stepFree'] },
+  );
+  assert.deepEqual(trail.fit, {
+    verdict: 'suits',
+    reasons: [
+      {
+        kind: 'makerStepFree',
+        effect: 'suits',
+        source: 'maker',
+        at: trail.createdAt,
+      },
+    ],
+  });
+});
+
+test('a stepFree tag on an imported line gives unknown', async () => {
+  const trail = await importTrail(
+    viewer,
+    buildEastwardLine(allocatePosition()),
+    { tags: ['stepFree'] },
+  );
+  assert.equal(trail.verdict, 'unknown');
+});
+
+for (const [category, offsetM, accuracyM, expected] of [
+  ['step', 9.9, 5, 'blocked'],
+  ['noRamp', 9.9, 5, 'blocked'],
+  ['step', 10.1, 5, 'caution'],
+  ['noRamp', 24.9, 5, 'caution'],
+  ['step', 25.1, 5, 'suits'],
+  ['construction', 0, 5, 'caution'],
+  ['step', 59, 60, 'blocked'],
+  ['step', 61, 60, 'suits'],
+  ['obstacle', 59, 60, 'suits'],
+] as const) {
+  test(`${category} pin ${offsetM} m from the line, accurate to ${accuracyM} m, gives ${expected}`, async () => {
+    const line = buildEastwardLine(allocatePosition());
+    const olderTrailId = await insertCityTrail(server, line);
+    await createPin(generalUser, offsetBy(line[0], 150, offsetM), {
+      category,
+      accuracyM,
+    });
+    const newerTrailId = await insertCityTrail(server, line);
+    assert.equal(await getVerdict(olderTrailId), expected);
+    assert.equal(await getVerdict(newerTrailId), expected);
+  });
+}
+
+test('a pin and a trail created concurrently are linked', async () => {
+  const verdicts = await runConcurrently(20, async () => {
+    const line = buildEastwardLine(allocatePosition());
+    const [trail] = await Promise.all([
+      importTrail(generalUser, line),
+      createPin(generalUser, line[5]),
+    ]);
+    return getVerdict(trail.id);
+  });
+  assert.deepEqual(new Set(verdicts), new Set(['blocked']));
+});
+
+test('a distant pin created while following the trail gives caution', async () => {
+  const line = buildEastwardLine(allocatePosition());
+  const trailId = await insertCityTrail(server, line);
+  const pin = await createPin(generalUser, offsetBy(line[0], 0, 80), {
+    trailId,
+  });
+  const { trail, pins } = await viewer.call('trail', { trailId });
+  assert.deepEqual(
+    [trail.verdict, trail.openPinCount, pins],
+    ['caution', 1, [pin]],
+  );
+});
+
+test("the verdict follows a pin's status", async () => {
+  const line = buildEastwardLine(allocatePosition());
+  const trailId = await insertCityTrail(server, line);
+  const pin = await createPin(generalUser, line[0]);
+  await postComment(generalUser, pin.id, 'resolve');
+  assert.equal(await getVerdict(trailId), 'blocked');
+  await postComment(viewer, pin.id, 'resolve');
+  assert.equal(await getVerdict(trailId), 'suits');
+  await postComment(viewer, pin.id, 'confirm');
+  assert.equal(await getVerdict(trailId), 'blocked');
+});
+
+test("the verdict follows a pin's category", async () => {
+  const line = buildEastwardLine(allocatePosition());
+  const trailId = await insertCityTrail(server, line);
+  const pin = await createPin(generalUser, line[0], { category: 'other' });
+  await generalUser.call('updatePin', { pinId: pin.id, category: 'step' });
+  assert.equal(await getVerdict(trailId), 'blocked');
+});
+
+function insertMappedSteps(points: LatLng[]) {
+  return server.context.db.transaction(async tx => {
+    await lockTrailLinks(tx);
+    await replaceLandmarks(tx, 'map', [
+      { id: 'steps', kind: 'steps', name: null, surveyedAt: null, points },
+    ]);
+  });
+}
+
+test('mapped steps along a recorded stepFree trail block wheelchairs only', async () => {
+  const line = buildEastwardLine(allocatePosition());
+  await insertMappedSteps(line.slice(10, 13));
+  const trail = await recordTrail(generalUser, line, { tags: ['stepFree'] });
+  assert.equal(await getVerdict(trail.id), 'blocked');
+  assert.equal(await getVerdict(trail.id, generalUser), 'caution');
+});
+
+test('mapped steps along a trail that the city graded good give caution', async () => {
+  const line = buildEastwardLine(allocatePosition());
+  const trailId = await insertCityTrail(server, line);
+  await insertMappedSteps(line.slice(10, 13));
+  assert.equal(await getVerdict(trailId), 'caution');
+});
+
+async function followTrail(user: TestUser, trailId: string, points: LatLng[]) {
+  return (await user.call('uploadWalk', buildWalkInput(points, { trailId })))
+    .walk;
+}
+
+/** A trail with no other evidence, trimmed by 100 m and completed by `userCount` wheelchair users. */
+async function createCompletedTrail(userCount: number) {
+  const untrimmed = buildEastwardLine(allocatePosition(), 400);
+  const { id: trailId } = await importTrail(generalUser, untrimmed, {
+    trim: { startM: 100, endM: 0 },
+  });
+  const line = untrimmed.slice(10);
+  const users = await runConcurrently(userCount, signUpWheelchairUser);
+  const walks = await Promise.all(
+    users.map(user => followTrail(user, trailId, line)),
+  );
+  return { trailId, line, users, walks };
+}
+
+test('three completions with the same profile give suits', async () => {
+  const { trailId } = await createCompletedTrail(3);
+  const { verdict, reasons } = (await viewer.call('trail', { trailId })).trail
+    .fit;
+  assert.deepEqual(
+    [verdict, reasons[0].kind, reasons[0].count],
+    ['suits', 'completed', 3],
+  );
+});
+
+test('two completions are not disclosed', async () => {
+  const { trailId } = await createCompletedTrail(2);
+  const { reasons } = (await viewer.call('trail', { trailId })).trail.fit;
+  assert.deepEqual(
+    reasons.map(({ kind }) => kind),
+    ['noEvidence'],
+  );
+});
+
+test('a second walk by the same user is not another completion', async () => {
+  const { trailId, line, users } = await createCompletedTrail(2);
+  await followTrail(users[0], trailId, line);
+  assert.equal(await getVerdict(trailId), 'unknown');
+});
+
+test('a walk over half the line is not a completion', async () => {
+  const { trailId, line } = await createCompletedTrail(2);
+  await followTrail(viewer, trailId, line.slice(0, 15));
+  assert.equal(await getVerdict(trailId), 'unknown');
+});
+
+test('a completion with another profile does not count', async () => {
+  const { trailId, line } = await createCompletedTrail(2);
+  await followTrail(generalUser, trailId, line);
+  assert.equal(await getVerdict(trailId), 'unknown');
+});
+
+test('a completion keeps the profile that it was uploaded with', async () => {
+  const { trailId, line, users } = await createCompletedTrail(2);
+  await users[0].call('updateMe', { mobilityProfile: 'general' });
+  await followTrail(viewer, trailId, line);
+  assert.equal(await getVerdict(trailId), 'suits');
+});
+
+test('deleting a walk removes its completion', async () => {
+  const { trailId, users, walks } = await createCompletedTrail(3);
+  await users[0].call('deleteWalk', { walkId: walks[0].id });
+  assert.equal(await getVerdict(trailId), 'unknown');
+});
+
+test('trimming more of a trail keeps its completions', async () => {
+  const { trailId } = await createCompletedTrail(3);
+  await generalUser.call('updateTrail', {
+    trailId,
+    trim: { startM: 150, endM: 0 },
+  });
+  assert.equal(await getVerdict(trailId), 'suits');
+});
+
+test('restoring a trimmed part resets the completions', async () => {
+  const { trailId } = await createCompletedTrail(3);
+  await generalUser.call('updateTrail', {
+    trailId,
+    trim: { startM: 0, endM: 200 },
+  });
+  assert.equal(await getVerdict(trailId), 'unknown');
+});
