@@ -13,6 +13,7 @@ import { TileGrid } from '../components/me/TileGrid.tsx';
 import { TotalFigures } from '../components/me/TotalFigures.tsx';
 import { WeekPanel } from '../components/me/WeekPanel.tsx';
 import { useRead } from '../hooks/useRead.ts';
+import { useRefetchOnTabReturn } from '../hooks/useRefetchOnTabReturn.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
 import { selectUnsentCount } from '../store/outbox/selectors.ts';
 import { selectUser } from '../store/session/slice.ts';
@@ -90,6 +91,7 @@ export function MeScreen(): ReactNode {
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
   const read = useRead('me', {});
+  useRefetchOnTabReturn(read.refetch);
   // The identity card and the shortcuts do not depend on the read, so they work offline.
   return (
     <Page root title={t('common.tabs.Me')} refresh={read}>

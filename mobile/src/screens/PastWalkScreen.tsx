@@ -1,26 +1,24 @@
-import type { CallReply, Walk } from '@evenway/core';
+import { fromLineString, type CallReply, type Walk } from '@evenway/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
 import { Button } from '../components/common/Button.tsx';
 import { FailureBanner } from '../components/common/FailureBanner.tsx';
-import { Figures } from '../components/common/Figures.tsx';
 import { Icon } from '../components/common/Icon.tsx';
 import { Column, Row } from '../components/common/Layout.tsx';
 import { MoreMenu, type MenuItem } from '../components/common/MoreMenu.tsx';
 import { OfflineBanner } from '../components/common/OfflineBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
-import { Panel } from '../components/common/Panel.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { getWalkTime, getWalkTitle } from '../components/me/describeWalk.ts';
-import { PastWalkMap } from '../components/me/PastWalkMap.tsx';
+import { WalkFigures } from '../components/me/WalkFigures.tsx';
+import { WalkedMap } from '../components/walk/WalkedMap.tsx';
 import { useFileExport } from '../hooks/useFileExport.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
-import { formatClock } from '../utils/format.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
 
@@ -46,7 +44,8 @@ function WalkHeading({ walk }: { walk: Walk }): ReactNode {
 function WalkTrack({ lines }: Pick<CallReply<'walk'>, 'lines'>): ReactNode {
   const { t } = useTranslation();
   const surface = useMapSurface();
-  if (lines.length === 0) {
+  const segments = useMemo(() => lines.map(fromLineString), [lines]);
+  if (segments.length === 0) {
     return (
       <Banner
         quiet
@@ -58,33 +57,12 @@ function WalkTrack({ lines }: Pick<CallReply<'walk'>, 'lines'>): ReactNode {
   }
   return (
     <Column gap="s">
-      <PastWalkMap surface={surface} lines={lines} />
+      <WalkedMap surface={surface} lines={segments} />
       <Row gap="xs">
         <Icon name="lock-outline" size={18} colour="inkSoft" />
         <AppText variant="small">{t('me.pastWalk.privacy')}</AppText>
       </Row>
     </Column>
-  );
-}
-
-function WalkFigures({ walk }: { walk: Walk }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { distanceM, durationS } = walk;
-  return (
-    <Panel>
-      <Figures
-        columns={3}
-        figures={[
-          { label: t('me.stats.distance'), value: format.distance(distanceM) },
-          { label: t('me.pastWalk.duration'), value: formatClock(durationS) },
-          {
-            label: t('me.pastWalk.averageSpeed'),
-            value: format.speed(distanceM, durationS),
-          },
-        ]}
-      />
-    </Panel>
   );
 }
 

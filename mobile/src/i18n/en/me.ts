@@ -76,10 +76,7 @@ export const me = {
   },
   pastWalk: {
     title: 'Walk',
-    mapLabel: 'Map of the way you went',
     noTrack: 'There’s no line to show, as no movement was recorded.',
-    duration: 'Duration',
-    averageSpeed: 'Average speed',
     openTrail: 'Open trail',
     privacy: 'Only you can see this line.',
     deletion: {

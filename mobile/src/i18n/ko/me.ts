@@ -71,10 +71,7 @@ export const me = {
   },
   pastWalk: {
     title: '산책 기록',
-    mapLabel: '내가 지나간 길의 지도',
     noTrack: '움직임이 기록되지 않아 보여 드릴 경로가 없어요.',
-    duration: '걸린 시간',
-    averageSpeed: '평균 속도',
     openTrail: '산책로 보기',
     privacy: '이 경로는 나만 볼 수 있어요.',
     deletion: {
