@@ -5,6 +5,7 @@ import { useRead } from '../hooks/useRead.ts';
 import { FeedScreen } from '../screens/FeedScreen.tsx';
 import { FriendsScreen } from '../screens/FriendsScreen.tsx';
 import { MapHomeScreen } from '../screens/MapHomeScreen.tsx';
+import { MeScreen } from '../screens/MeScreen.tsx';
 import type { TabParams } from '../utils/routes.ts';
 import { frameScreen } from './ScreenFrame.tsx';
 
@@ -25,6 +26,7 @@ export function MainTabs(): ReactNode {
         component={FriendsScreen}
         options={{ tabBarBadge: requestCount }}
       />
+      <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );
 }

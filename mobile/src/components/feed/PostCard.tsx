@@ -6,9 +6,9 @@ import { createStyles, radius, space } from '../../styles/theme.ts';
 import { useFormat } from '../../utils/useFormat.ts';
 import { AppText } from '../common/AppText.tsx';
 import { Column, Row } from '../common/Layout.tsx';
-import { MoreMenu, type MenuItem } from '../common/MoreMenu.tsx';
+import type { MenuItem } from '../common/MoreMenu.tsx';
 import { Touchable } from '../common/Touchable.tsx';
-import { PersonLabel } from '../friends/PersonLabel.tsx';
+import { PersonHeader } from '../friends/PersonHeader.tsx';
 import { Stars } from '../reviews/Stars.tsx';
 import { trailSignals, TrailSignals } from '../trails/TrailSignals.tsx';
 import { LikeButton } from './LikeButton.tsx';
@@ -80,19 +80,20 @@ export function PostCard({
   const audience = t(`terms.visibility.${post.audience}`);
   return (
     <View role="article" style={styles.card}>
-      <Row style={[styles.bar, styles.header]}>
-        <PersonLabel person={post} detail={`${age} · ${audience}`} />
-        <MoreMenu
-          subject={
+      <View style={styles.header}>
+        <PersonHeader
+          person={post}
+          detail={`${age} · ${audience}`}
+          menuSubject={
             isOwn
               ? t('feed.yourPost')
               : t('feed.postBy', { nickname: post.nickname })
           }
-          items={menuItems}
+          menuItems={menuItems}
         />
-      </Row>
+      </View>
       <PostBody post={post} thumbnail={thumbnail} onOpen={onOpen} />
-      <Row wrap style={styles.bar}>
+      <Row wrap style={styles.footer}>
         {post.rating !== null && <Stars rating={post.rating} />}
         <LikeButton post={post} busy={likeBusy} onChange={onLikeChange} />
       </Row>
@@ -107,12 +108,12 @@ const useStyles = createStyles(palette => ({
     borderColor: palette.divider,
     backgroundColor: palette.surface,
   },
-  bar: {
+  footer: {
     paddingLeft: space.l,
     paddingRight: space.xs,
     paddingBottom: space.xs,
   },
-  header: { paddingTop: space.s, paddingBottom: space.s },
+  header: { paddingHorizontal: space.l, paddingVertical: space.s },
   body: {
     paddingHorizontal: space.l,
     paddingTop: space.m,

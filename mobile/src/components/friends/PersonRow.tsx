@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '../../styles/theme.ts';
+import { useWindowDimensions } from 'react-native';
 import { useFormat } from '../../utils/useFormat.ts';
-import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { Button } from '../common/Button.tsx';
 import { Column, Row } from '../common/Layout.tsx';
-import { MoreMenu, type MenuItem } from '../common/MoreMenu.tsx';
-import { PersonLabel } from './PersonLabel.tsx';
+import type { MenuItem } from '../common/MoreMenu.tsx';
+import { PersonHeader } from './PersonHeader.tsx';
 import type { Relation } from './relations.ts';
 
 export interface RelationAction {
@@ -20,13 +18,24 @@ interface Props {
   relation: Relation;
   actions: RelationAction[];
   menuItems: (MenuItem | false)[];
+  /** For a list that mixes friends with other people. */
+  showFriendStatus?: boolean;
 }
 
 const PRIMARY_ACTIONS: RelationAction['name'][] = ['request', 'accept'];
 
-function useStatusText(relation: Relation): string | undefined {
+/** In dp at a font scale of 1. Below it, an inline button would squeeze the nickname. */
+const MIN_INLINE_WIDTH = 340;
+
+function useStatusText(
+  relation: Relation,
+  showFriendStatus: boolean,
+): string | undefined {
   const { t } = useTranslation();
   const format = useFormat();
+  if (relation.kind === 'friend' && showFriendStatus) {
+    return t('friends.status.friend');
+  }
   return relation.kind === 'incoming' || relation.kind === 'outgoing'
     ? t(`friends.status.${relation.kind}`, {
         age: format.age(relation.person.createdAt),
@@ -34,12 +43,18 @@ function useStatusText(relation: Relation): string | undefined {
     : undefined;
 }
 
-export function PersonRow({ relation, actions, menuItems }: Props): ReactNode {
+export function PersonRow({
+  relation,
+  actions,
+  menuItems,
+  showFriendStatus = false,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const statusText = useStatusText(relation);
-  const isLargeText = useIsLargeText();
+  const statusText = useStatusText(relation, showFriendStatus);
+  const { width, fontScale } = useWindowDimensions();
   const { nickname } = relation.person;
-  const isStacked = actions.length > (isLargeText ? 0 : 1);
+  const maxInlineCount = width / fontScale < MIN_INLINE_WIDTH ? 0 : 1;
+  const isStacked = actions.length > maxInlineCount;
   const buttons = actions.map(({ name, busy, onPress }, index) => {
     const label = t(`friends.${name}.label`);
     return (
@@ -48,6 +63,7 @@ export function PersonRow({ relation, actions, menuItems }: Props): ReactNode {
         key={index}
         grow={isStacked}
         kind={PRIMARY_ACTIONS.includes(name) ? 'primary' : 'outline'}
+        icon={name === 'request' ? 'plus' : undefined}
         label={label}
         spokenLabel={t(`friends.${name}.spokenLabel`, { nickname })}
         busyLabel={busy && label}
@@ -57,16 +73,15 @@ export function PersonRow({ relation, actions, menuItems }: Props): ReactNode {
   });
   return (
     <Column gap="s">
-      <Row gap="xs" style={styles.header}>
-        <PersonLabel person={relation.person} detail={statusText} />
+      <PersonHeader
+        person={relation.person}
+        detail={statusText}
+        menuSubject={nickname}
+        menuItems={menuItems}
+      >
         {!isStacked && buttons}
-        <MoreMenu subject={nickname} items={menuItems} />
-      </Row>
+      </PersonHeader>
       {isStacked && <Row wrap>{buttons}</Row>}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { maxWidth: undefined, marginRight: -space.m },
-});

@@ -66,6 +66,6 @@ const useStyles = createStyles(palette => ({
     borderColor: palette.brandDeep,
     backgroundColor: palette.brandWash,
   },
-  rank: { flexShrink: 0, minWidth: space.l },
+  rank: { flexShrink: 0, minWidth: space.xl },
   summary: { justifyContent: 'space-between', rowGap: 0 },
 }));

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../utils/useFormat.ts';
 import { AppText } from '../common/AppText.tsx';
-import { Column, Row } from '../common/Layout.tsx';
-import { MoreMenu, type MenuItem } from '../common/MoreMenu.tsx';
-import { PersonLabel } from '../friends/PersonLabel.tsx';
+import { Column } from '../common/Layout.tsx';
+import type { MenuItem } from '../common/MoreMenu.tsx';
+import { PersonHeader } from '../friends/PersonHeader.tsx';
 import { Stars } from './Stars.tsx';
 
 interface Props {
@@ -22,13 +22,12 @@ export function ReviewRow({ review, isOwn, menuItems }: Props): ReactNode {
     : t('reviews.by', { nickname: review.nickname });
   return (
     <Column gap="xs" testID="review-row">
-      <Row>
-        <PersonLabel
-          person={review}
-          detail={isOwn ? `${subject} · ${age}` : age}
-        />
-        <MoreMenu subject={subject} items={menuItems} />
-      </Row>
+      <PersonHeader
+        person={review}
+        detail={isOwn ? `${subject} · ${age}` : age}
+        menuSubject={subject}
+        menuItems={menuItems}
+      />
       <Stars rating={review.rating} />
       {review.body !== '' && <AppText>{review.body}</AppText>}
     </Column>

@@ -20,6 +20,7 @@ export const friends = {
   status: {
     incoming: 'Asked {{age}}',
     outgoing: 'Sent {{age}}',
+    friend: 'Your friend',
   },
   request: {
     label: 'Add',

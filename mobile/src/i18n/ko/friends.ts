@@ -20,6 +20,7 @@ export const friends = {
   status: {
     incoming: '{{age}} 받음',
     outgoing: '{{age}} 보냄',
+    friend: '내 친구',
   },
   request: {
     label: '추가',

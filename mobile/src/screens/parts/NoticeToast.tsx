@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/common/Banner.tsx';
 import type { Emblem } from '../../components/common/icons.ts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore.ts';
 import { useWalkLauncher } from '../../hooks/useWalkLauncher.ts';
 import { noticeDismissed, type AppNotice } from '../../store/notices/slice.ts';
-import { space } from '../../styles/theme.ts';
+import { createStyles, floating, radius, space } from '../../styles/theme.ts';
 
 const SHOWN_FOR_MS = 10_000;
 
@@ -34,6 +34,7 @@ function describeNotice(t: TFunction, notice: AppNotice): string {
 
 export function NoticeToast(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
@@ -89,6 +90,11 @@ export function NoticeToast(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  toast: { position: 'absolute', margin: space.s },
-});
+const useStyles = createStyles(palette => ({
+  toast: {
+    ...floating(palette),
+    position: 'absolute',
+    margin: space.s,
+    borderRadius: radius.card,
+  },
+}));

@@ -20,9 +20,14 @@ interface Props {
   title: string;
   people: Person[];
   lists: FriendLists;
+  showFriendStatus?: boolean;
 }
 
-function PersonItem({ relation }: { relation: Relation }): ReactNode {
+interface ItemProps extends Pick<Props, 'showFriendStatus'> {
+  relation: Relation;
+}
+
+function PersonItem({ relation, showFriendStatus }: ItemProps): ReactNode {
   const { t } = useTranslation();
   const { userId, nickname } = relation.person;
   const { actions, failure, clearFailure } = useRelationActions(relation);
@@ -44,6 +49,7 @@ function PersonItem({ relation }: { relation: Relation }): ReactNode {
     <Column gap="s">
       <PersonRow
         relation={relation}
+        showFriendStatus={showFriendStatus}
         actions={actions}
         menuItems={[
           reportItem,
@@ -56,12 +62,21 @@ function PersonItem({ relation }: { relation: Relation }): ReactNode {
   );
 }
 
-export function PeopleList({ title, people, lists }: Props): ReactNode {
+export function PeopleList({
+  title,
+  people,
+  lists,
+  showFriendStatus,
+}: Props): ReactNode {
   const { limit, showMoreButton } = useRowLimit(people.length, title);
   return (
     <Column gap="m" role="group" aria-label={title}>
       {people.slice(0, limit).map(person => (
-        <PersonItem key={person.userId} relation={getRelation(lists, person)} />
+        <PersonItem
+          key={person.userId}
+          relation={getRelation(lists, person)}
+          showFriendStatus={showFriendStatus}
+        />
       ))}
       {showMoreButton}
     </Column>

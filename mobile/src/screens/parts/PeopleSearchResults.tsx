@@ -27,7 +27,12 @@ function Results({
   useAnnouncement(title);
   return people.length > 0 ? (
     <Panel title={title}>
-      <PeopleList title={title} people={people} lists={lists} />
+      <PeopleList
+        showFriendStatus
+        title={title}
+        people={people}
+        lists={lists}
+      />
     </Panel>
   ) : (
     <EmptyNotice

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../styles/theme.ts';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
+import { AppText } from '../common/AppText.tsx';
+import { Avatar } from '../common/Avatar.tsx';
+import { Column, Row } from '../common/Layout.tsx';
+import { MoreMenu, type MenuItem } from '../common/MoreMenu.tsx';
+
+interface Props {
+  person: { nickname: string; avatarUrl?: string | null };
+  detail?: string;
+  menuSubject: string;
+  menuItems: (MenuItem | false)[];
+  /** Rendered between the nickname and the menu. */
+  children?: ReactNode;
+}
+
+/** The first line of a post, a review or a row of people. */
+export function PersonHeader({
+  person,
+  detail,
+  menuSubject,
+  menuItems,
+  children,
+}: Props): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <Row gap="xs">
+      <Row accessible fill gap="m">
+        {!isLargeText && (
+          <Avatar nickname={person.nickname} avatarUrl={person.avatarUrl} />
+        )}
+        <Column fill>
+          <AppText variant="strong">{person.nickname}</AppText>
+          {detail !== undefined && <AppText variant="small">{detail}</AppText>}
+        </Column>
+      </Row>
+      {children}
+      <View style={styles.menu}>
+        <MoreMenu subject={menuSubject} items={menuItems} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the content edge.
+  menu: { marginRight: -space.m },
+});
