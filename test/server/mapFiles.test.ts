@@ -18,7 +18,7 @@ import sharp from 'sharp';
 import { tileKey, tilesCovering } from '../../server/src/map/tileGrid.ts';
 import { CITY_HALL } from '../support/cityData.ts';
 import {
-  archiveFolder,
+  createArchiveDirectory,
   mapped,
   writeTestArchive,
 } from '../support/mapArchive.ts';
@@ -27,12 +27,12 @@ import { startTestServer } from '../support/testServer.ts';
 const PUBLIC_URL = 'https://walks.example.com';
 const HALL_TILE = `/map/tiles/${tileKey(tilesCovering(boundsOf([CITY_HALL]), 14)[0])}.pbf`;
 
-const pathOf = await archiveFolder();
-await writeTestArchive(pathOf('good'), [
+const getArchivePath = await createArchiveDirectory();
+await writeTestArchive(getArchivePath('good'), [
   mapped('poi', { class: 'town_hall', name: 'Hall' }, CITY_HALL),
 ]);
 const server = await startTestServer({
-  env: { TILES_PATH: pathOf('good'), PUBLIC_URL },
+  env: { TILES_PATH: getArchivePath('good'), PUBLIC_URL },
 });
 after(() => server.close());
 
@@ -139,15 +139,15 @@ test('each sprite holds a different picture for every marker', async () => {
 });
 
 test('without a usable archive the server runs, says so, and serves a plain style', async () => {
-  await writeFile(pathOf('text'), 'Not a map');
-  await writeFile(pathOf('empty'), '');
+  await writeFile(getArchivePath('text'), 'Not a map');
+  await writeFile(getArchivePath('empty'), '');
   await writeFile(
-    pathOf('cut'),
-    (await readFile(pathOf('good'))).subarray(0, -10),
+    getArchivePath('cut'),
+    (await readFile(getArchivePath('good'))).subarray(0, -10),
   );
   for (const TILES_PATH of [
     undefined,
-    ...['absent', 'text', 'empty', 'cut'].map(pathOf),
+    ...['absent', 'text', 'empty', 'cut'].map(getArchivePath),
   ]) {
     const peer = await server.startPeer({ env: { TILES_PATH } });
     assert.equal((await peer.anonymous.call('city')).hasMap, false);

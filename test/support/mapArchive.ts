@@ -2,15 +2,21 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
-import { boundsOf, padBounds, toLineString, toPosition } from '@evenway/core';
+import {
+  boundsOf,
+  offsetBy,
+  padBounds,
+  toLineString,
+  toPosition,
+} from '@evenway/core';
 import { writeArchive } from '../../dev/sampleTown/tileWriter.ts';
 import { CITY_HALL } from './cityData.ts';
 
-/** A folder that goes when the test file ends. */
-export async function archiveFolder() {
-  const folder = await mkdtemp(join(tmpdir(), 'evenway-map-'));
-  after(() => rm(folder, { recursive: true, force: true }));
-  return name => join(folder, `${name}.pmtiles`);
+/** Creates a temporary directory for the test file. Returns a function from archive name to path. */
+export async function createArchiveDirectory() {
+  const directory = await mkdtemp(join(tmpdir(), 'evenway-map-'));
+  after(() => rm(directory, { recursive: true, force: true }));
+  return name => join(directory, `${name}.pmtiles`);
 }
 
 export function mapped(layer, properties, ...points) {
@@ -30,3 +36,6 @@ export const writeTestArchive = (path, features) =>
     bounds: padBounds(boundsOf([CITY_HALL]), 8000),
     attribution: '<a href="https://example.com">&copy; Test mappers</a>',
   });
+
+export const offsetFromHall = (eastM, northM) =>
+  offsetBy(CITY_HALL, eastM, northM);

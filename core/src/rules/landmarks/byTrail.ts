@@ -6,7 +6,11 @@ import {
   type LatLng,
 } from '../../geo/index.ts';
 import { hopFinder } from './nearHops.ts';
-import { followsAt, isEnoughOfFlight, STEPS_REACH_M } from './steps.ts';
+import {
+  isFollowingFlightAt,
+  isEnoughOfFlight,
+  STEPS_REACH_M,
+} from './steps.ts';
 
 /** The city's pieces of one path end up to 9 m apart. */
 const WARNING_REACH_M = 10;
@@ -49,7 +53,7 @@ export function landmarkTest(
       index === 0 ? 0 : (shape.lengthM * index) / (sampleCount - 1),
     ).filter(atM =>
       kind === 'steps'
-        ? followsAt(shape, atM, hopsNear, origin)
+        ? isFollowingFlightAt(shape, atM, hopsNear, origin)
         : hopsNear(pointAlong(shape, atM), LANDMARK_REACH_M[kind]).length > 0,
     );
 

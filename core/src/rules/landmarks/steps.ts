@@ -3,9 +3,10 @@ import {
   bearingDeg,
   distanceM,
   pointAlong,
+  type LatLng,
   type MeasuredLine,
 } from '../../geo/index.ts';
-import type { HopFinder } from './nearHops.ts';
+import type { HopFinder, NearHop } from './nearHops.ts';
 
 /**
  * How far to one side a line may lie and still be on the steps. A recording
@@ -39,8 +40,23 @@ function angleBetween(firstDeg: number, secondDeg: number): number {
   return Math.min(turn, 180 - turn);
 }
 
-/** Whether the trail passes this point of a flight, going up or down it. */
-export function followsAt(
+/**
+ * Tests `hop` against an ellipse around `point`: `reachM` across the flight and
+ * half of it along `headingDeg`. This excludes a line that ends before the steps.
+ */
+function isWithinReach(
+  point: LatLng,
+  headingDeg: number,
+  hop: NearHop,
+  reachM: number,
+): boolean {
+  const angle =
+    (angleBetween(bearingDeg(point, hop.point), headingDeg) * Math.PI) / 180;
+  return hop.awayM * Math.hypot(2 * Math.cos(angle), Math.sin(angle)) <= reachM;
+}
+
+/** Whether the trail passes the point `atM` along `flight`, parallel to the flight. */
+export function isFollowingFlightAt(
   flight: MeasuredLine,
   atM: number,
   hopsNear: HopFinder,
@@ -48,18 +64,12 @@ export function followsAt(
 ): boolean {
   const point = pointAlong(flight, atM);
   const heading = headingAt(flight, atM);
-  return hopsNear(point, STEPS_REACH_M[origin]).some(hop => {
-    // A line that stops or turns at the foot of the steps points at them, but is never level with them.
-    const shortByM =
-      hop.awayM *
-      Math.cos(
-        (angleBetween(bearingDeg(point, hop.point), heading) * Math.PI) / 180,
-      );
-    return (
-      shortByM <= 1 + hop.awayM / 2 &&
-      angleBetween(headingAt(hop.line, hop.alongM), heading) <= MAX_ANGLE_DEG
-    );
-  });
+  const reachM = STEPS_REACH_M[origin];
+  return hopsNear(point, reachM).some(
+    hop =>
+      isWithinReach(point, heading, hop, reachM) &&
+      angleBetween(headingAt(hop.line, hop.alongM), heading) <= MAX_ANGLE_DEG,
+  );
 }
 
 export function isEnoughOfFlight(

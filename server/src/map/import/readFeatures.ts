@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   boundsOf,
+  measureLine,
   padBounds,
+  pointAlong,
   type LandmarkKind,
   type LatLng,
 } from '@evenway/core';
@@ -25,6 +27,8 @@ type Amenity = Pick<LandmarkRow, 'kind' | 'name' | 'access' | 'wheelchair'>;
 /** An archive may cover a whole country; one city's server needs no more than this. */
 const REACH_FROM_HALL_M = 50_000;
 const PLACES_PER_TURN = 1000;
+/** Smaller than a clustering cell, so that one street forms one cluster. */
+const SAMPLE_INTERVAL_M = 400;
 
 const CLOSED_TO_VISITORS = ['private', 'no'];
 const TOILET_ACCESS = new Map<unknown, LandmarkRow['access']>([
@@ -51,14 +55,24 @@ function amenityOf(tags: Tags): Amenity | null {
   return classes.includes('bench') ? { kind: 'bench', name: null } : null;
 }
 
-/** The ends and middle of each line, or the point itself. */
-function keyPoints(feature: VectorTileFeature, tile: TileAddress): LatLng[] {
-  return feature
-    .loadGeometry()
-    .flatMap(line => [
-      ...new Set([line[0], line[line.length >> 1], line[line.length - 1]]),
-    ])
-    .map(point => fromTile(tile, feature.extent, point));
+/** Returns points at most `SAMPLE_INTERVAL_M` apart along `feature`, or the point that it is. */
+function samplePoints(feature: VectorTileFeature, tile: TileAddress): LatLng[] {
+  return feature.loadGeometry().flatMap(vertices => {
+    const points = vertices.map(vertex =>
+      fromTile(tile, feature.extent, vertex),
+    );
+    if (points.length === 1) {
+      return points;
+    }
+    const line = measureLine(points);
+    const intervalCount = Math.max(
+      2,
+      Math.ceil(line.lengthM / SAMPLE_INTERVAL_M),
+    );
+    return Array.from({ length: intervalCount + 1 }, (_, index) =>
+      pointAlong(line, (line.lengthM * index) / intervalCount),
+    );
+  });
 }
 
 /** Tiles carry no lasting ids, so a thing is known by where it is. */
@@ -92,7 +106,7 @@ export async function readFeatures(
     }
     for (const layer of NAMED_LAYERS) {
       for (const feature of featuresOf(tile, layer)) {
-        const points = keyPoints(feature, address);
+        const points = samplePoints(feature, address);
         gatherer.add(layer, feature.properties, points);
         const amenity = layer === 'poi' && amenityOf(feature.properties);
         if (amenity) {
