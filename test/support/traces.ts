@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fromLineString, type Fix } from '@evenway/core';
 
-function readTable(path: string, separator: string) {
+export function readTable(path: string, separator: string) {
   const [names, ...rows] = readFileSync(path, 'utf8')
     .trim()
     .split(/\r?\n/)
