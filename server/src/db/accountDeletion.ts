@@ -12,6 +12,8 @@ const ERASE_STATEMENTS = [
    WHERE c.author_id = $1 AND action = 'resolve' AND pin.id = pin_id AND pin.status = 'open'`,
   `UPDATE pin_comment SET body = '' WHERE author_id = $1 AND body <> ''`,
   `UPDATE pin SET author_id = NULL, note = '', photos = '{}' WHERE author_id = $1`,
+  // A shared `trail_id` would link the pins along a deleted trail back into a route.
+  `UPDATE pin SET trail_id = NULL WHERE trail_id IN (SELECT id FROM trail WHERE owner_id = $1)`,
   `UPDATE report SET note = '' WHERE reporter_id = $1`,
   'DELETE FROM account WHERE id = $1',
 ];
