@@ -1,7 +1,36 @@
 -- Up Migration
 
--- A hidden account is excluded from search, and cannot post, review or add friends.
+-- A hidden account is excluded from search, and cannot publish or add friends.
 ALTER TABLE account ADD hidden boolean NOT NULL DEFAULT false;
+
+-- A trigger rather than a query in the server, which would add a round trip to every pin.
+CREATE FUNCTION reject_hidden_author() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  author_id uuid;
+BEGIN
+  IF TG_TABLE_NAME = 'trail' THEN
+    author_id := NEW.owner_id;
+  ELSE
+    author_id := NEW.author_id;
+  END IF;
+  IF EXISTS (SELECT FROM account WHERE id = author_id AND hidden) THEN
+    RAISE 'Account % is hidden', author_id USING ERRCODE = 'EW403';
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER reject_hidden_author AFTER INSERT OR UPDATE OF name, description, visibility ON trail
+FOR EACH ROW WHEN (NEW.owner_id IS NOT NULL AND NEW.visibility <> 'private' AND NEW.deleted_at IS NULL)
+EXECUTE FUNCTION reject_hidden_author();
+CREATE TRIGGER reject_hidden_author AFTER INSERT ON pin
+FOR EACH ROW EXECUTE FUNCTION reject_hidden_author();
+CREATE TRIGGER reject_hidden_editor AFTER UPDATE OF category, note, photos ON pin
+FOR EACH ROW WHEN ((NEW.category, NEW.note) <> (OLD.category, OLD.note) OR NOT NEW.photos <@ OLD.photos)
+EXECUTE FUNCTION reject_hidden_author();
+CREATE TRIGGER reject_hidden_author AFTER INSERT ON pin_comment
+FOR EACH ROW EXECUTE FUNCTION reject_hidden_author();
+CREATE TRIGGER reject_hidden_editor AFTER UPDATE OF body ON pin_comment
+FOR EACH ROW WHEN (NEW.body <> '') EXECUTE FUNCTION reject_hidden_author();
 
 -- Every suffix of every nickname_key, which turns a substring search into an index range scan.
 CREATE TABLE nickname_suffix (
