@@ -1,28 +1,34 @@
 import { boundsOf, padBounds, toBbox, weekAt, type Trail } from '@evenway/core';
+import { setTimeout } from 'node:timers/promises';
 import { signUp, type ApiUser } from '../apiUser.ts';
 import type { DevBackend } from '../backend.ts';
 import { dropPin, recordTrail, walkAndShare } from './activity.ts';
 import { NEIGHBOURS } from './samples.ts';
 
-const REACH_M = 1000;
+const SEARCH_RADIUS_M = 1000;
+const IMPORT_POLL_INTERVAL_MS = 200;
 
-async function longestCityTrails(
+async function findLongestCityTrails(
   { cityHall }: DevBackend,
   user: ApiUser,
 ): Promise<Trail[]> {
-  const bbox = toBbox(padBounds(boundsOf([cityHall]), REACH_M));
-  const { trails } = await user.call('trailsInView', { bbox });
-  const chosen = trails
+  const bbox = toBbox(padBounds(boundsOf([cityHall]), SEARCH_RADIUS_M));
+  let reply = await user.call('trailsInView', { bbox });
+  while (reply.cityTrails === 'loading') {
+    await setTimeout(IMPORT_POLL_INTERVAL_MS);
+    reply = await user.call('trailsInView', { bbox });
+  }
+  const longestTrails = reply.trails
     .filter(
       ({ source, tags }) => source === 'public' && tags.includes('stepFree'),
     )
     .sort((a, b) => b.lengthM - a.lengthM)
     .slice(0, NEIGHBOURS.length);
-  if (chosen.length === 0) {
+  if (longestTrails.length === 0) {
     throw new Error('there is no step-free city trail near the city hall.');
   }
   return Promise.all(
-    chosen.map(
+    longestTrails.map(
       async ({ id }) => (await user.call('trail', { trailId: id })).trail,
     ),
   );
@@ -43,7 +49,7 @@ async function addNeighbours(
   const users = await Promise.all(
     NEIGHBOURS.map(({ profile }) => signUp(backend, profile)),
   );
-  const trails = await longestCityTrails(backend, users[0]);
+  const trails = await findLongestCityTrails(backend, users[0]);
   const { timeZone } = await users[0].call('city', {});
   for (const [index, neighbour] of NEIGHBOURS.entries()) {
     const scene = {
