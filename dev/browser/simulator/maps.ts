@@ -3,6 +3,7 @@ import type {
   MapOverlay,
   MapRegion,
 } from '../../../mobile/src/ports/mapView.ts';
+import { createStore } from './store.ts';
 
 /** What the panel and the tests can learn from a map. */
 export interface MapProbe {
@@ -17,6 +18,13 @@ export interface MapProbe {
   /** In page coordinates. */
   pixelOf(point: LatLng): { x: number; y: number };
 }
+
+/**
+ * Without a GPU, rasterizing the map takes most of the browser's CPU time, so
+ * tests enable it only for screenshots. Tiles, label placement and hit testing
+ * do not depend on it.
+ */
+export const mapRasterizer = createStore('mapRasterizer', { enabled: true });
 
 export const openMaps = new Set<MapProbe>();
 

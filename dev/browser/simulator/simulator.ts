@@ -3,7 +3,7 @@ import { createLocalPushGateway } from '../../localPushGateway.ts';
 import { forgetBrowsedMap } from '../streetMap/mapFiles.ts';
 import { clock } from './clock.ts';
 import { links } from './links.ts';
-import { mapOnScreen, mapPicker } from './maps.ts';
+import { mapOnScreen, mapPicker, mapRasterizer } from './maps.ts';
 import { output } from './output.ts';
 import { seenTrails, trailOnScreen, type SeenTrail } from './seenTrails.ts';
 import { createStore } from './store.ts';
@@ -18,6 +18,7 @@ const parts = {
   links,
   mapOnScreen,
   mapPicker,
+  mapRasterizer,
   output,
   pushGateway: createLocalPushGateway(),
   seenTrails,

@@ -15,7 +15,12 @@ import {
   type MapPress,
   type MapViewProps,
 } from '../../../mobile/src/ports/mapView.ts';
-import { mapPicker, openMaps, type MapProbe } from '../simulator/maps.ts';
+import {
+  mapPicker,
+  mapRasterizer,
+  openMaps,
+  type MapProbe,
+} from '../simulator/maps.ts';
 import { answerFromCache, CACHED_PROTOCOL, throughCache } from './mapFiles.ts';
 import { keepStyle } from './styleKeeper.ts';
 
@@ -123,6 +128,18 @@ export function openMap(
     };
   }
 
+  function applyRasterizerSetting(): void {
+    const { enabled } = mapRasterizer.get();
+    const canvas = map.getCanvas();
+    const gl = canvas.getContext('webgl2')!;
+    gl[enabled ? 'disable' : 'enable'](gl.RASTERIZER_DISCARD);
+    canvas.style.opacity = enabled ? '1' : '0';
+    container.dataset.idle = 'false';
+    map.triggerRepaint();
+  }
+  applyRasterizerSetting();
+  const unsubscribeRasterizer = mapRasterizer.subscribe(applyRasterizerSetting);
+
   const sizeWatch = new ResizeObserver(() => {
     if (container.clientWidth === 0 || container.clientHeight === 0) {
       return;
@@ -172,6 +189,7 @@ export function openMap(
     },
     close() {
       openMaps.delete(probe);
+      unsubscribeRasterizer();
       sizeWatch.disconnect();
       style.stop();
       map.remove();

@@ -49,6 +49,7 @@ export function buildContextOptions(
     ...switches
   } = options;
   const simulatorState = {
+    mapRasterizer: { enabled: false },
     signIn,
     switches,
     walker: position && { at: position },
@@ -70,10 +71,21 @@ export function buildContextOptions(
   };
 }
 
-/** Writes test-results/`name`.png and returns its path. */
+/** Waits for the visible map, if any, writes test-results/`name`.png and returns its path. */
 export async function saveScreenshot(page: Page, name: string) {
   const path = join(PROJECT_DIR, 'test-results', `${name}.png`);
+  const setRasterizer = (enabled: boolean) =>
+    page.evaluate(state => window.simulator?.mapRasterizer.set(state), {
+      enabled,
+    });
+  await setRasterizer(true);
+  await page.waitForFunction(
+    () => window.simulator?.mapOnScreen()?.isIdle() ?? true,
+    null,
+    IDLE_POLLING,
+  );
   await page.screenshot({ path });
+  await setRasterizer(false);
   return path;
 }
 
@@ -129,14 +141,6 @@ export function createPhone(page: Page) {
     isTrackingInBackground: async () =>
       (await getOutput()).trackingInBackground,
 
-    /** Waits for the visible map, if any, then calls `saveScreenshot`. */
-    async takeScreenshot(name: string) {
-      await page.waitForFunction(
-        () => window.simulator.mapOnScreen()?.isIdle() ?? true,
-        null,
-        IDLE_POLLING,
-      );
-      return saveScreenshot(page, name);
-    },
+    takeScreenshot: (name: string) => saveScreenshot(page, name),
   };
 }
