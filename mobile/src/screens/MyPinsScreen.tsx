@@ -5,16 +5,16 @@ import { ReadList } from '../components/common/ReadList.tsx';
 import { OwnedPinRow } from '../components/me/OwnedPinRow.tsx';
 import { usePagedRead } from '../hooks/useRead.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
-import { selectPendingPins } from '../store/outbox/selectors.ts';
+import { selectPendingPins, selectRefused } from '../store/outbox/selectors.ts';
 import { prependPending } from '../utils/prependPending.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { EmptyListNotice } from './parts/EmptyListNotice.tsx';
-import { RefusedUploadsBanner } from './parts/RefusedUploadsBanner.tsx';
 
 export function MyPinsScreen({ navigation }: ScreenProps<'MyPins'>): ReactNode {
   const { t } = useTranslation();
   const read = usePagedRead('myPins', {});
   const pending = useAppSelector(selectPendingPins);
+  const refused = useAppSelector(selectRefused);
   const pins = read.data?.flatMap(page => page.pins) ?? [];
   return (
     <Page ownScroll title={t('me.pins.title')}>
@@ -22,10 +22,10 @@ export function MyPinsScreen({ navigation }: ScreenProps<'MyPins'>): ReactNode {
         read={read}
         items={prependPending(pending, pins)}
         keyOf={pin => pin.id}
-        header={<RefusedUploadsBanner />}
         renderItem={pin => (
           <OwnedPinRow
             pin={pin}
+            refused={refused.some(({ id }) => id === pin.id)}
             onOpen={() => navigation.navigate('PinDetail', { pinId: pin.id })}
           />
         )}

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
 import { ChoiceGroup } from '../components/common/ChoiceGroup.tsx';
-import { FailureBanner } from '../components/common/FailureBanner.tsx';
 import { FoldingSection } from '../components/common/FoldingSection.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
-import { ToggleRow } from '../components/common/ToggleRow.tsx';
 import { Credits } from '../components/me/Credits.tsx';
 import { ProfileChoice } from '../components/me/ProfileChoice.tsx';
-import { SettingGroup } from '../components/me/SettingGroup.tsx';
+import { SettingGroup, ToggleSetting } from '../components/me/SettingGroup.tsx';
 import { useRead } from '../hooks/useRead.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
 import { useUserSetting } from '../hooks/useUserSetting.ts';
@@ -34,24 +32,20 @@ function UserSettings({ user }: { user: User }): ReactNode {
   const notifications = useUserSetting(user, 'notifications');
   return (
     <>
-      <SettingGroup>
+      <SettingGroup failure={profile.failure}>
         <ProfileChoice value={profile.value} onChange={profile.saveValue} />
-        <FailureBanner failure={profile.failure} />
       </SettingGroup>
-      <SettingGroup
+      <ToggleSetting
+        label={t('preferences.notifications.label')}
+        checked={notifications.value}
+        onChange={notifications.saveValue}
         hint={
           notifications.value
             ? t('preferences.notifications.on')
             : t('preferences.notifications.off')
         }
-      >
-        <ToggleRow
-          label={t('preferences.notifications.label')}
-          checked={notifications.value}
-          onChange={notifications.saveValue}
-        />
-        <FailureBanner failure={notifications.failure} />
-      </SettingGroup>
+        failure={notifications.failure}
+      />
     </>
   );
 }
@@ -67,19 +61,16 @@ function DeviceSettings(): ReactNode {
   } as const;
   return (
     <>
-      <SettingGroup
+      <ToggleSetting
+        label={t('preferences.voice.label')}
+        checked={preferences.voice}
+        onChange={voice => dispatch(preferencesChanged({ voice }))}
         hint={
           preferences.voice
             ? t('preferences.voice.on')
             : t('preferences.voice.off')
         }
-      >
-        <ToggleRow
-          label={t('preferences.voice.label')}
-          checked={preferences.voice}
-          onChange={voice => dispatch(preferencesChanged({ voice }))}
-        />
-      </SettingGroup>
+      />
       <SettingGroup hint={t('preferences.systemHint')}>
         <ChoiceGroup
           layout="pills"

@@ -34,7 +34,7 @@ function useBadgeText({ metric, progress, threshold, earnedAt }: Badge): {
       ? t('me.badgeGrid.distanceLeft', {
           distance: format.distance(threshold - progress),
         })
-      : t('me.badgeGrid.progress', { progress, threshold });
+      : t(`me.badgeGrid.progress.${metric}`, { progress, threshold });
   return { caption, status: `${t('me.badgeGrid.locked')}, ${caption}` };
 }
 

@@ -16,9 +16,10 @@ import { Column, Row } from '../common/Layout.tsx';
 import { useCompactLayout } from './useCompactLayout.ts';
 
 const BAR_THICKNESS = 24;
+const BAR_RADIUS = 4;
 const MAX_BAR_HEIGHT = 88;
-const MIN_BAR_RATIO = 0.1;
-const EMPTY_BAR_RATIO = 0.05;
+const MIN_BAR_RATIO = 0.06;
+const EMPTY_BAR_RATIO = 0.03;
 
 interface ChartDay extends WalkDay {
   weekday: string;
@@ -48,7 +49,7 @@ function Bar({
       <Rect
         width="100%"
         height={height}
-        rx={Math.min(radius.control, height / 2)}
+        rx={Math.min(BAR_RADIUS, height / 2)}
         fill={day.distanceM > 0 ? palette.brandDeep : palette.divider}
       />
     </Svg>

@@ -15,7 +15,7 @@ export const me = {
     caption: { km: 'Last 7 days, in km', mi: 'Last 7 days, in miles' },
     today: 'Today',
     noWalk: 'no walk',
-    empty: 'No walks in the last 7 days. Your next one will show here.',
+    empty: 'No walks in the last 7 days.\nYour next one will show here.',
   },
   badgeGrid: {
     title: 'Badges · {{earned}} of {{total}}',
@@ -23,7 +23,13 @@ export const me = {
     earned: 'Earned',
     earnedOn: 'Earned on {{date}}',
     distanceLeft: '{{distance}} to go',
-    progress: '{{progress}} of {{threshold}}',
+    progress: {
+      walks: '{{progress}} of {{threshold}} walk',
+      streakDays: '{{progress}} of {{threshold}} days',
+      publishedTrails: '{{progress}} of {{threshold}} trail',
+      pins: '{{progress}} of {{threshold}} pins',
+      confirmedPins: '{{progress}} of {{threshold}} checks',
+    },
   },
   badges: {
     firstWalk: { title: 'First walk', description: 'Finish your first walk.' },

@@ -15,7 +15,7 @@ export const me = {
     caption: { km: '최근 7일(km)', mi: '최근 7일(마일)' },
     today: '오늘',
     noWalk: '산책 없음',
-    empty: '최근 7일 동안 산책 기록이 없어요. 산책을 마치면 여기에 표시돼요.',
+    empty: '최근 7일 동안 산책 기록이 없어요.\n산책을 마치면 여기에 표시돼요.',
   },
   badgeGrid: {
     title: '배지 · {{total}}개 중 {{earned}}개',
@@ -23,7 +23,13 @@ export const me = {
     earned: '획득',
     earnedOn: '{{date}} 획득',
     distanceLeft: '{{distance}} 남음',
-    progress: '{{threshold}} 중 {{progress}}',
+    progress: {
+      walks: '{{threshold}}회 중 {{progress}}회',
+      streakDays: '{{threshold}}일 중 {{progress}}일',
+      publishedTrails: '{{threshold}}개 중 {{progress}}개',
+      pins: '핀 {{threshold}}개 중 {{progress}}개',
+      confirmedPins: '{{threshold}}곳 중 {{progress}}곳',
+    },
   },
   badges: {
     firstWalk: { title: '첫 산책', description: '첫 산책 마치기' },

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.tsx';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet.tsx';
 import { FactRow } from '../../components/common/FactRow.tsx';
-import { FailureBanner } from '../../components/common/FailureBanner.tsx';
 import { TextButton } from '../../components/common/TextButton.tsx';
 import { AccountDeletionSheet } from '../../components/me/AccountDeletionSheet.tsx';
 import { SettingGroup } from '../../components/me/SettingGroup.tsx';
@@ -18,7 +17,10 @@ export function DataExportGroup(): ReactNode {
   const { t } = useTranslation();
   const dataExport = useFileExport('exportMe');
   return (
-    <SettingGroup hint={t('preferences.account.exportHint')}>
+    <SettingGroup
+      hint={t('preferences.account.exportHint')}
+      failure={dataExport.failure}
+    >
       <Button
         kind="outline"
         icon="tray-arrow-down"
@@ -28,7 +30,6 @@ export function DataExportGroup(): ReactNode {
           dataExport.save({}, t('preferences.account.exportFileName'))
         }
       />
-      <FailureBanner failure={dataExport.failure} />
     </SettingGroup>
   );
 }
