@@ -47,16 +47,36 @@ export const timeField = z.iso
   .datetime({ offset: true, ...problem('time') })
   .regex(/^2\d{3}-/, problem('time'));
 
+/**
+ * Makes `schema` stop at its first invalid item. zod otherwise builds an issue
+ * for each one, which takes seconds and a gigabyte for a body of 1 MB.
+ */
+export function stopAtFirstInvalidItem<Schema extends z.ZodArray<z.ZodType>>(
+  schema: Schema,
+): z.ZodType<z.output<Schema>, z.input<Schema>> {
+  return z.preprocess(value => {
+    if (!Array.isArray(value)) {
+      return value;
+    }
+    const invalidIndex = value.findIndex(
+      item => !z.validate(schema.element, item),
+    );
+    return invalidIndex === -1 ? value : value.slice(0, invalidIndex + 1);
+  }, schema) as z.ZodType<z.output<Schema>, z.input<Schema>>;
+}
+
+/** Longitude and latitude, then an optional elevation and measure. */
+const positionField = z.tuple(
+  [lngField, latField, z.number().optional(), z.number().optional()],
+  problem('path'),
+);
+
 export const lineStringField = z.object(
   {
     type: z.literal('LineString', problem('path')),
-    coordinates: z
-      .array(
-        z.tuple([lngField, latField], z.number(), problem('path')),
-        problem('path'),
-      )
-      .min(2)
-      .max(MAX_TRAIL_POINTS),
+    coordinates: stopAtFirstInvalidItem(
+      z.array(positionField, problem('path')).min(2).max(MAX_TRAIL_POINTS),
+    ),
   },
   problem('path'),
 ) as z.ZodType<LineString, LineString>;

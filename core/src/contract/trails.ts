@@ -14,6 +14,7 @@ import {
   queryBbox,
   queryList,
   queryNumber,
+  stopAtFirstInvalidItem,
   textField,
 } from './fields.ts';
 import {
@@ -25,7 +26,9 @@ import {
 } from './trailShapes.ts';
 import { TRAIL_TAGS, VERDICTS, VISIBILITIES } from './vocabulary.ts';
 
-const tags = z.array(z.enum(TRAIL_TAGS)).overwrite(list => [...new Set(list)]);
+const tags = stopAtFirstInvalidItem(
+  z.array(z.enum(TRAIL_TAGS)).overwrite(list => [...new Set(list)]),
+);
 
 export const trailFormSchema = z.object({
   name: textField('trailName'),

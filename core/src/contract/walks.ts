@@ -11,6 +11,7 @@ import {
   noFields,
   pageInput,
   problem,
+  stopAtFirstInvalidItem,
   timeField,
 } from './fields.ts';
 
@@ -23,6 +24,8 @@ export const fixSchema = z.object({
   timeMs: z.number().min(0).max(YEAR_3000_MS),
 });
 export type Fix = z.infer<typeof fixSchema>;
+
+const segmentSchema = stopAtFirstInvalidItem(z.array(fixSchema));
 
 const walkSchema = z.object({
   id: idField,
@@ -51,8 +54,7 @@ export const walkCalls = {
       .extend({
         trailId: idField.nullish(),
         endedAt: timeField.nullish(),
-        segments: z
-          .array(z.array(fixSchema))
+        segments: stopAtFirstInvalidItem(z.array(segmentSchema))
           .refine(
             segments =>
               segments.reduce((sum, fixes) => sum + fixes.length, 0) <=

@@ -52,7 +52,11 @@ function checkJsonShape(json: Buffer): void {
   }
 }
 
-function jsonReader(limit: number): BodyReader {
+function getContentLength(request: Request): number {
+  return Number(request.headers['content-length'] ?? 0);
+}
+
+function createJsonReader(limit: number): BodyReader {
   const parse = promisify(
     express.json({
       limit,
@@ -60,6 +64,10 @@ function jsonReader(limit: number): BodyReader {
     }),
   );
   return async (request, response) => {
+    // `express.json` reads the whole body before it reports an excessive length.
+    if (getContentLength(request) > limit) {
+      throw tooLarge(limit);
+    }
     try {
       await parse(request, response);
     } catch (error) {
@@ -69,8 +77,8 @@ function jsonReader(limit: number): BodyReader {
       const { status } = error as { status?: number };
       throw status === 413 ? tooLarge(limit) : new Refusal('badJson');
     }
-    const { body, headers } = request;
-    const isOtherType = !body && Number(headers['content-length']) > 0;
+    const { body } = request;
+    const isOtherType = !body && getContentLength(request) > 0;
     if (isOtherType || Array.isArray(body)) {
       throw new Refusal('badJson');
     }
@@ -78,14 +86,14 @@ function jsonReader(limit: number): BodyReader {
   };
 }
 
-function multipartReader(field: string, limit: number): BodyReader {
+function createMultipartReader(field: string, limit: number): BodyReader {
   const parse = promisify(
     multer({
       limits: { fileSize: limit, files: 1, fields: 10, fieldSize: KB },
     }).single(field),
   );
   return async (request, response) => {
-    if (Number(request.headers['content-length']) > limit + MAX_BODY_BYTES) {
+    if (getContentLength(request) > limit + MAX_BODY_BYTES) {
       throw tooLarge(limit);
     }
     try {
@@ -108,6 +116,6 @@ export function bodyReader({
   maxBytes = MAX_BODY_BYTES,
 }: CallSpec): BodyReader {
   return fileField
-    ? multipartReader(fileField, maxBytes)
-    : jsonReader(maxBytes);
+    ? createMultipartReader(fileField, maxBytes)
+    : createJsonReader(maxBytes);
 }
