@@ -50,7 +50,7 @@ async function sendDownload(
 function serveCall(
   { gatekeeper, limits }: AppContext,
   spec: CallSpec,
-  handle: AnyHandler,
+  handler: AnyHandler,
 ): RequestHandler {
   const hasBody = spec.method !== 'GET' && spec.method !== 'DELETE';
   const readBody = hasBody ? bodyReader(spec) : null;
@@ -78,7 +78,7 @@ function serveCall(
       caller.file = request.file.buffer;
     }
     const input = checkInput(spec.input, { ...fields, ...request.params });
-    const reply = await handle(input, caller);
+    const reply = await handler(input, caller);
     if (isDownload) {
       await sendDownload(response, reply as Download);
     } else {
@@ -91,13 +91,11 @@ function serveCall(
 export function serveCalls(
   router: IRouter,
   context: AppContext,
-  handlers: Partial<Handlers>,
+  handlers: Handlers,
 ): void {
   for (const [name, spec] of Object.entries<CallSpec>(calls)) {
     const method = spec.method.toLowerCase() as Lowercase<CallSpec['method']>;
-    const handle = handlers[name as CallName] as AnyHandler | undefined;
-    if (handle) {
-      router[method](spec.path, serveCall(context, spec, handle));
-    }
+    const handler = handlers[name as CallName] as AnyHandler;
+    router[method](spec.path, serveCall(context, spec, handler));
   }
 }
