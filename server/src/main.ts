@@ -1,9 +1,10 @@
-import { config } from 'dotenv';
+import { populate } from 'dotenv';
+import { readEnvFile } from './lib/envFile.ts';
 import { readSettings } from './lib/settings.ts';
 import { StartProblem } from './lib/startProblem.ts';
 import { startServer } from './server.ts';
 
-config({ quiet: true });
+populate(process.env, readEnvFile('.env'));
 
 try {
   const server = await startServer(readSettings(process.env));

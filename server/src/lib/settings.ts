@@ -27,6 +27,8 @@ export interface Settings {
   smtpUrl: string;
   mailFrom: string;
   openData: OpenDataSettings;
+  /** Overrides the provider's default attribution. */
+  openDataCredit?: string;
   cityHall: LatLng;
   cityTimeZone: string;
   tilesPath?: string;
@@ -98,6 +100,7 @@ const variables = z.object({
     .optional()
     .describe("the http or https address of the city's trail data"),
   OPEN_DATA_KEY: anyText,
+  OPEN_DATA_CREDIT: anyText,
   OPEN_DATA_NAME_FIELD: anyText.describe(
     "the property that holds a trail's name",
   ),
@@ -141,6 +144,8 @@ const variables = z.object({
 type Variables = z.output<typeof variables>;
 type Name = keyof Variables;
 
+export const SETTING_NAMES = variables.keyof().options;
+
 const ACCESS_NAMES: Name[] = [
   'OPEN_DATA_ACCESS_FIELD',
   'OPEN_DATA_ACCESS_YES',
@@ -160,24 +165,22 @@ function namesNeededByProvider(values: Variables): Name[] {
 }
 
 function readVariables(env: NodeJS.ProcessEnv): Variables {
-  const given = Object.fromEntries(
-    variables
-      .keyof()
-      .options.map(name => [name, env[name]?.trim() || undefined]),
+  const rawValues = Object.fromEntries(
+    SETTING_NAMES.map(name => [name, env[name]?.trim() || undefined]),
   );
   // The value is never quoted, as it may be a secret.
-  const problemWith = (name: Name): StartProblem =>
+  const createSettingError = (name: Name): StartProblem =>
     new StartProblem(
-      `${name} is ${given[name] ? 'not valid' : 'missing'}. Set it to ${variables.shape[name].description}.`,
+      `${name} is ${rawValues[name] ? 'not valid' : 'missing'}. Set it to ${variables.shape[name].description}.`,
     );
 
-  const { data, error } = variables.safeParse(given);
+  const { data, error } = variables.safeParse(rawValues);
   if (error) {
-    throw problemWith(error.issues[0].path[0] as Name);
+    throw createSettingError(error.issues[0].path[0] as Name);
   }
   const missing = namesNeededByProvider(data).find(name => !data[name]);
   if (missing) {
-    throw problemWith(missing);
+    throw createSettingError(missing);
   }
   return data;
 }
@@ -206,6 +209,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
       accessYes: values.OPEN_DATA_ACCESS_YES,
       accessNo: values.OPEN_DATA_ACCESS_NO,
     },
+    openDataCredit: values.OPEN_DATA_CREDIT,
     cityHall: { lat, lng },
     cityTimeZone: values.CITY_TIME_ZONE,
     tilesPath: values.TILES_PATH && resolve(values.TILES_PATH),
