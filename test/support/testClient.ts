@@ -49,7 +49,7 @@ function toRequest(spec: CallSpec, input: object, file: SendOptions['file']) {
   const path = spec.path.replace(/:(\w+)/g, (_, name) => {
     const value = fields.get(name);
     fields.delete(name);
-    return encodeURIComponent(value);
+    return encodeURIComponent(String(value).toWellFormed());
   });
   if (spec.method === 'GET' || spec.method === 'DELETE') {
     return { path: `${path}?${new URLSearchParams([...fields])}` };
