@@ -269,6 +269,19 @@ describe('on Android', () => {
     expect(service.stop).toHaveBeenCalled();
   });
 
+  test('restarts the service when startBackground follows a pending stop', async () => {
+    await answerPrompt(FINE, COARSE);
+    await location.startBackground(NOTICE);
+    service.stop.mockImplementationOnce(
+      () => new Promise(resolve => setTimeout(resolve, 100)),
+    );
+    void location.stopBackground();
+    const started = location.startBackground(NOTICE);
+    await jest.runAllTimersAsync();
+    expect(await started).toBe(true);
+    expect(service.start).toHaveBeenCalledTimes(2);
+  });
+
   test('says so when the system refuses the service', async () => {
     await answerPrompt(FINE, COARSE);
     service.start.mockRejectedValueOnce(new Error('Not allowed'));

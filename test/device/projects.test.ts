@@ -73,6 +73,14 @@ describe('the Android project', () => {
     });
   });
 
+  test('opts out of predictive back, as React Navigation requires', () => {
+    expect(application.enableOnBackInvokedCallback).toBe('false');
+  });
+
+  test('depends on androidx.activity 1.9, as the image picker requires', () => {
+    expect(gradle).toContain('androidx.activity:activity:1.9');
+  });
+
   test('keeps private data out of backups and transfers', () => {
     const rules = xml.parse(read(`${MAIN}/res/xml/data_extraction_rules.xml`))[
       'data-extraction-rules'

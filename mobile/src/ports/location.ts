@@ -19,5 +19,6 @@ export interface Location {
    * where the platform has one. False if the system refuses.
    */
   startBackground(notice: { title: string; text: string }): Promise<boolean>;
+  /** Takes effect in call order, even while a `startBackground` is pending. */
   stopBackground(): Promise<void>;
 }

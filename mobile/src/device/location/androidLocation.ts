@@ -3,6 +3,7 @@ import Geolocation from '@react-native-community/geolocation';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import type { Location, LocationAccess } from '../../ports/location.ts';
+import { createSerialQueue } from '../serialQueue.ts';
 import { createPositionWatch } from './positionWatch.ts';
 
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, POST_NOTIFICATIONS } =
@@ -34,7 +35,35 @@ export function createAndroidLocation(): Location {
   const positions = createPositionWatch();
   let access: LocationAccess = 'denied';
   let prompt: Promise<unknown> | undefined;
-  let onWalk = false;
+  let backgroundRequested = false;
+  // BackgroundService.isRunning() is stale while a start or a stop is pending.
+  const enqueueServiceChange = createSerialQueue();
+
+  const startService: Location['startBackground'] = async ({ title, text }) => {
+    // Android kills an app that starts a location service without the permission.
+    if ((await checkAccess()) === 'denied') {
+      return false;
+    }
+    try {
+      if (Number(Platform.Version) >= ANDROID_13) {
+        // If this is denied, the service runs without a visible notification.
+        await PermissionsAndroid.request(POST_NOTIFICATIONS);
+      }
+      if (backgroundRequested && !BackgroundService.isRunning()) {
+        await BackgroundService.start(idleUntilStopped, {
+          taskName: 'walk',
+          taskTitle: title,
+          taskDesc: text,
+          taskIcon: { name: 'ic_notification', type: 'drawable' },
+          color: palettes.light.brandDeep,
+          foregroundServiceType: ['location'],
+        });
+      }
+      return backgroundRequested;
+    } catch {
+      return false;
+    }
+  };
 
   return {
     async requestAccess() {
@@ -87,36 +116,14 @@ export function createAndroidLocation(): Location {
       };
     },
 
-    async startBackground({ title, text }) {
-      onWalk = true;
-      // Android kills an app that starts a location service without the permission.
-      if ((await checkAccess()) === 'denied') {
-        return false;
-      }
-      try {
-        if (Number(Platform.Version) >= ANDROID_13) {
-          // A refusal hides the notice, and the service still runs.
-          await PermissionsAndroid.request(POST_NOTIFICATIONS);
-        }
-        if (onWalk && !BackgroundService.isRunning()) {
-          await BackgroundService.start(idleUntilStopped, {
-            taskName: 'walk',
-            taskTitle: title,
-            taskDesc: text,
-            taskIcon: { name: 'ic_notification', type: 'drawable' },
-            color: palettes.light.brandDeep,
-            foregroundServiceType: ['location'],
-          });
-        }
-        return onWalk;
-      } catch {
-        return false;
-      }
+    startBackground(notice) {
+      backgroundRequested = true;
+      return enqueueServiceChange(() => startService(notice));
     },
 
-    async stopBackground() {
-      onWalk = false;
-      await BackgroundService.stop();
+    stopBackground() {
+      backgroundRequested = false;
+      return enqueueServiceChange(() => BackgroundService.stop());
     },
   };
 }

@@ -4,6 +4,7 @@ import {
   type OfflinePack,
 } from '@maplibre/maplibre-react-native';
 import { MAP_ZOOM, type MapPacks } from '../../ports/mapView.ts';
+import { createSerialQueue } from '../serialQueue.ts';
 
 const POLL_EVERY_MS = 500;
 const GIVE_UP_AFTER_MS = 30_000;
@@ -87,18 +88,12 @@ const replacePacks: MapPacks['download'] = async (
 };
 
 export function createMapPacks(): MapPacks {
-  let lastJob: Promise<unknown> = Promise.resolve();
-
-  // One at a time, or removing a pack mid-download would leave its later styles behind.
-  function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = lastJob.then(job, job);
-    lastJob = result;
-    return result;
-  }
+  // Serialized: a `remove` during a `download` would miss the packs not created yet.
+  const enqueue = createSerialQueue();
 
   return {
     download: (pack, onProgress) =>
-      inTurn(() => replacePacks(pack, onProgress)),
-    remove: name => inTurn(async () => deletePacks(await packsNamed(name))),
+      enqueue(() => replacePacks(pack, onProgress)),
+    remove: name => enqueue(async () => deletePacks(await packsNamed(name))),
   };
 }

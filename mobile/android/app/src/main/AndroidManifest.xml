@@ -17,10 +17,12 @@
         </intent>
     </queries>
 
+    <!-- React Navigation requires enableOnBackInvokedCallback="false" for the back gesture. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
+        android:enableOnBackInvokedCallback="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:localeConfig="@xml/locales"
