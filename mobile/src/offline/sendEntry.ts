@@ -4,48 +4,41 @@ import { serverSaid, UNREACHABLE } from './failures.ts';
 import type { OutboxEntry } from './outboxEntry.ts';
 import { toSegments } from './walkJournal.ts';
 
-type Sent = Promise<CallResult<unknown>>;
-
-/** A walk or a pin is still worth having if its trail went away while it waited. */
-async function withOrWithoutTrail(
-  trailId: string | null,
-  send: (trailId: string | null) => Sent,
-): Sent {
-  const result = await send(trailId);
-  const trailIsGone = trailId && !result.ok && serverSaid(result.failure, 404);
-  return trailIsGone ? send(null) : result;
-}
+type SendResult = Promise<CallResult<unknown>>;
 
 async function sendWalk(
   { client, journal }: Account,
   { id, walk }: OutboxEntry<'walk'>,
-): Sent {
+): SendResult {
   const chunks = await journal.readChunks(id);
   if (!chunks) {
     return UNREACHABLE;
   }
-  const { kind, startedAt, endedAt } = walk;
-  const input = { id, kind, startedAt, endedAt, segments: toSegments(chunks) };
-  return withOrWithoutTrail(walk.trailId, trailId =>
-    client.call('uploadWalk', { ...input, trailId, status: 'finished' }),
-  );
+  const { kind, trailId, startedAt, endedAt } = walk;
+  return client.call('uploadWalk', {
+    id,
+    kind,
+    trailId,
+    startedAt,
+    endedAt,
+    status: 'finished',
+    segments: toSegments(chunks),
+  });
 }
 
 async function sendPin(
   { client }: Account,
   { id, pin, edited }: OutboxEntry<'pin'>,
-): Sent {
-  const created = await withOrWithoutTrail(pin.trailId, trailId =>
-    client.call('createPin', { ...pin, id, trailId }),
-  );
-  // An earlier try may have arrived, and a repeat changes nothing.
+): SendResult {
+  const created = await client.call('createPin', { ...pin, id });
+  // createPin ignores changed fields if an earlier attempt already stored the pin.
   const { category, note } = pin;
   return created.ok && edited
     ? client.call('updatePin', { pinId: id, category, note })
     : created;
 }
 
-async function sendPinRemoval({ client }: Account, pinId: string): Sent {
+async function sendPinRemoval({ client }: Account, pinId: string): SendResult {
   const result = await client.call('deletePin', { pinId });
   const neverArrived = !result.ok && serverSaid(result.failure, 404);
   return neverArrived ? { ok: true, reply: {} } : result;
@@ -54,7 +47,7 @@ async function sendPinRemoval({ client }: Account, pinId: string): Sent {
 async function sendPhoto(
   { client }: Account,
   { id, pinId, file }: OutboxEntry<'photo'>,
-): Sent {
+): SendResult {
   const uploaded = await client.call('uploadPhoto', { id }, file);
   return uploaded.ok
     ? client.call('attachPinPhoto', { pinId, url: uploaded.reply.url })
@@ -62,7 +55,7 @@ async function sendPhoto(
 }
 
 /** Safe to repeat from the start, since every call carries an id made on the phone. */
-export function sendEntry(account: Account, entry: OutboxEntry): Sent {
+export function sendEntry(account: Account, entry: OutboxEntry): SendResult {
   switch (entry.kind) {
     case 'walk':
       return sendWalk(account, entry);

@@ -1,8 +1,11 @@
 import type { z } from 'zod';
 import type { Device } from '../ports/device.ts';
 import { parseJson } from '../utils/parseJson.ts';
+import { splitIntoBatches } from './batches.ts';
 
 const FORMAT_VERSION = 1;
+// SQLite takes 999 variables in a statement on older Android versions.
+const KEYS_PER_BATCH = 500;
 
 export type StorageProblem = 'unreadable' | 'unwritable';
 
@@ -94,7 +97,7 @@ export function createShelves(
 
     async function removeKeys(keys: string[]): Promise<void> {
       keys.forEach(key => unwritten.delete(key));
-      for (const batch of inBatches(keys)) {
+      for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
         await storage.removeMany(batch);
       }
     }
@@ -108,7 +111,8 @@ export function createShelves(
       readAll: (prefix, schema) =>
         inTurn('unreadable', async () => {
           const values = [];
-          for (const batch of inBatches(await keysUnder(prefix))) {
+          const keys = await keysUnder(prefix);
+          for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
             values.push(...(await readKeys(batch, schema)));
           }
           return values;
@@ -134,21 +138,12 @@ export function createShelves(
     wipe: () =>
       change(async () => {
         wiped = true;
-        const keys = await storage.getAllKeys();
-        for (const batch of inBatches(keys.filter(k => k.startsWith(root)))) {
+        const keys = (await storage.getAllKeys()).filter(key =>
+          key.startsWith(root),
+        );
+        for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
           await storage.removeMany(batch);
         }
       }),
   };
-}
-
-// SQLite takes 999 variables in a statement on older Android versions.
-const KEYS_PER_BATCH = 500;
-
-function inBatches(keys: string[]): string[][] {
-  return Array.from(
-    { length: Math.ceil(keys.length / KEYS_PER_BATCH) },
-    (_, index) =>
-      keys.slice(index * KEYS_PER_BATCH, (index + 1) * KEYS_PER_BATCH),
-  );
 }

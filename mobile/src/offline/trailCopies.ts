@@ -4,10 +4,22 @@ import {
   type TrailDetail,
 } from '@evenway/core';
 import { z } from 'zod';
+import { splitIntoBatches } from './batches.ts';
 import type { Kept } from './replyCache.ts';
 import type { Shelf } from './shelf.ts';
 
-const copySchema = z.object({ reply: trailDetailSchema, keptAtMs: z.number() });
+// Android cannot read a row over 2 MB, and one position takes up to 45 bytes.
+const POSITIONS_PER_ROW = 20_000;
+
+/** `reply` holds the first POSITIONS_PER_ROW positions of the path, and overflow rows the rest. */
+const copySchema = z.object({
+  reply: trailDetailSchema,
+  keptAtMs: z.number(),
+  overflowRowCount: z.int().default(0),
+});
+const overflowRowSchema = z.array(
+  z.tuple([z.number(), z.number()], z.number()),
+);
 
 const savedRecordSchema = z.object({
   summary: trailSummarySchema,
@@ -30,24 +42,81 @@ export interface TrailCopies {
   removeFollowed(): Promise<void>;
 }
 
+type Positions = TrailDetail['trail']['path']['coordinates'];
+
+function replacePositions(
+  detail: TrailDetail,
+  coordinates: Positions,
+): TrailDetail {
+  const path = { ...detail.trail.path, coordinates };
+  return { ...detail, trail: { ...detail.trail, path } };
+}
+
+function splitCopyIntoRows(
+  key: string,
+  { reply, keptAtMs }: Kept<TrailDetail>,
+): Record<string, unknown> {
+  const [firstPositions, ...overflowRows] = splitIntoBatches(
+    reply.trail.path.coordinates,
+    POSITIONS_PER_ROW,
+  );
+  return {
+    [key]: {
+      reply: replacePositions(reply, firstPositions),
+      keptAtMs,
+      overflowRowCount: overflowRows.length,
+    },
+    ...Object.fromEntries(
+      overflowRows.map((row, index) => [`${key}/${index}`, row]),
+    ),
+  };
+}
+
+async function readCopy(
+  shelf: Shelf,
+  key: string,
+): Promise<Kept<TrailDetail> | null> {
+  const copy = await shelf.read(key, copySchema);
+  if (!copy) {
+    return null;
+  }
+  let positions = copy.reply.trail.path.coordinates;
+  for (let index = 0; index < copy.overflowRowCount; index++) {
+    const row = await shelf.read(`${key}/${index}`, overflowRowSchema);
+    if (!row) {
+      return null;
+    }
+    positions = positions.concat(row);
+  }
+  return {
+    reply: replacePositions(copy.reply, positions),
+    keptAtMs: copy.keptAtMs,
+  };
+}
+
 export function openTrailCopies(shelf: Shelf): TrailCopies {
   return {
     listSaved: async () =>
       (await shelf.readAll('record/', savedRecordSchema)) ?? [],
     readRecord: trailId => shelf.read(`record/${trailId}`, savedRecordSchema),
-    readSaved: trailId => shelf.read(`saved/${trailId}`, copySchema),
+    readSaved: trailId => readCopy(shelf, `saved/${trailId}`),
     keepSaved(record, reply) {
       const { summary, keptAtMs } = record;
       return shelf.write({
         [`record/${summary.id}`]: record,
-        ...(reply && { [`saved/${summary.id}`]: { reply, keptAtMs } }),
+        ...(reply &&
+          splitCopyIntoRows(`saved/${summary.id}`, { reply, keptAtMs })),
       });
     },
-    removeSaved: trailId =>
-      shelf.remove([`record/${trailId}`, `saved/${trailId}`]),
-    readFollowed: trailId => shelf.read(`followed/${trailId}`, copySchema),
+    async removeSaved(trailId) {
+      await Promise.all([
+        shelf.removeAll(`saved/${trailId}`),
+        shelf.remove([`record/${trailId}`]),
+      ]);
+    },
+    readFollowed: trailId => readCopy(shelf, `followed/${trailId}`),
     keepFollowed: copy =>
-      shelf.write({ [`followed/${copy.reply.trail.id}`]: copy }),
+      shelf.write(splitCopyIntoRows(`followed/${copy.reply.trail.id}`, copy)),
     removeFollowed: () => shelf.removeAll('followed/'),
   };
 }

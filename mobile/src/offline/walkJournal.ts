@@ -47,9 +47,10 @@ export function openWalkJournal(shelf: Shelf): WalkJournal {
       }),
     readChunks: walkId => shelf.readAll(`fixes/${walkId}/`, chunkSchema),
     async remove(walkId) {
+      // The head is removed last, so that a crash leaves no orphaned fixes.
       await Promise.all([
-        shelf.remove([`head/${walkId}`]),
         shelf.removeAll(`fixes/${walkId}/`),
+        shelf.remove([`head/${walkId}`]),
       ]);
     },
   };

@@ -52,7 +52,8 @@ export function createAppStore(device: Device, i18n: I18n): AppStore {
       onStorageProblem,
     }),
   };
-  const sagas = createSagaMiddleware({ context: { services } });
+  const getState = (): RootState => store.getState();
+  const sagas = createSagaMiddleware({ context: { services, getState } });
   const store = configureStore({
     reducer: rootReducer,
     middleware: defaults =>

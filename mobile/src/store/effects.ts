@@ -4,12 +4,14 @@ import type { Effect } from 'redux-saga/effects';
 import {
   call,
   cancel,
+  delay,
   fork,
   getContext,
   put,
-  select,
+  race,
   take,
 } from 'typed-redux-saga';
+import { selectInForeground } from './phone/slice.ts';
 import type { RootState } from './rootReducer.ts';
 import type { AppThunk, Services } from './services.ts';
 
@@ -29,17 +31,32 @@ export function* runThunk<Result>(
   return (yield* call(() => result)) as Awaited<Result>;
 }
 
-/** Waits until the selector gives something, and returns it. */
-export function* until<Value>(
+/** Blocks until `selector` returns a truthy value, and returns that value. */
+export function* waitUntil<Value>(
   selector: (state: RootState) => Value | false | null | undefined,
 ): Saga<Value> {
+  const getState = yield* getContext<() => RootState>('getState');
   while (true) {
-    const value = selector(yield* select((state: RootState) => state));
+    const value = selector(getState());
     if (value) {
       return value;
     }
-    yield* take('*');
+    // A predicate, unlike '*', does not resume every waiting saga on each GPS fix.
+    yield* take(() => Boolean(selector(getState())));
   }
+}
+
+/**
+ * A `delay` that also works while Android suspends JavaScript timers: in the
+ * background, the first action after the deadline ends it, usually a GPS fix.
+ */
+export function* waitForDuration(durationMs: number): Saga<true> {
+  const { system } = (yield* getServices()).device;
+  const deadlineMs = system.nowMs() + durationMs;
+  const isOverdue = (state: RootState): boolean =>
+    !selectInForeground(state) && system.nowMs() >= deadlineMs;
+  yield* race([delay(durationMs), call(() => waitUntil(isOverdue))]);
+  return true;
 }
 
 /** Starts the saga each time the condition comes true, and cancels it when it stops being so. */
@@ -48,9 +65,9 @@ export function* runWhile(
   saga: () => Saga,
 ): Saga {
   while (true) {
-    yield* until(condition);
+    yield* waitUntil(condition);
     const task = yield* fork(saga);
-    yield* until(state => !condition(state));
+    yield* waitUntil(state => !condition(state));
     yield* cancel(task);
   }
 }

@@ -1,6 +1,6 @@
 import type { CallName } from '@evenway/core';
 import { all, call, takeEvery } from 'typed-redux-saga';
-import { runThunk, until, type Saga } from '../effects.ts';
+import { runThunk, waitUntil, type Saga } from '../effects.ts';
 import { selectInForeground, selectOnline } from '../phone/slice.ts';
 import type { RootState } from '../rootReducer.ts';
 import { callAnswered, type AnswerTo } from './actions.ts';
@@ -20,8 +20,8 @@ function* showChange({ payload }: AnswerTo<CallName>): Saga {
 
 function* refreshOnReturn(isPresent: (state: RootState) => boolean): Saga {
   while (true) {
-    yield* until(state => !isPresent(state));
-    yield* until(isPresent);
+    yield* waitUntil(state => !isPresent(state));
+    yield* waitUntil(isPresent);
     yield* runThunk(refreshReads(ALL_READS));
   }
 }

@@ -1,14 +1,14 @@
 import type { ReadName, ServerMessage } from '@evenway/core';
 import { createAction } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
-import { actionChannel, delay, flush, take } from 'typed-redux-saga';
+import { actionChannel, flush, take } from 'typed-redux-saga';
 import type { ReadTag } from '../calls/reads.ts';
 import { PIN_LIST_READS, refreshReads } from '../calls/refresh.ts';
-import { runThunk, type Saga } from '../effects.ts';
+import { runThunk, waitForDuration, type Saga } from '../effects.ts';
 
 // A vote comes as two messages, and a busy district as a stream of them.
-const GATHER_MS = 100;
-const REST_MS = 900;
+const BATCH_WINDOW_MS = 100;
+const THROTTLE_MS = 900;
 
 export const changeHeard = createAction<ServerMessage>('live/changeHeard');
 type ChangeHeard = ReturnType<typeof changeHeard>;
@@ -38,10 +38,10 @@ export function* refreshOnChanges(): Saga {
   try {
     while (true) {
       const first = yield* take(changes);
-      yield* delay(GATHER_MS);
+      yield* waitForDuration(BATCH_WINDOW_MS);
       const others = yield* flush(changes);
       yield* runThunk(refreshReads([first, ...others].flatMap(outdatedBy)));
-      yield* delay(REST_MS);
+      yield* waitForDuration(THROTTLE_MS);
     }
   } finally {
     changes.close();

@@ -4,14 +4,15 @@ import {
   type ServerMessage,
 } from '@evenway/core';
 import { buffers, channel, type Channel } from 'redux-saga';
-import { call, delay, fork, put, race, select, take } from 'typed-redux-saga';
+import { call, fork, put, race, select, take } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import type { LiveConnection } from '../../ports/backend.ts';
 import {
   backoffMs,
   getServices,
   runWhile,
-  until,
+  waitUntil,
+  waitForDuration,
   type Saga,
 } from '../effects.ts';
 import { noticeReceived } from '../notices/saga.ts';
@@ -48,7 +49,7 @@ function* sendTokens(
       link.token = token.reply;
       socket.send({ type: 'auth', token: link.token });
     }
-    yield* race([delay(CHECK_TOKEN_MS), take(tokenRenewed)]);
+    yield* race([call(waitForDuration, CHECK_TOKEN_MS), take(tokenRenewed)]);
   }
 }
 
@@ -57,9 +58,9 @@ function* sendAreas(socket: LiveConnection): Saga {
     const bbox = yield* select(selectWatchedBbox);
     if (bbox) {
       socket.send({ type: 'watch', bbox });
-      yield* delay(BETWEEN_WATCHES_MS);
+      yield* waitForDuration(BETWEEN_WATCHES_MS);
     }
-    yield* until(state => selectWatchedBbox(state) !== bbox);
+    yield* waitUntil(state => selectWatchedBbox(state) !== bbox);
   }
 }
 
@@ -96,7 +97,7 @@ function* connect(account: Account, link: Link): Saga {
   try {
     const { first } = yield* race({
       first: take(events),
-      timeout: delay(REQUEST_TIMEOUT_MS),
+      timeout: call(waitForDuration, REQUEST_TIMEOUT_MS),
     });
     if (first?.type === 'open') {
       yield* race([
@@ -121,7 +122,9 @@ function* stayConnected(account: Account): Saga {
       link.tokenRefused = false;
       yield* call(connect, account, link);
     }
-    yield* delay(backoffMs(Math.min(link.failureCount++, MAX_DOUBLINGS)));
+    yield* waitForDuration(
+      backoffMs(Math.min(link.failureCount++, MAX_DOUBLINGS)),
+    );
   }
 }
 

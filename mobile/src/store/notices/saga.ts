@@ -12,7 +12,7 @@ import {
   getServices,
   runThunk,
   runWhile,
-  until,
+  waitUntil,
   type Saga,
 } from '../effects.ts';
 import { selectOnline } from '../phone/slice.ts';
@@ -70,7 +70,7 @@ function* receivePushes({ client }: Account, gateway: PushGateway): Saga {
   );
   const token = yield* call(() => gateway.registerToken().catch(() => null));
   for (let failureCount = 1; token; failureCount++) {
-    yield* until(selectOnline);
+    yield* waitUntil(selectOnline);
     const result = yield* call(() => client.call('registerPushToken', token));
     if (result.ok || !isPassing(result.failure)) {
       return;

@@ -91,18 +91,23 @@ export function removePin(
   pinId: string,
 ): AppThunk<Promise<CallResult<unknown>>> {
   return async (dispatch, getState) => {
-    if (selectPinEntries(getState()).some(({ id }) => id === pinId)) {
-      await dispatch(enqueue([{ kind: 'pinRemoval', id: pinId }]));
-    } else {
+    const isPending = selectPinEntries(getState()).some(
+      ({ id }) => id === pinId,
+    );
+    if (!isPending) {
       const result = await dispatch(callServer('deletePin', { pinId }));
       if (!result.ok) {
         return result;
       }
     }
+    // Photos are removed first: they would upload once the pin's entry is gone.
     const photos = selectPhotoEntries(getState());
     await dispatch(
       removeEntries(photos.filter(photo => photo.pinId === pinId)),
     );
+    if (isPending) {
+      await dispatch(enqueue([{ kind: 'pinRemoval', id: pinId }]));
+    }
     return DONE;
   };
 }

@@ -1,4 +1,4 @@
-import { all, call, delay, put, race, select, take } from 'typed-redux-saga';
+import { all, call, put, race, select, take } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import { isPassing } from '../../offline/failures.ts';
 import {
@@ -8,7 +8,13 @@ import {
 } from '../../offline/outboxEntry.ts';
 import { sendEntry } from '../../offline/sendEntry.ts';
 import type { CallFailure } from '../../ports/backend.ts';
-import { backoffMs, runThunk, until, type Saga } from '../effects.ts';
+import {
+  backoffMs,
+  runThunk,
+  waitUntil,
+  waitForDuration,
+  type Saga,
+} from '../effects.ts';
 import { phoneChanged, selectOnline } from '../phone/slice.ts';
 import type { RootState } from '../rootReducer.ts';
 import { keepEntries, removeEntries } from './queue.ts';
@@ -40,10 +46,10 @@ function refusalIn(failure: CallFailure): OutboxEntry['refusal'] {
     : null;
 }
 
-function* drain(account: Account, lane: Lane): Saga {
+function* drainLane(account: Account, lane: Lane): Saga {
   let failureCount = 0;
   while (true) {
-    const entry = yield* until(
+    const entry = yield* waitUntil(
       state => selectOnline(state) && selectNext(state, lane),
     );
     const result = yield* call(sendEntry, account, entry);
@@ -65,7 +71,7 @@ function* drain(account: Account, lane: Lane): Saga {
     }
     yield* put(sendFailed({ id: entry.id, failure: result.failure }));
     yield* race([
-      delay(backoffMs(failureCount++)),
+      call(waitForDuration, backoffMs(failureCount++)),
       take([entriesKept, phoneChanged]),
     ]);
   }
@@ -76,5 +82,5 @@ export function* outboxSaga(account: Account): Saga {
     account.outbox.readAll('', outboxEntrySchema),
   );
   yield* put(outboxLoaded(entries ?? []));
-  yield* all(LANES.map(lane => call(drain, account, lane)));
+  yield* all(LANES.map(lane => call(drainLane, account, lane)));
 }

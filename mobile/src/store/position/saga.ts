@@ -1,28 +1,38 @@
 import { fixSchema } from '@evenway/core';
 import type { Task } from 'redux-saga';
 import { call, cancel, fork, put } from 'typed-redux-saga';
+import type { LocationAccess } from '../../ports/location.ts';
 import {
   dispatchFrom,
   getServices,
   runWhile,
-  until,
+  waitUntil,
   type Saga,
 } from '../effects.ts';
 import { selectInForeground } from '../phone/slice.ts';
 import { selectInUse } from '../walk/selectors.ts';
 import { accessAnswered, fixReceived } from './slice.ts';
 
-function* watchPosition(): Saga {
+function* watchPosition(grantedAccess: LocationAccess): Saga {
   const { location } = (yield* getServices()).device;
+  let isDenied = false;
   yield* dispatchFrom(emit =>
     location.watch({
       onFix(fix) {
-        // One impossible fix would make the server refuse a whole walk.
+        if (isDenied) {
+          // A fix after onDenied means that system location was enabled again.
+          isDenied = false;
+          emit(accessAnswered(grantedAccess));
+        }
+        // One invalid fix would make the server reject the whole walk.
         if (fixSchema.safeParse(fix).success) {
           emit(fixReceived(fix));
         }
       },
-      onDenied: () => emit(accessAnswered('denied')),
+      onDenied() {
+        isDenied = true;
+        emit(accessAnswered('denied'));
+      },
     }),
   );
 }
@@ -35,7 +45,7 @@ export function* positionSaga(): Saga {
   const { location } = (yield* getServices()).device;
   let watch: Task | undefined;
   while (true) {
-    yield* until(selectInForeground);
+    yield* waitUntil(selectInForeground);
     const access = yield* call(() =>
       location.requestAccess().catch(() => 'denied' as const),
     );
@@ -44,11 +54,11 @@ export function* positionSaga(): Saga {
     }
     yield* put(accessAnswered(access));
     if (access !== 'denied') {
-      watch = yield* fork(runWhile, selectInUse, watchPosition);
+      watch = yield* fork(runWhile, selectInUse, () => watchPosition(access));
     }
     // Android's prompt itself sends the app to the background. Asking again
     // on the return from that would never end.
-    yield* until(selectInForeground);
-    yield* until(state => !selectInForeground(state));
+    yield* waitUntil(selectInForeground);
+    yield* waitUntil(state => !selectInForeground(state));
   }
 }

@@ -38,10 +38,15 @@ export function keepDetail({ trails }: Account, detail: TrailDetail): Step {
   };
 }
 
-export function removeCopy({ trails, userId }: Account, trailId: string): Step {
+export function removeCopy(
+  { cache, trails, userId }: Account,
+  trailId: string,
+): Step {
   return async (_dispatch, _getState, { device }) => {
     await Promise.allSettled([
       trails.removeSaved(trailId),
+      // The trail may have left the saved list because access was revoked.
+      cache.evict({ name: 'trail', input: { trailId } }),
       device.mapPacks.remove(mapPackName(userId, trailId)),
     ]);
   };

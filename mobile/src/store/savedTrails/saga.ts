@@ -13,6 +13,7 @@ import {
 } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import { answerTo, trailLost } from '../calls/actions.ts';
+import { reads } from '../calls/reads.ts';
 import { getServices, runThunk, type Saga } from '../effects.ts';
 import {
   phoneChanged,
@@ -33,7 +34,16 @@ import {
 
 const FRESH_FOR_MS = 10 * 60_000;
 
+/** Matches when a screen loads, refreshes or retries the `savedTrails` read. */
+function isSavedTrailsRequest(action: Action): boolean {
+  return (
+    reads.endpoints.single.matchPending(action) &&
+    action.meta.arg.originalArgs.name === 'savedTrails'
+  );
+}
+
 const MAY_CHANGE_STARS = [
+  isSavedTrailsRequest,
   copiesLoaded.match,
   phoneChanged.match,
   answerTo('saveTrail', 'unsaveTrail', 'updateTrail', 'deleteTrail'),

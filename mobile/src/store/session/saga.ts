@@ -10,7 +10,7 @@ import {
 import type { Account } from '../../offline/account.ts';
 import { answerTo } from '../calls/actions.ts';
 import { reads } from '../calls/reads.ts';
-import { getServices, until, type Saga } from '../effects.ts';
+import { getServices, waitUntil, type Saga } from '../effects.ts';
 import {
   selectHasProfile,
   signedIn,
@@ -25,7 +25,7 @@ function* serveUser(account: Account, userSagas: UserSaga[]): Saga {
   yield* takeEvery(answerTo('me', 'updateMe'), ({ payload }) =>
     account.profile.write({ user: payload.reply.user }),
   );
-  yield* until(selectHasProfile);
+  yield* waitUntil(selectHasProfile);
   for (const saga of userSagas) {
     yield* fork(saga, account);
   }
@@ -37,7 +37,7 @@ export function* sessionSaga(userSagas: UserSaga[]): Saga {
   const user = yield* call(accounts.restore);
   yield* put(user ? signedIn(user) : signedOut({ expired: false }));
   while (true) {
-    const account = yield* until(() => accounts.current);
+    const account = yield* waitUntil(() => accounts.current);
     const work = yield* fork(serveUser, account, userSagas);
     const { deleted, expired } = yield* race({
       deleted: take(answerTo('deleteMe')),

@@ -1,9 +1,9 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { call, delay, put, select, takeEvery } from 'typed-redux-saga';
+import { call, put, select, takeEvery } from 'typed-redux-saga';
 import type { Vibration } from '../../ports/cues.ts';
 import { describeAlert } from '../../utils/describeAlert.ts';
 import type { WalkAlert } from '../../utils/walkTypes.ts';
-import { getServices, type Saga } from '../effects.ts';
+import { getServices, waitForDuration, type Saga } from '../effects.ts';
 import { selectInForeground } from '../phone/slice.ts';
 import {
   preferencesChanged,
@@ -29,31 +29,28 @@ function patternFor(alerts: WalkAlert[]): Parameters<Vibration['buzz']>[0] {
   return has('arrived') ? 'arrival' : 'notice';
 }
 
-function* deliver({ payload: alerts }: Raised): Saga {
+function* deliverAlerts({ payload: alerts }: Raised): Saga {
   const { device, i18n } = yield* getServices();
   const { screenReader, speech, vibration } = device;
   vibration.buzz(patternFor(alerts));
-  // A screen reader ignores an app that is not on the screen.
+  // Screen readers ignore announcements from a background app.
   const toScreenReader =
     (yield* select(selectInForeground)) &&
     (yield* call(() => screenReader.isOn().catch(() => false)));
   const { voice, units } = yield* select(selectPreferences);
-  if (!voice) {
-    return;
-  }
   const text = alerts
     .map(alert => describeAlert(i18n.t, alert, units))
     .join(' ');
   if (toScreenReader) {
     screenReader.announce(text);
-  } else {
+  } else if (voice) {
     speech.speak(text, yield* select(selectLanguage));
   }
 }
 
 function* expireAlerts(): Saga {
   const shown = yield* select(selectAlerts);
-  yield* delay(ALERT_SHOWN_MS);
+  yield* waitForDuration(ALERT_SHOWN_MS);
   for (const { id } of shown) {
     yield* put(alertDismissed(id));
   }
@@ -62,7 +59,7 @@ function* expireAlerts(): Saga {
 function* expireQuestions({ payload: alerts }: Raised): Saga {
   const asked = alerts.filter(alert => alert.kind === 'pinPassed').at(-1);
   if (asked) {
-    yield* delay(QUESTION_SHOWN_MS);
+    yield* waitForDuration(QUESTION_SHOWN_MS);
     yield* put(questionPutOff(asked.pin.id));
   }
 }
@@ -70,7 +67,7 @@ function* expireQuestions({ payload: alerts }: Raised): Saga {
 /** Needs no screen, so it goes on while the phone is locked. */
 export function* deliverCues(): Saga {
   const { speech } = (yield* getServices()).device;
-  yield* takeEvery(alertsRaised, deliver);
+  yield* takeEvery(alertsRaised, deliverAlerts);
   yield* takeEvery(alertsRaised, expireAlerts);
   yield* takeEvery(alertsRaised, expireQuestions);
   yield* takeEvery(preferencesChanged, ({ payload }) => {

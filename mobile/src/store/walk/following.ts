@@ -10,22 +10,38 @@ import {
   type TrailDetail,
 } from '@evenway/core';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
-import { delay, put, select, takeEvery } from 'typed-redux-saga';
+import { put, select, takeEvery } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import type { OutboxEntry } from '../../offline/outboxEntry.ts';
+import type { WalkAlert } from '../../utils/walkTypes.ts';
 import { answerTo } from '../calls/actions.ts';
 import { reads } from '../calls/reads.ts';
 import { refreshReads } from '../calls/refresh.ts';
-import { getServices, runThunk, type Saga } from '../effects.ts';
+import {
+  getServices,
+  runThunk,
+  waitForDuration,
+  type Saga,
+} from '../effects.ts';
 import { areaLeft, areaWatched } from '../live/slice.ts';
 import { entriesKept } from '../outbox/slice.ts';
 import { courseOf, type Guide } from './guide.ts';
 import { selectFollowed } from './selectors.ts';
-import { followedChanged, progressed, turnedBack } from './slice.ts';
+import {
+  alertsRaised,
+  followedChanged,
+  progressed,
+  turnedBack,
+} from './slice.ts';
 
 const WATCHER = 'walk';
 /** A socket can die unnoticed, and a missed hazard costs more than a request. */
 const RECHECK_TRAIL_MS = 60_000;
+const TURN_AROUND_ALERT: WalkAlert = {
+  kind: 'turn',
+  turn: { side: 'left', sharpness: 'round' },
+  distanceM: 0,
+};
 
 function* showGuidance({ course, state }: Guide): Saga {
   yield* put(progressed({ guidance: viewGuidance(course, state) }));
@@ -52,6 +68,16 @@ function* adopt(account: Account, guide: Guide, fetched: TrailDetail): Saga {
   yield* showGuidance(guide);
 }
 
+function* reverseGuidance(guide: Guide): Saga {
+  // There is no direction to reverse until the user has reached the trail.
+  if (!guide.state.matchedFix) {
+    return;
+  }
+  guide.state = turnBack(guide.course, guide.state);
+  yield* showGuidance(guide);
+  yield* put(alertsRaised([TURN_AROUND_ALERT]));
+}
+
 function noteOwnPins(guide: Guide, entries: OutboxEntry[]): void {
   for (const entry of entries) {
     if (entry.kind === 'pin' && !guide.state.passedPinIds.includes(entry.id)) {
@@ -71,10 +97,7 @@ export function* followTrail(
     adopt(account, guide, payload.reply),
   );
   yield* takeEvery(entriesKept, ({ payload }) => noteOwnPins(guide, payload));
-  yield* takeEvery(turnedBack, () => {
-    guide.state = turnBack(guide.course, guide.state);
-    return showGuidance(guide);
-  });
+  yield* takeEvery(turnedBack, () => reverseGuidance(guide));
 
   const line = boundsOf(fromLineString(trail.path));
   const bounds = padBounds(line, MAX_PIN_ACCURACY_M);
@@ -87,7 +110,7 @@ export function* followTrail(
   );
   try {
     while (true) {
-      yield* delay(RECHECK_TRAIL_MS);
+      yield* waitForDuration(RECHECK_TRAIL_MS);
       yield* runThunk(refreshReads([{ type: 'trail', id: trail.id }]));
     }
   } finally {

@@ -2,7 +2,7 @@ import { call, cancel, fork, put, select } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import type { GuidanceProgress } from '../../offline/guidanceProgress.ts';
 import type { WalkChunk, WalkHead } from '../../offline/walkJournal.ts';
-import { runWhile, until, type Saga } from '../effects.ts';
+import { runWhile, waitUntil, type Saga } from '../effects.ts';
 import { deliverCues } from './cues.ts';
 import { followTrail } from './following.ts';
 import { courseOf, resumeGuidance } from './guide.ts';
@@ -14,7 +14,7 @@ import {
   selectWalk,
 } from './selectors.ts';
 import { progressed, walkOpened } from './slice.ts';
-import { stayAwake } from './stayAwake.ts';
+import { keepDeviceAwake } from './keepDeviceAwake.ts';
 import { trackSegment, writeJournal } from './tracking.ts';
 
 function* serveWalk(
@@ -22,7 +22,7 @@ function* serveWalk(
   chunks: WalkChunk[],
   progress: GuidanceProgress | null,
 ): Saga {
-  const { startedAtMs } = yield* until(selectWalk);
+  const { startedAtMs } = yield* waitUntil(selectWalk);
   const followed = yield* select(selectFollowed);
   const recorder = createRecorder(startedAtMs, chunks);
   const guide = followed && {
@@ -37,13 +37,13 @@ function* serveWalk(
       yield* fork(followTrail, account, guide, followed);
     }
     yield* fork(runWhile, selectIsWalking, () => trackSegment(walk));
-    yield* fork(runWhile, selectIsUnderWay, stayAwake);
+    yield* fork(runWhile, selectIsUnderWay, keepDeviceAwake);
     yield* runWhile(
       state => selectWalk(state)?.status === 'stopped',
       () => writeJournal(walk),
     );
   });
-  yield* until(state => !selectWalk(state));
+  yield* waitUntil(state => !selectWalk(state));
   yield* cancel(work);
   void account.trails.removeFollowed();
 }
@@ -77,7 +77,9 @@ function* reopenWalk(account: Account, head: WalkHead): Saga {
 }
 
 export function* walkSaga(account: Account): Saga {
-  const queued = yield* until(({ outbox }) => outbox.loaded && outbox.entries);
+  const queued = yield* waitUntil(
+    ({ outbox }) => outbox.loaded && outbox.entries,
+  );
   for (const head of yield* call(account.journal.listHeads)) {
     if (!queued.some(({ id }) => id === head.id)) {
       yield* reopenWalk(account, head);

@@ -11,7 +11,12 @@ import {
   takeLatest,
 } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
-import { getServices, until, type Saga } from '../effects.ts';
+import {
+  getServices,
+  waitUntil,
+  waitForDuration,
+  type Saga,
+} from '../effects.ts';
 import { phoneChanged } from '../phone/slice.ts';
 import { fixReceived } from '../position/slice.ts';
 import type { RootState } from '../rootReducer.ts';
@@ -21,7 +26,7 @@ import { elapsedMsAt, selectSignal } from './selectors.ts';
 import { alertsRaised, progressed } from './slice.ts';
 
 const LOST_AFTER_MS = 15_000;
-const WARN_OF_SIGNAL_AFTER_MS = 20_000;
+const POOR_SIGNAL_TIMEOUT_MS = 20_000;
 /** One stray fix among good ones is not worth a word. */
 const DROPPED_FIXES_TO_TELL = 3;
 
@@ -93,20 +98,20 @@ function* noticeSilence(): Saga {
   yield* put(progressed({ signal: 'lost' }));
 }
 
-/** Silence must not pass for a clear way ahead. */
+/** Hazard alerts stop without accurate fixes, so the user is alerted to that. */
 function* warnOfPoorSignal(): Saga {
   const isGood = (state: RootState): boolean => selectSignal(state) === 'good';
   const isPoor = (state: RootState): boolean =>
     ['weak', 'lost'].includes(selectSignal(state));
   while (true) {
-    yield* until(isPoor);
-    const { lasted } = yield* race({
-      lasted: delay(WARN_OF_SIGNAL_AFTER_MS),
-      passed: call(() => until(state => !isPoor(state))),
+    yield* waitUntil(isPoor);
+    const { timedOut } = yield* race({
+      timedOut: call(waitForDuration, POOR_SIGNAL_TIMEOUT_MS),
+      recovered: call(() => waitUntil(state => !isPoor(state))),
     });
-    if (lasted) {
+    if (timedOut) {
       yield* put(alertsRaised([{ kind: 'signalLost' }]));
-      yield* until(isGood);
+      yield* waitUntil(isGood);
       yield* put(alertsRaised([{ kind: 'signalBack' }]));
     }
   }
@@ -125,7 +130,7 @@ export function* trackSegment(walk: OpenWalk): Saga {
   try {
     while (true) {
       // Fixes may stop at any moment, and a phone may freeze an app that has left the screen.
-      yield* until(() => recorder.unsavedMs() >= 0);
+      yield* waitUntil(() => recorder.unsavedMs() >= 0);
       yield* race([delay(CHUNK_MS), take(phoneChanged)]);
       if (recorder.unsavedMs() >= 0) {
         yield* writeJournal(walk);

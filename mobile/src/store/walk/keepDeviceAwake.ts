@@ -1,5 +1,5 @@
 import { call, put, take } from 'typed-redux-saga';
-import { getServices, until, type Saga } from '../effects.ts';
+import { getServices, waitUntil, type Saga } from '../effects.ts';
 import { selectInForeground } from '../phone/slice.ts';
 import { accessAnswered, selectLocationAccess } from '../position/slice.ts';
 import type { RootState } from '../rootReducer.ts';
@@ -16,24 +16,23 @@ function selectMayStartBackground(state: RootState): boolean {
   );
 }
 
-/** Keeps the screen on, and the position coming if it is locked, until cancelled. */
-export function* stayAwake(): Saga {
+/** Keeps the screen on and background location active, until cancelled. */
+export function* keepDeviceAwake(): Saga {
   const { device, i18n } = yield* getServices();
   const { keepAwake, location, speech } = device;
-  let starting = Promise.resolve(false);
   let started = false;
   keepAwake.activate();
   try {
-    for (let tries = 0; ; tries++) {
-      if (!started && tries < MAX_BACKGROUND_TRIES) {
-        yield* until(selectMayStartBackground);
-        starting = location
-          .startBackground({
-            title: i18n.t('cues.background.title'),
-            text: i18n.t('cues.background.text'),
-          })
-          .catch(() => false);
-        started = yield* call(() => starting);
+    for (let attempt = 0; ; attempt++) {
+      if (!started && attempt < MAX_BACKGROUND_TRIES) {
+        yield* waitUntil(selectMayStartBackground);
+        const notification = {
+          title: i18n.t('cues.background.title'),
+          text: i18n.t('cues.background.text'),
+        };
+        started = yield* call(() =>
+          location.startBackground(notification).catch(() => false),
+        );
         yield* put(progressed({ onlyWhileOpen: !started }));
       }
       yield* take(accessAnswered);
@@ -41,6 +40,6 @@ export function* stayAwake(): Saga {
   } finally {
     keepAwake.deactivate();
     speech.stop();
-    starting.then(() => location.stopBackground()).catch(() => {});
+    location.stopBackground().catch(() => {});
   }
 }
