@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import {
+  finishWalk,
+  resumeWalk,
+} from '../../mobile/src/store/walk/commands.ts';
+import {
+  selectAskedPin,
+  selectFollowed,
+  selectGuidance,
+  selectQuestions,
+  selectWalk,
+} from '../../mobile/src/store/walk/selectors.ts';
+import { turnedBack } from '../../mobile/src/store/walk/slice.ts';
+import {
+  advanceSeconds,
+  assertNear,
+  buildHttpFailure,
+  flushPromises,
+  installTestHooks,
+  startFollowingApp,
+  toPoint,
+} from '../support/testApp.ts';
+
+installTestHooks();
+
+const STEP_AHEAD = 'Step reported 50 metres ahead.';
+const STILL_THERE = 'Was the step still there?';
+
+test("another user's new pin is announced while timers are suspended", async () => {
+  const { app, otherApp, phone } = await startFollowingApp();
+  app.lockScreen();
+  await app.walkEast(0, 20);
+  await otherApp.dropPin(toPoint(80));
+  await app.walkEast(20, 40);
+  assert.deepEqual(phone.spokenTexts, [STEP_AHEAD]);
+});
+
+test('polling finds a new pin when the socket is half-open and timers are suspended', async () => {
+  const { app, otherApp, phone } = await startFollowingApp();
+  app.lockScreen();
+  app.backend.sockets.clear();
+  await otherApp.dropPin(toPoint(130));
+  await app.walkEast(0, 90);
+  assert.deepEqual(phone.spokenTexts, [STEP_AHEAD]);
+});
+
+test('the socket reconnects while timers are suspended', async () => {
+  const { app } = await startFollowingApp();
+  app.lockScreen();
+  app.backend.sockets.forEach(socket => socket.close(1006));
+  await app.walkEast(0, 5);
+  assert.equal(app.backend.sockets.size, 1);
+});
+
+test('the outbox retries while timers are suspended', async () => {
+  const { app } = await startFollowingApp();
+  app.lockScreen();
+  app.setFaults({ createPin: buildHttpFailure(503) });
+  await app.dropPin(toPoint(0));
+  app.setFaults({});
+  await app.walkEast(0, 5);
+  assert.equal(app.backend.db.pins.length, 1);
+});
+
+test("a new pin leaves the reference of the followed trail's path unchanged", async () => {
+  const { app, otherApp } = await startFollowingApp();
+  const { path } = app.select(selectFollowed)!.trail;
+  await otherApp.dropPin(toPoint(80));
+  await advanceSeconds(2);
+  assert.equal(app.select(selectFollowed)!.pins.length, 1);
+  assert.equal(app.select(selectFollowed)!.trail.path, path);
+});
+
+for (const online of [true, false]) {
+  test(`the user's own pin raises no alert with online=${online}`, async () => {
+    const { app, trailId, phone } = await startFollowingApp();
+    phone.setOnline(online);
+    await app.walkEast(0, 30);
+    await app.dropPin(toPoint(38), { trailId });
+    await app.walkEast(30, 90);
+    assert.deepEqual(phone.spokenTexts, []);
+  });
+}
+
+test('an offline relaunch restores the trail, the progress and the open questions', async () => {
+  const { app, trailId, phone } = await startFollowingApp([60]);
+  await app.walkEast(0, 90);
+  phone.setOnline(false);
+  await app.launch();
+  assertNear(app.select(selectGuidance)!.toEndM, 210, 15);
+  assert.equal(app.select(selectQuestions).length, 1);
+  assert.equal(
+    (await app.fetchRead('trail', { trailId })).reply.pins.length,
+    1,
+  );
+});
+
+test('a relaunch repeats no alert', async () => {
+  const { app, phone } = await startFollowingApp([80]);
+  for (const [fromM, toM] of [
+    [0, 40],
+    [40, 110],
+    [110, 130],
+  ]) {
+    await app.walkEast(fromM, toM);
+    await app.launch();
+    app.dispatch(resumeWalk());
+  }
+  assert.deepEqual(phone.spokenTexts, [STEP_AHEAD, STILL_THERE]);
+});
+
+test('a vote on a passed pin closes its question', async () => {
+  const { app } = await startFollowingApp([30]);
+  await app.walkEast(0, 60);
+  const pinId = app.select(selectAskedPin)!.id;
+  await app.callServer('commentOnPin', {
+    id: randomUUID(),
+    pinId,
+    action: 'confirm',
+  });
+  assert.deepEqual(app.select(selectQuestions), []);
+});
+
+test('an unanswered question times out and remains for the summary', async () => {
+  const { app } = await startFollowingApp([30]);
+  await app.walkEast(0, 60);
+  await advanceSeconds(60);
+  assert.equal(app.select(selectAskedPin), undefined);
+  await app.dispatch(finishWalk());
+  assert.equal(app.select(selectQuestions).length, 1);
+});
+
+test('turnedBack guides to the start, and arrival does not finish the walk', async () => {
+  const { app, phone } = await startFollowingApp();
+  await app.walkEast(0, 80);
+  app.dispatch(turnedBack());
+  assertNear(app.select(selectGuidance)!.toEndM, 80, 10);
+  await app.walkEast(80, 0);
+  assert.deepEqual(phone.spokenTexts, [
+    'Now turn around.',
+    'You’ve reached the end of the route.',
+  ]);
+  assert.equal(app.select(selectWalk)?.status, 'walking');
+});
+
+test('a walk is stored without its trailId if the trail was deleted during it', async () => {
+  const { app, otherApp, trailId } = await startFollowingApp();
+  await app.walkEast(0, 20);
+  await otherApp.callServer('deleteTrail', { trailId });
+  await app.dispatch(finishWalk());
+  await flushPromises();
+  assert.equal(app.backend.db.walks[0].trailId, null);
+});
