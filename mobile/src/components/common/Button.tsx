@@ -116,6 +116,6 @@ const useStyles = createStyles(palette => ({
     borderWidth: 1,
   },
   large: { minHeight: LARGE_TARGET_SIZE },
-  grow: { flexGrow: 1, minWidth: '47%' },
+  grow: { flexGrow: 1, minWidth: '47%', paddingHorizontal: space.s },
   floats: floating(palette),
 }));

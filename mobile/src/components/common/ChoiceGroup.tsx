@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, space } from '../../styles/theme.ts';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { AppText } from './AppText.tsx';
 import { FieldError } from './FieldError.tsx';
 import { Icon, type IconName } from './Icon.tsx';
@@ -89,6 +90,7 @@ export function ChoiceGroup<Value extends string>({
   error,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="s">
       {!labelHidden && <AppText variant="strong">{label}</AppText>}
@@ -106,6 +108,7 @@ export function ChoiceGroup<Value extends string>({
             style={[
               styles.choice,
               styles[layout],
+              layout === 'tiles' && !isLargeText && styles.equalWidth,
               choice.value === value && styles.checked,
             ]}
           >
@@ -135,6 +138,7 @@ const useStyles = createStyles(palette => ({
   },
   rows: { width: '100%', flexDirection: 'row', gap: space.m, padding: space.m },
   tiles: { minWidth: '47%', minHeight: 84, gap: space.xs, padding: space.s },
+  equalWidth: { flexBasis: '47%' },
   pills: {
     flexDirection: 'row',
     gap: space.xs,

@@ -20,14 +20,23 @@ interface Props {
   mainButton: ReactNode;
 }
 
-const OVERLAY_PADDING = { top: 240, right: 48, bottom: 340, left: 48 };
+/** The map extends this far above the screen, which moves its centre clear of the dashboard. */
+const MAP_OVERHANG = 100;
+const OVERLAY_PADDING = {
+  top: 220 + MAP_OVERHANG,
+  right: 48,
+  bottom: 340,
+  left: 48,
+};
 const INSET_PADDING = { top: 32, right: 32, bottom: 88, left: 32 };
 
 function OverlayLayout(props: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Column fill>
-      {props.renderMap(OVERLAY_PADDING)}
+    <Column fill style={styles.screen}>
+      <View style={styles.fullScreenMap}>
+        {props.renderMap(OVERLAY_PADDING)}
+      </View>
       <SafeAreaView style={styles.safeArea}>
         <Column fill gap="s" style={styles.overlay}>
           <View style={styles.panel}>
@@ -80,6 +89,14 @@ export function WalkLayout(props: Props): ReactNode {
 }
 
 const useStyles = createStyles(palette => ({
+  screen: { overflow: 'hidden' },
+  fullScreenMap: {
+    position: 'absolute',
+    top: -MAP_OVERHANG,
+    right: 0,
+    bottom: 0,
+    left: 0,
+  },
   safeArea: { flex: 1, pointerEvents: 'box-none' },
   overlay: { padding: space.s, pointerEvents: 'box-none' },
   panel: {

@@ -22,7 +22,7 @@ export const pins = {
     note: 'Note',
     noteHint: 'How high is it? Is there a way round?',
     save: 'Save pin',
-    audience: 'Everyone on Evenway can see a pin, but not who dropped it.',
+    audience: 'Everyone can see a pin, but not who dropped it.',
     located: 'The pin goes where you are, accurate to about {{distance}}.',
     inaccurate:
       'GPS places you only to within {{distance}}. Stay by the obstacle and update for a closer position.',

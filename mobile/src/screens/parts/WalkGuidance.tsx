@@ -1,4 +1,4 @@
-import type { GuidanceView } from '@evenway/core';
+import type { GuidanceView, Hazard } from '@evenway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,34 +9,63 @@ import { DirectionCard } from '../../components/walk/DirectionCard.tsx';
 import { HazardCard } from '../../components/walk/HazardCard.tsx';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore.ts';
 import { selectAlerts, selectGuidance } from '../../store/walk/selectors.ts';
-import { alertDismissed } from '../../store/walk/slice.ts';
-import { describeAlert } from '../../utils/describeAlert.ts';
+import { alertDismissed, type ShownAlert } from '../../store/walk/slice.ts';
+import { describeHazard } from '../../utils/describeAlert.ts';
 import { useSurroundings } from '../../utils/surroundings.ts';
-import type { WalkAlert } from '../../utils/walkTypes.ts';
 
-/** Null for an alert that a card or the signal banner already displays with live values. */
-function getBannerIcon(
-  alert: WalkAlert,
+/** Returns the current distance to `hazard`, or null unless it lies beyond `nextHazard`. */
+function getLaterHazardDistanceM(
+  hazard: Hazard,
   guidance: GuidanceView | null,
-): Emblem | null {
-  switch (alert.kind) {
-    case 'hazard':
-      return alert.hazard.key === guidance?.nextHazard?.hazard.key
-        ? null
-        : emblemOf(alert.hazard);
-    case 'backOnRoute':
-    case 'signalBack':
-      return { icon: 'check-circle', tone: 'good' };
-    default:
-      return null;
+): number | null {
+  const next = guidance?.nextHazard;
+  if (!next || next.hazard.key === hazard.key) {
+    return null;
   }
+  const offsetM = guidance.reversed
+    ? next.hazard.toM - hazard.toM
+    : hazard.fromM - next.hazard.fromM;
+  return offsetM < 0 ? null : next.distanceM + offsetM;
+}
+
+/** Renders nothing for an alert that a card or the signal banner already displays. */
+function AlertBanner({ alert }: { alert: ShownAlert }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { units } = useSurroundings();
+  const guidance = useAppSelector(selectGuidance);
+  const dismissAlert = (): void => void dispatch(alertDismissed(alert.id));
+
+  if (alert.kind === 'backOnRoute' || alert.kind === 'signalBack') {
+    return (
+      <Banner
+        quiet
+        icon="check-circle"
+        tone="good"
+        text={t(`cues.${alert.kind}`)}
+        onDismiss={dismissAlert}
+      />
+    );
+  }
+  if (alert.kind !== 'hazard') {
+    return null;
+  }
+  const { hazard } = alert;
+  const distanceM = getLaterHazardDistanceM(hazard, guidance);
+  return (
+    distanceM !== null && (
+      <Banner
+        quiet
+        {...emblemOf(hazard)}
+        text={describeHazard(t, { hazard, distanceM }, units)}
+        onDismiss={dismissAlert}
+      />
+    )
+  );
 }
 
 export function WalkGuidance(): ReactNode {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { units } = useSurroundings();
   const guidance = useAppSelector(selectGuidance);
   const alerts = useAppSelector(selectAlerts);
   const showsHazardCard =
@@ -50,20 +79,9 @@ export function WalkGuidance(): ReactNode {
           onOpenPin={pinId => navigation.navigate('PinDetail', { pinId })}
         />
       )}
-      {alerts.map(alert => {
-        const icon = getBannerIcon(alert, guidance);
-        return (
-          icon && (
-            <Banner
-              quiet
-              key={alert.id}
-              {...icon}
-              text={describeAlert(t, alert, units)}
-              onDismiss={() => dispatch(alertDismissed(alert.id))}
-            />
-          )
-        );
-      })}
+      {alerts.map(alert => (
+        <AlertBanner key={alert.id} alert={alert} />
+      ))}
     </>
   );
 }
