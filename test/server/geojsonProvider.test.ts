@@ -184,3 +184,10 @@ test('a byte-order mark changes nothing', async () => {
   const { trails } = await load((_, response) => void response.end(text));
   assert.equal(trails.length, 4);
 });
+
+test('a geometry type is matched in any case', async () => {
+  const feature = trailFeature(1, eastward(0, 200));
+  feature.geometry.type = 'LINESTRING';
+  const { trails } = await load(plain([feature]));
+  assert.equal(trails.length, 1);
+});

@@ -87,6 +87,11 @@ test("an unnamed line takes the file's name, not an author's or a point's", asyn
   assert.equal(line.name, 'Outing');
 });
 
+test('a no-break space in a name becomes a plain space', async () => {
+  const [line] = await readLines(buildNamedGpx('Mill\u00A0Walk'));
+  assert.equal(line.name, 'Mill Walk');
+});
+
 test('elements inside extensions are ignored', async () => {
   const extensions = '<extensions><x:rtept lat="5" lon="5"/></extensions>';
   const body = `<rte>${extensions}${buildPoints(eastward(0, 200), 'rtept')}</rte>`;

@@ -18,6 +18,7 @@ function normalizeName(name: string): string {
     .trim()
     .slice(0, MAX_NAME_LENGTH)
     .normalize('NFC')
+    .replace(/\p{Zs}/gu, ' ')
     .replace(/\s*[\p{Cc}\p{Cs}]\s*/gu, ' ');
 }
 

@@ -29,13 +29,13 @@ const NOT_ALL_PAVED =
   /\b(un|non|not|semi|part\w*|mixed|crushed|gravel|dirt|grass)\b/i;
 const WATER = 'water';
 
-function shapesOf(geometry: Feature['geometry']): LatLng[][] {
-  switch (geometry?.type) {
-    case 'LineString':
-    case 'MultiLineString':
-      return readLines(geometry.coordinates);
-    case 'Point':
-      return readLines([geometry.coordinates]);
+function readShapes(geometry: Feature['geometry']): LatLng[][] {
+  switch (readText(geometry?.type)?.toLowerCase()) {
+    case 'linestring':
+    case 'multilinestring':
+      return readLines(geometry?.coordinates);
+    case 'point':
+      return readLines([geometry?.coordinates]);
     default:
       return [];
   }
@@ -107,7 +107,7 @@ export function readFeatures(
   if (features.length === 0) {
     return [];
   }
-  const shapes = features.map(({ geometry }) => shapesOf(geometry));
+  const shapes = features.map(({ geometry }) => readShapes(geometry));
   const unreadCount = shapes.filter(lines => lines.length === 0).length;
   const unread = `${unreadCount} of ${features.length} features have no GeoJSON line in degrees (WGS 84, longitude first)`;
   if (unreadCount === features.length) {
