@@ -17,7 +17,7 @@ const ROWS = [
     COT_VALUE_05: '데크|',
   }),
 ];
-const EXPECTED_DETAILS = { width: '1.2m이상', surface: '블록, 데크' };
+const EXPECTED_DETAILS = { width: '≥ 1.2 m', surface: '블록, 데크' };
 const UNKNOWN_DETAILS = { width: null, surface: null };
 
 async function startCityWithTrail(t) {

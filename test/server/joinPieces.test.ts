@@ -50,6 +50,17 @@ test('a piece shorter than the reach of a join is never jumped over', () => {
   }
 });
 
+test('pieces are not joined across an obstacle point between their ends', () => {
+  const joinWithObstacleAt = offset =>
+    joined([
+      row('1', eastward(0, 150)),
+      row('2', [offset], { COT_THEME_SUB_ID: '4' }),
+      row('3', eastward(154, 300)),
+    ]);
+  assert.deepEqual(joinWithObstacleAt([152, 1]), ['1', '3']);
+  assert.deepEqual(joinWithObstacleAt([152, 4]), ['1+3']);
+});
+
 test('at a fork a trail keeps its name, passes a dead end, or goes straight on', () => {
   const left = [
     [200, 0],

@@ -145,3 +145,11 @@ test('a hanging download ends when it is called off', () => {
     /did not answer/,
   );
 });
+
+test('a request without a response times out after one minute', t => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  return assert.rejects(
+    download(() => void t.mock.timers.tick(60_000)),
+    /timed out/,
+  );
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { toPosition } from '@evenway/core';
 import fc from 'fast-check';
 import { buildTrails } from '../../server/src/openData/buildTrails.ts';
 import { readSeoulDetails } from '../../server/src/openData/seoul/details.ts';
@@ -20,6 +21,7 @@ test('a row takes the worst grade that it gives, and an unknown one is never goo
     ['2', '불량: 비추천 길.|', '0', 'poor'],
     ['1', '우수|보통|', '0', 'fair'],
     ['1', '우수|', '솔숲_불량', 'poor'],
+    ['1', '우수|', '솔숲(정문)보통', 'fair'],
     ['1', LEGEND, '0', 'good'],
     ['2', LEGEND, '0', 'fair'],
     ['1', '우수|기타|조명 불량|', '0', 'good'],
@@ -70,6 +72,7 @@ test('names lose grade words and underscores, or come from the address', () => {
     ['솔숲역_가람공원_우수', road, lot, '솔숲역 가람공원'],
     ['2호선_솔숲역_우수2', road, lot, '2호선 솔숲역'],
     ['가람공원(우수)', road, lot, '가람공원'],
+    ['가람공원(정문)우수', road, lot, '가람공원(정문)'],
     ['우수저류지 둘레길', road, lot, '우수저류지 둘레길'],
     ['Mill Pond Loop 2', road, lot, 'Mill Pond Loop 2'],
     ['0', road, lot, '가람구 솔숲로3길 산책로'],
@@ -115,11 +118,29 @@ test('poor lines, obstacles and short fair pieces are warnings, never trails', (
     warnings.map(({ kind, name }) => [kind, name]),
     [
       ['poorPath', 'Walk 1: 폭이 좁음'],
-      ['fairPath', 'Walk 4'],
       ['cityObstacle', 'Walk 2'],
       ['cityObstacle', 'Walk 3'],
+      ['fairPath', 'Walk 4'],
     ],
   );
+});
+
+test("an obstacle's name keeps the word that describes its defect", () => {
+  const [piece] = readSeoulRows([
+    rowWith({ COT_THEME_SUB_ID: '4', COT_CONTS_NAME: '방해물_데크 불량' }),
+  ]);
+  assert.equal(piece.name, '방해물 데크 불량');
+});
+
+test("a bulleted remark under the grade is in the trail's description", () => {
+  const trail = trailWith({ COT_VALUE_01: '보통(이동 가능)\n- 입구에 4cm 턱' });
+  assert.equal(trail.description, '입구에 4cm 턱');
+});
+
+test('a line that doubles back keeps every vertex', () => {
+  const line = [...eastward(0, 200), [100, 0], [100, 80]];
+  const [trail] = build([seoulRow('1', line)]).trails;
+  assert.deepEqual(trail.points.map(toPosition), positions(line));
 });
 
 test('coordinates may be an array or text, and the parts of a multi-line are not bridged', () => {
@@ -188,11 +209,23 @@ test('details give the narrowest width and every surface, if every piece has the
     COT_VALUE_05: '기타|데크|블록|',
   };
   assert.deepEqual(readSeoulDetails([wide, narrow]), {
-    width: '1.2m미만',
+    width: '< 1.2 m',
     surface: '블록, 데크',
   });
   assert.deepEqual(readSeoulDetails([wide, { COT_VALUE_02: '90cm' }]), {
     width: '90cm',
     surface: null,
   });
+});
+
+test('a width is written with symbols where its form is recognised', () => {
+  for (const [value, expected] of [
+    ['1.8m이상|', '≥ 1.8 m'],
+    ['90cm 이하|', '≤ 90 cm'],
+    ['1.2~1.8m|', '1.2–1.8 m'],
+    ['1.2m이상 1.8m미만|', '1.2–1.8 m'],
+    ['일부 구간 1m미만|', '일부 구간 1m미만'],
+  ]) {
+    assert.equal(readSeoulDetails([{ COT_VALUE_02: value }]).width, expected);
+  }
 });

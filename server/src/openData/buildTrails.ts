@@ -113,17 +113,9 @@ function toWarning(way: Way, kind: CityWarningKind): CityWarning {
 
 /** Joins a city's pieces into trails, and keeps what to beware of as warnings. */
 export function buildTrails(pieces: readonly Piece[]): CityData {
-  const identified = identifyPieces(pieces);
-  const lines = joinPieces(
-    identified.filter(({ points }) => points.length > 1),
-  );
-  const spots = identified
-    .filter(({ points }) => points.length === 1)
-    .map(spot => ({ pieces: [spot], points: spot.points }));
-
   const ways: Way[] = [];
   const warnings: CityWarning[] = [];
-  for (const way of [...lines, ...spots]) {
+  for (const way of joinPieces(identifyPieces(pieces))) {
     const { grade } = way.pieces[0];
     if (grade === 'poor') {
       const kind = way.points.length > 1 ? 'poorPath' : 'cityObstacle';

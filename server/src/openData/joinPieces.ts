@@ -63,17 +63,18 @@ function endsOf<Part extends Piece>(pieces: readonly Part[]): End<Part>[] {
   });
 }
 
-/** A flight of steps can be shorter than the reach of a join, and must not be bridged. */
+/** Whether a short line or a point, such as steps or a bollard, lies in the gap between the ends `from` and `to`. */
 function hasPieceBetween(ends: End[], from: number, to: number): boolean {
-  const apartM = (first: number, second: number): number =>
+  const measureGapM = (first: number, second: number): number =>
     distanceM(ends[first].point, ends[second].point);
-  const gapM = apartM(from, to);
+  const gapM = measureGapM(from, to);
   return ends[from].near.some(
     end =>
       end !== to &&
       end !== otherEnd(to) &&
       ends[end].pieceLengthM < SPUR_UNDER_M &&
-      apartM(from, end) + apartM(otherEnd(end), to) < gapM,
+      measureGapM(from, end) < gapM &&
+      measureGapM(otherEnd(end), to) < gapM,
   );
 }
 
@@ -95,13 +96,18 @@ function costOf(ends: End[], from: number, to: number): number {
   );
 }
 
+function isJoinable({ grade, points }: Piece): boolean {
+  return grade !== 'poor' && points.length > 1;
+}
+
 function findLinks(ends: End[]): Link[] {
   return ends.flatMap(({ piece, near }, from) =>
     near
       .filter(
         to =>
           to > from &&
-          piece.grade !== 'poor' &&
+          isJoinable(piece) &&
+          isJoinable(ends[to].piece) &&
           ends[to].piece.grade === piece.grade &&
           !hasPieceBetween(ends, from, to),
       )
@@ -133,8 +139,8 @@ function pairEnds(ends: End[]): Map<number, number> {
 }
 
 /**
- * Joins lines of one grade that meet end to end; poor ones stay single. Ties go
- * to the earlier piece, and a chain runs the way that its earliest was drawn.
+ * Joins lines of one grade that meet end to end. A point or a poor line forms a
+ * chain of its own. The piece with the lowest index wins ties and sets the direction.
  */
 export function joinPieces<Part extends Piece>(
   pieces: readonly Part[],

@@ -4,6 +4,15 @@ import { itemsOf, REMARK_FOLLOWS, type SeoulRow } from './rows.ts';
 
 const SURVEY_CODE = /^PS_[A-Z]+_? ?(해당구간 ?)?/;
 const FIRST_MEASURE = /(\d+(?:\.\d+)?) ?(cm|m)? ?(미만|이하)?/;
+const WIDTH_BOUND = /^([\d.]+) ?(cm|m) ?(이상|초과|이하|미만)$/;
+const WIDTH_RANGE =
+  /^([\d.]+) ?m? ?(?:이상 ?~?|~) ?([\d.]+) ?m ?(?:미만|이하)?$/;
+const OPERATOR_BY_WORD: Record<string, string> = {
+  이상: '≥',
+  초과: '>',
+  이하: '≤',
+  미만: '<',
+};
 
 function wordsOf(value: unknown): string[] | null {
   const words = itemsOf(value)
@@ -19,10 +28,20 @@ function widthM(width: string): number {
   return under ? metres - 0.01 : metres;
 }
 
-function narrowest(widths: readonly string[]): string | null {
+/** Rewrites a bound or a range with symbols, which need no translation. Other text is kept. */
+function formatWidth(width: string): string {
+  return width
+    .replace(
+      WIDTH_BOUND,
+      (_, amount, unit, word) => `${OPERATOR_BY_WORD[word]} ${amount} ${unit}`,
+    )
+    .replace(WIDTH_RANGE, '$1–$2 m');
+}
+
+function formatNarrowestWidth(widths: readonly string[]): string | null {
   return widths.some(width => Number.isNaN(widthM(width)))
-    ? listOnce(widths)
-    : widths.reduce((a, b) => (widthM(b) < widthM(a) ? b : a));
+    ? listOnce(widths.map(formatWidth))
+    : formatWidth(widths.reduce((a, b) => (widthM(b) < widthM(a) ? b : a)));
 }
 
 /** A trail's width and surface, from the detail rows of all its pieces. */
@@ -30,7 +49,7 @@ export function readSeoulDetails(rows: readonly SeoulRow[]): TrailDetails {
   return {
     width: ofWhole(
       rows.map(row => wordsOf(row.COT_VALUE_02)),
-      widths => narrowest(widths.flat()),
+      widths => formatNarrowestWidth(widths.flat()),
     ),
     surface: ofWhole(
       rows.map(row => wordsOf(row.COT_VALUE_05)),

@@ -1,7 +1,7 @@
 import type { Piece } from '../piece.ts';
 
-const GRADE_WORD = /(?<=^|[_\s(-])(우수|보통|불량)(?=\s*\d*\)?\s*(_|$))/g;
-const GRADE_PART = /(^|[\s(-]+)(우수|보통|불량)\s*\d*\)?$/;
+const GRADE_WORD = /(?<=^|[_\s()-])(우수|보통|불량)(?=\s*\d*\)?\s*(_|$))/g;
+const GRADE_PART = /(^|[\s(-]+|(?<=\)))(우수|보통|불량)\s*\d*\)?$/;
 const HAS_LETTER = /\p{L}/u;
 const CITY = /^서울(특별시|시)? /;
 // 산 marks a lot number in the forest register.
@@ -14,10 +14,18 @@ export function gradeWordsIn(rowName: string | null): string[] {
   return rowName?.match(GRADE_WORD) ?? [];
 }
 
-export function readableName(rowName: string | null): string | null {
+/**
+ * Returns `rowName` without underscores and grade suffixes, or null if no word remains.
+ * An obstacle keeps its suffix, which describes it: 보도블럭 불량 is "defective paving".
+ */
+export function formatRowName(
+  rowName: string | null,
+  isObstacle: boolean,
+): string | null {
   const parts = (rowName ?? '')
     .split('_')
-    .map(part => part.trim().replace(GRADE_PART, ''))
+    .map(part => part.trim())
+    .map(part => (isObstacle ? part : part.replace(GRADE_PART, '')))
     .filter(part => HAS_LETTER.test(part));
   return parts.join(' ') || null;
 }

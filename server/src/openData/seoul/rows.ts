@@ -7,15 +7,16 @@ import {
   type Piece,
 } from '../piece.ts';
 import { readLines, readText } from '../values.ts';
-import { gradeWordsIn, namesFromAddress, readableName } from './names.ts';
+import { formatRowName, gradeWordsIn, namesFromAddress } from './names.ts';
 
 export type SeoulRow = Record<string, unknown>;
 
+const OBSTACLE_SUB_ID = '4';
 const GRADE_BY_SUB_ID = new Map<string | null, Grade>([
   ['1', 'good'],
   ['2', 'fair'],
   ['3', 'poor'],
-  ['4', 'poor'],
+  [OBSTACLE_SUB_ID, 'poor'],
 ]);
 const GRADE_BY_WORD: Record<string, Grade> = {
   우수: 'good',
@@ -24,6 +25,7 @@ const GRADE_BY_WORD: Record<string, Grade> = {
 };
 const GRADE_IN_TEXT = /(?<=^|\s)(우수|보통|불량)(?=\s*[:(]|$)/g;
 export const REMARK_FOLLOWS = '기타';
+const BULLETED_REMARK = /(?<=\n ?-)[^\n|]+/g;
 const SLOPE_CODES = ['PS_CA', 'PS_CB', 'PS_CC', 'PS_CD'];
 const SPOT_TYPES = ['1', '8'];
 const AREA_TYPES = ['5', '6'];
@@ -36,16 +38,26 @@ export function itemsOf(value: unknown): string[] {
   return items.flatMap(item => readText(item) ?? []);
 }
 
+function readBulletedRemarks(value: unknown): string[] {
+  const lines = typeof value === 'string' ? value.match(BULLETED_REMARK) : null;
+  return lines?.flatMap(line => readText(line) ?? []) ?? [];
+}
+
 function readAssessment(row: SeoulRow): Pick<Piece, 'grade' | 'remark'> {
   const items = itemsOf(row.COT_VALUE_01);
-  const remarkAt = items.includes(REMARK_FOLLOWS)
+  const remarkIndex = items.includes(REMARK_FOLLOWS)
     ? items.indexOf(REMARK_FOLLOWS)
     : items.length;
-  const words = items.slice(0, remarkAt).flatMap(item => {
+  const words = items.slice(0, remarkIndex).flatMap(item => {
     const found = item.match(GRADE_IN_TEXT) ?? [];
     const isWholeLegend = new Set(found).size === 3;
     return isWholeLegend ? [] : found;
   });
+  // Free text follows the item 기타, or is a bulleted line under the grade.
+  const remarks =
+    remarkIndex < items.length
+      ? items.slice(remarkIndex + 1)
+      : readBulletedRemarks(row.COT_VALUE_01);
   return {
     grade: worstGrade([
       GRADE_BY_SUB_ID.get(readText(row.COT_THEME_SUB_ID)) ?? null,
@@ -53,7 +65,7 @@ function readAssessment(row: SeoulRow): Pick<Piece, 'grade' | 'remark'> {
         word => GRADE_BY_WORD[word],
       ),
     ]),
-    remark: listOnce(items.slice(remarkAt + 1)),
+    remark: listOnce(remarks),
   };
 }
 
@@ -94,11 +106,14 @@ function readShapes(row: SeoulRow, grade: Grade): LatLng[][] {
   return AREA_TYPES.includes(type) && grade !== 'poor' ? [] : lines;
 }
 
-function piecesOf(row: SeoulRow): Piece[] {
+function readPieces(row: SeoulRow): Piece[] {
   const facts = {
     rowId: readText(row.COT_CONTS_ID),
     route: null,
-    name: readableName(readText(row.COT_CONTS_NAME)),
+    name: formatRowName(
+      readText(row.COT_CONTS_NAME),
+      readText(row.COT_THEME_SUB_ID) === OBSTACLE_SUB_ID,
+    ),
     ...namesFromAddress(
       readText(row.COT_ADDR_FULL_NEW),
       readText(row.COT_ADDR_FULL_OLD),
@@ -118,5 +133,5 @@ function piecesOf(row: SeoulRow): Piece[] {
 export function readSeoulRows(rows: readonly SeoulRow[]): Piece[] {
   return rows
     .filter(row => (readText(row.COT_CONTS_STAT) ?? IN_USE) === IN_USE)
-    .flatMap(piecesOf);
+    .flatMap(readPieces);
 }
