@@ -3,9 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
 import { ChoiceGroup } from '../components/common/ChoiceGroup.tsx';
+import { FooterFieldError } from '../components/common/FooterFieldError.tsx';
 import { FormField } from '../components/common/FormField.tsx';
 import { OfflineFormBanner } from '../components/common/OfflineFormBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
@@ -33,15 +35,19 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   );
   const title = t(`reports.title.${target}`);
 
-  const submitReport = handleSubmit(async values => {
-    const result = await submission.send({
-      ...values,
-      id: reportId,
-      target,
-      targetId,
-    });
-    setIsSent(result.ok);
-  });
+  const submitReport = handleSubmit(
+    async values => {
+      const result = await submission.send({
+        ...values,
+        id: reportId,
+        target,
+        targetId,
+      });
+      setIsSent(result.ok);
+    },
+    // With the keyboard open, the reason's error would be scrolled out of view.
+    () => Keyboard.dismiss(),
+  );
 
   if (isSent) {
     return (
@@ -56,12 +62,15 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
     <Page
       title={title}
       footer={
-        <SubmitFooter
-          work={submission}
-          label={t('reports.submit')}
-          busyLabel={t('reports.submitting')}
-          onPress={submitReport}
-        />
+        <>
+          <FooterFieldError message={reason.fieldState.error?.message} />
+          <SubmitFooter
+            work={submission}
+            label={t('reports.submit')}
+            busyLabel={t('reports.submitting')}
+            onPress={submitReport}
+          />
+        </>
       }
     >
       <OfflineFormBanner />

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyNotice } from '../components/common/EmptyNotice.tsx';
 import { VISIBILITY_ICONS } from '../components/common/icons.ts';
 import { Page } from '../components/common/Page.tsx';
+import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { SuccessPage } from '../components/common/SuccessPage.tsx';
-import { useAppSelector } from '../hooks/useStore.ts';
+import { useRead } from '../hooks/useRead.ts';
 import { useUserId } from '../hooks/useUserId.ts';
-import { selectRefused } from '../store/outbox/selectors.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { PostForm } from './parts/PostForm.tsx';
-import { UploadedTrailGate } from './parts/UploadedTrailGate.tsx';
 
 export function SharePostScreen({
   route,
@@ -19,9 +18,7 @@ export function SharePostScreen({
   const { t } = useTranslation();
   const { trailId, walkId } = route.params;
   const userId = useUserId();
-  const isWalkRefused = useAppSelector(state =>
-    selectRefused(state).some(({ id }) => id === walkId),
-  );
+  const read = useRead('trail', { trailId });
   const [post, setPost] = useState<Post>();
   const title = t('feed.share.title');
 
@@ -38,30 +35,28 @@ export function SharePostScreen({
       />
     );
   }
-  return (
-    <UploadedTrailGate title={title} trailId={trailId} walkId={walkId}>
-      {detail =>
-        detail.trail.visibility === 'public' ||
-        detail.trail.ownerId === userId ? (
-          <PostForm
-            detail={detail}
-            walkId={isWalkRefused ? undefined : walkId}
-            onPosted={setPost}
-          />
-        ) : (
-          <Page title={title}>
-            <EmptyNotice
-              icon={VISIBILITY_ICONS.friends}
-              title={t('feed.share.ownerOnly.title')}
-              hint={t('feed.share.ownerOnly.hint')}
-              action={{
-                label: t('reviews.write'),
-                onPress: () => navigation.replace('WriteReview', { trailId }),
-              }}
-            />
-          </Page>
-        )
-      }
-    </UploadedTrailGate>
-  );
+  if (!read.data) {
+    return (
+      <Page title={title}>
+        <ReadPlaceholder read={read} />
+      </Page>
+    );
+  }
+  const { visibility, ownerId } = read.data.trail;
+  if (visibility !== 'public' && ownerId !== userId) {
+    return (
+      <Page title={title}>
+        <EmptyNotice
+          icon={VISIBILITY_ICONS.friends}
+          title={t('feed.share.ownerOnly.title')}
+          hint={t('feed.share.ownerOnly.hint')}
+          action={{
+            label: t('reviews.write'),
+            onPress: () => navigation.replace('WriteReview', { trailId }),
+          }}
+        />
+      </Page>
+    );
+  }
+  return <PostForm detail={read.data} walkId={walkId} onPosted={setPost} />;
 }

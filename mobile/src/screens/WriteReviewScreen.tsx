@@ -4,18 +4,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/common/AppText.tsx';
+import { FooterFieldError } from '../components/common/FooterFieldError.tsx';
 import { FormField } from '../components/common/FormField.tsx';
 import { OfflineFormBanner } from '../components/common/OfflineFormBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
+import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { SubmitFooter } from '../components/common/SubmitFooter.tsx';
 import { useLeaveGuard } from '../components/common/useLeaveGuard.tsx';
 import { TrailSubject } from '../components/feed/TrailSubject.tsx';
 import { StarInput } from '../components/reviews/StarInput.tsx';
 import { useOwnReview } from '../hooks/useOwnReview.ts';
+import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useSurroundings } from '../utils/surroundings.ts';
-import { UploadedTrailGate } from './parts/UploadedTrailGate.tsx';
 
 function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
   const { t } = useTranslation();
@@ -52,11 +55,14 @@ function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
     <Page
       title={t(ownReview ? 'reviews.edit' : 'reviews.write')}
       footer={
-        <SubmitFooter
-          work={submission}
-          label={t('reviews.form.submit')}
-          onPress={submitReview}
-        />
+        <>
+          <FooterFieldError message={rating.fieldState.error?.message} />
+          <SubmitFooter
+            work={submission}
+            label={t('reviews.form.submit')}
+            onPress={submitReview}
+          />
+        </>
       }
     >
       <OfflineFormBanner />
@@ -73,9 +79,10 @@ function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
         name="body"
         limit="review"
         label={t('reviews.form.body')}
-        placeholder={t('reviews.form.placeholder')}
+
         hint={t('reviews.form.hint')}
       />
+      <AppText variant="small">{t('reviews.form.audience')}</AppText>
       {leaveGuard.question}
     </Page>
   );
@@ -85,12 +92,12 @@ export function WriteReviewScreen({
   route,
 }: ScreenProps<'WriteReview'>): ReactNode {
   const { t } = useTranslation();
-  return (
-    <UploadedTrailGate
-      title={t('reviews.write')}
-      trailId={route.params.trailId}
-    >
-      {detail => <ReviewForm detail={detail} />}
-    </UploadedTrailGate>
+  const read = useRead('trail', route.params);
+  return read.data ? (
+    <ReviewForm detail={read.data} />
+  ) : (
+    <Page title={t('reviews.write')}>
+      <ReadPlaceholder read={read} />
+    </Page>
   );
 }

@@ -26,7 +26,7 @@ export function PersonHeader({
 }: Props): ReactNode {
   const isLargeText = useIsLargeText();
   return (
-    <Row gap="xs">
+    <Row>
       <Row accessible fill gap="m">
         {!isLargeText && (
           <Avatar nickname={person.nickname} avatarUrl={person.avatarUrl} />
@@ -46,5 +46,5 @@ export function PersonHeader({
 
 const styles = StyleSheet.create({
   // Aligns the icon, not its touch target, with the content edge.
-  menu: { marginRight: -space.m },
+  menu: { marginLeft: -space.s, marginRight: -space.m },
 });

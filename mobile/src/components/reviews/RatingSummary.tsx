@@ -18,7 +18,7 @@ export function RatingSummary({ trail }: Props): ReactNode {
         {trail.ratingAvg.toFixed(1)}
       </AppText>
       <Column>
-        <Stars rating={trail.ratingAvg} size={22} />
+        <Stars rating={trail.ratingAvg} />
         <AppText variant="small">
           {t('reviews.count', { count: trail.ratingCount })}
         </AppText>

@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LARGE_TARGET_SIZE, radius } from '../../styles/theme.ts';
+import {
+  LARGE_TARGET_SIZE,
+  radius,
+  space,
+  TARGET_SIZE,
+} from '../../styles/theme.ts';
 import { AppText } from '../common/AppText.tsx';
 import { FieldError } from '../common/FieldError.tsx';
 import { Icon } from '../common/Icon.tsx';
-import { IconButton } from '../common/IconButton.tsx';
 import { Column, Row } from '../common/Layout.tsx';
+import { TextButton } from '../common/TextButton.tsx';
 import { Touchable } from '../common/Touchable.tsx';
 
 interface Props {
@@ -31,47 +36,40 @@ export function StarInput({
 }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column gap="xs">
-      <Row wrap style={styles.spread}>
-        <AppText variant="strong">{label}</AppText>
-        <AppText variant={value ? 'label' : 'small'}>
+    <Column>
+      <AppText variant="strong">{label}</AppText>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {RATING_KEYS.map((key, index) => {
+          const rating = index + 1;
+          const isFilled = rating <= (value ?? 0);
+          return (
+            <Touchable
+              key={key}
+              role="radio"
+              label={t('reviews.stars.choice', {
+                count: rating,
+                meaning: t(`reviews.stars.${key}`),
+              })}
+              checked={rating === value}
+              onPress={() => onChange(rating)}
+              pressedFill="cautionWash"
+              style={styles.star}
+            >
+              <Icon
+                name={isFilled ? 'star' : 'star-outline'}
+                size={42}
+                colour={isFilled ? 'caution' : 'outline'}
+              />
+            </Touchable>
+          );
+        })}
+      </View>
+      <Row wrap style={[styles.summary, onClear && styles.clearable]}>
+        <AppText colour={value ? 'ink' : 'inkSoft'}>
           {t(`reviews.stars.${value ? RATING_KEYS[value - 1] : 'unrated'}`)}
         </AppText>
-      </Row>
-      <Row wrap style={styles.spread}>
-        <View role="radiogroup" aria-label={label} style={styles.group}>
-          {RATING_KEYS.map((key, index) => {
-            const rating = index + 1;
-            const isFilled = rating <= (value ?? 0);
-            return (
-              <Touchable
-                key={key}
-                role="radio"
-                label={t('reviews.stars.choice', {
-                  count: rating,
-                  meaning: t(`reviews.stars.${key}`),
-                })}
-                checked={rating === value}
-                onPress={() => onChange(rating)}
-                pressedFill="cautionWash"
-                style={styles.star}
-              >
-                <Icon
-                  name={isFilled ? 'star' : 'star-outline'}
-                  size={42}
-                  colour={isFilled ? 'caution' : 'outline'}
-                />
-              </Touchable>
-            );
-          })}
-        </View>
         {onClear && Boolean(value) && (
-          <IconButton
-            icon="close-circle-outline"
-            colour="inkSoft"
-            label={t('reviews.stars.clear')}
-            onPress={onClear}
-          />
+          <TextButton label={t('reviews.stars.clear')} onPress={onClear} />
         )}
       </Row>
       <FieldError message={error} />
@@ -80,8 +78,10 @@ export function StarInput({
 }
 
 const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between', rowGap: 0 },
-  group: { flexDirection: 'row' },
+  summary: { justifyContent: 'space-between', rowGap: 0 },
+  // Reserves the clear button's height, so that choosing a star shifts nothing.
+  clearable: { minHeight: TARGET_SIZE },
+  group: { flexDirection: 'row', marginLeft: -space.s },
   star: {
     width: LARGE_TARGET_SIZE,
     height: LARGE_TARGET_SIZE,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { Icon, type IconName } from '../common/Icon.tsx';
 
 interface Props {
   /** From 1 to 5. An average is drawn to the nearest half star. */
   rating: number;
-  size?: number;
 }
 
 const STAR_VALUES = [1, 2, 3, 4, 5];
@@ -19,8 +19,9 @@ function getStarIcon(starValue: number, rating: number): IconName {
   return roundedRating > starValue - 1 ? 'star-half-full' : 'star-outline';
 }
 
-export function Stars({ rating, size = 20 }: Props): ReactNode {
+export function Stars({ rating }: Props): ReactNode {
   const { t } = useTranslation();
+  const size = useIsLargeText() ? 32 : 20;
   return (
     <View
       accessible

@@ -45,10 +45,4 @@ export const feed = {
       openFeed: 'See it in the feed',
     },
   },
-  pendingUpload: {
-    title: 'Your walk is still being sent',
-    online: 'This opens by itself as soon as it has arrived.',
-    offline:
-      'It’s safe on this phone. You can share and review it once you’re connected again.',
-  },
 };

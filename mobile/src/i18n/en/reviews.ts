@@ -26,8 +26,9 @@ export const reviews = {
   },
   form: {
     body: 'Your review (optional)',
-    placeholder: 'How were the surface, the slopes and the places to rest?',
-    hint: 'Anyone who can see this trail can read it, with your nickname.',
+    hint: 'How were the surface, the slopes and the places to rest?',
+    audience:
+      'Anyone who can see this trail can read your review, with your nickname.',
     submit: 'Save review',
     saved: 'Your review is saved.',
   },

@@ -44,10 +44,4 @@ export const feed = {
       openFeed: '피드에서 보기',
     },
   },
-  pendingUpload: {
-    title: '산책 기록을 아직 보내는 중이에요',
-    online: '전송이 끝나면 바로 열려요.',
-    offline:
-      '기록은 휴대폰에 안전하게 있어요. 인터넷에 다시 연결되면 공유하고 후기를 쓸 수 있어요.',
-  },
 };

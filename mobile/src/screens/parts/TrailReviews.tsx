@@ -48,7 +48,7 @@ export function TrailReviews({
       )}
       <Button
         kind="outline"
-        icon="pencil-outline"
+
         label={t(ownReview ? 'reviews.edit' : 'reviews.write')}
         onPress={() => navigation.navigate('WriteReview', { trailId })}
       />
