@@ -13,7 +13,6 @@ import {
   updateCommentBody,
 } from '../db/pinComments.ts';
 import { lockPin, toPin, updatePinTally, type PinRow } from '../db/pins.ts';
-import { requireUnhiddenAccount } from '../db/profiles.ts';
 import { found, Refusal } from '../lib/refusal.ts';
 import { awardBadges } from './badges.ts';
 
@@ -26,9 +25,6 @@ async function storeComment(
   now: Date,
 ): Promise<PinRow & { comment: CommentJson }> {
   const { id, pinId, body, action } = input;
-  if (body) {
-    await requireUnhiddenAccount(tx, userId);
-  }
   const record = found(await lockPin(tx, userId, pinId));
   const comment = await insertComment(tx, userId, input, now);
   if (!comment) {
@@ -86,9 +82,6 @@ export function editComment(
   { pinId, commentId, body }: CheckedInput<'updateComment'>,
 ): Promise<PinComment> {
   return db.transaction(async tx => {
-    if (body) {
-      await requireUnhiddenAccount(tx, userId);
-    }
     found(await lockPin(tx, userId, pinId));
     const { comment, authorId } = found(await findComment(tx, commentId));
     if (comment.pinId !== pinId || (body && !comment.body)) {

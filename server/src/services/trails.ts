@@ -24,7 +24,6 @@ import {
   type TrailRecord,
 } from '../db/ownTrails.ts';
 import { detachDistantPins } from '../db/pins.ts';
-import { requireUnhiddenAccount } from '../db/profiles.ts';
 import { lockTrailLinks } from '../db/trailLines.ts';
 import {
   resetCompletions,
@@ -114,9 +113,6 @@ export async function createTrail(
   if (await isRetry(db, ownerId, id)) {
     return;
   }
-  if (form.visibility !== 'private') {
-    await requireUnhiddenAccount(db, ownerId);
-  }
   const origin = path ? 'imported' : 'recorded';
   const lines = path
     ? [toLineString(fromLineString(path))]
@@ -180,9 +176,6 @@ export function updateTrail(
     }: typeof before): boolean => visibility !== 'private' && !trim;
     if (isSharedWithoutTrim(after) && !isSharedWithoutTrim(before)) {
       throw new Refusal('trimNeeded');
-    }
-    if (after.visibility !== 'private') {
-      await requireUnhiddenAccount(tx, userId);
     }
     await updateTrailForm(tx, trailId, after, new Date(now()));
     await applyTrimChange(
