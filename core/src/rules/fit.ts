@@ -49,14 +49,14 @@ export function stopsWheels(category: PinCategory): boolean {
   return category === 'step' || category === 'noRamp';
 }
 
+/** How far the obstacle may lie from its pin. */
+export function getPinErrorM({ accuracyM }: PinReach): number {
+  return Math.max(PIN_BLOCKS_WITHIN_M, accuracyM ?? 0);
+}
+
 /** How near a line this pin must be to stop wheels on it; null if it never does. */
-export function blockingReachM({
-  category,
-  accuracyM,
-}: PinReach): number | null {
-  return stopsWheels(category)
-    ? Math.max(PIN_BLOCKS_WITHIN_M, accuracyM ?? 0)
-    : null;
+export function blockingReachM(pin: PinReach): number | null {
+  return stopsWheels(pin.category) ? getPinErrorM(pin) : null;
 }
 
 /** How near a line this pin must be to be on it. A pin that blocks is always on it. */

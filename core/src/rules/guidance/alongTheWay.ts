@@ -1,7 +1,7 @@
 import { decodeLine, measureLine } from '../../geo/index.ts';
-import { trailReachM } from '../fit.ts';
+import { getPinErrorM, trailReachM } from '../fit.ts';
 import { PIN_ON_TRAIL_M } from '../limits.ts';
-import { passesOf } from './passes.ts';
+import { findPasses } from './passes.ts';
 import { placeStations, type Stations } from './stations.ts';
 import type {
   AlongTheWay,
@@ -15,21 +15,25 @@ export function isHazard(entry: WayEntry): entry is Hazard {
   return entry.kind !== 'toilet' && entry.kind !== 'bench';
 }
 
-function pinEntries(line: Stations, { pins }: CourseInput): WayEntry[] {
+function listPinEntries(line: Stations, { pins }: CourseInput): WayEntry[] {
   return pins
     .filter(pin => pin.status === 'open')
     .flatMap(pin => {
       const spot = { lat: pin.lat, lng: pin.lng };
-      return passesOf(line, `pin:${pin.id}`, [spot], trailReachM(pin)).map(
-        (pass): WayEntry => ({ ...pass, kind: 'pin', pin }),
-      );
+      return findPasses(
+        line,
+        `pin:${pin.id}`,
+        [spot],
+        trailReachM(pin),
+        getPinErrorM(pin),
+      ).map((pass): WayEntry => ({ ...pass, kind: 'pin', pin }));
     });
 }
 
 function landmarkEntries(line: Stations, input: CourseInput): WayEntry[] {
   return input.landmarks.flatMap(landmark => {
     const { kind, id, outline } = landmark;
-    return passesOf(
+    return findPasses(
       line,
       `${kind}:${id}`,
       decodeLine(outline),
@@ -61,7 +65,7 @@ function gapEntries({ points, gaps }: CourseInput): WayEntry[] {
 
 export function entriesAlong(line: Stations, input: CourseInput): WayEntry[] {
   return [
-    ...pinEntries(line, input),
+    ...listPinEntries(line, input),
     ...landmarkEntries(line, input),
     ...gapEntries(input),
   ].sort((first, second) => first.fromM - second.fromM);

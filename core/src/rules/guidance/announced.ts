@@ -3,7 +3,8 @@ import type { Announced, GuidanceState } from './state.ts';
 import type { GuidanceAlert } from './types.ts';
 
 export const PASSED_M = 10;
-const FORGET_BEYOND_M = 120;
+/** Exceeds the earliest warning, or that warning would repeat. */
+const FORGET_BEYOND_M = 150;
 
 /** A step in the making. Its state may be changed in place, as long as its lists are replaced. */
 export interface Draft {

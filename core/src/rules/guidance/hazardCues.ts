@@ -6,75 +6,107 @@ import {
   type Progress,
   type Upcoming,
 } from './course.ts';
+import type { ProgressEstimate } from './estimate.ts';
+import type { GuidanceState } from './state.ts';
 import type { Hazard } from './types.ts';
 
 /** About 50 m, as progress moves a stride at a time. */
 const WARNING_M = 52;
-/** Until the direction shows, only what cannot wait is announced. */
+/** The warning distance from a position or direction that is still uncertain. */
 const URGENT_M = 36;
-/** On a first fix, GPS cannot tell whether something this near is ahead or behind. */
-const UNDERFOOT_M = 14;
+/** A single fix cannot tell whether something this near is ahead or behind. */
+const POSITION_ERROR_M = 14;
 /** A pin further behind than this was bypassed, not seen. */
 const PASSED_UNSEEN_M = 35;
 
-export interface Bearings {
-  at: Progress;
-  /** The opposite reading, while that is about as likely. */
-  rival: Progress | null;
-  justJoined: boolean;
-}
-
-function subjectOf(hazard: Hazard): object {
+/** The object that all passes of one hazard share. */
+function getSource(hazard: Hazard): object {
   if (hazard.kind === 'gap') {
     return hazard;
   }
   return hazard.kind === 'pin' ? hazard.pin : hazard.landmark;
 }
 
-function underfoot(hazards: Hazard[], at: Progress): Upcoming<Hazard>[] {
-  const back = { ...at, alongM: at.alongM - UNDERFOOT_M * at.direction };
-  return upcoming(hazards, back, 2 * UNDERFOOT_M).map(
+/** The hazards from `POSITION_ERROR_M` behind `at` to `aheadM` in front of it. */
+function findHazardsAround(
+  hazards: Hazard[],
+  at: Progress,
+  aheadM: number,
+): Upcoming<Hazard>[] {
+  const from = { ...at, alongM: at.alongM - POSITION_ERROR_M * at.direction };
+  return upcoming(hazards, from, POSITION_ERROR_M + aheadM).map(
     ({ item, distanceM }) => ({
       item,
-      distanceM: Math.max(0, distanceM - UNDERFOOT_M),
+      distanceM: Math.max(0, distanceM - POSITION_ERROR_M),
     }),
   );
 }
 
-export function cueHazards(
+/** Marks the pass of `hazard` that is nearest ahead of `at` as announced, without an alert. */
+function markEquivalentPass(
   { hazards }: Course,
-  { state, alerts }: Draft,
-  { at, rival, justJoined }: Bearings,
+  state: GuidanceState,
+  hazard: Hazard,
+  at: Progress,
 ): void {
-  function announce(
-    due: Upcoming<Hazard>[],
-    to: Progress,
-    alsoTo: Progress | null,
-  ): void {
+  const pass = findHazardsAround(
+    hazards,
+    at,
+    WARNING_M + POSITION_ERROR_M,
+  ).find(({ item }) => getSource(item) === getSource(hazard));
+  if (pass) {
+    claim(state, pass.item, at);
+  }
+}
+
+/** Prevents repeated alerts when the match moves between two legs that share the same ground. */
+export function transferAnnouncements(
+  course: Course,
+  state: GuidanceState,
+  from: Progress,
+  to: Progress,
+): void {
+  findHazardsAround(course.hazards, from, WARNING_M)
+    .filter(({ item }) => wasAnnounced(state, item.key, from))
+    .forEach(({ item }) => markEquivalentPass(course, state, item, to));
+}
+
+export function cueHazards(
+  course: Course,
+  { state, alerts }: Draft,
+  { likeliest, opposite, furthest }: ProgressEstimate,
+  justJoined: boolean,
+): void {
+  const { hazards } = course;
+  const directions = opposite ? [likeliest, opposite] : [likeliest];
+
+  function announceHazards(due: Upcoming<Hazard>[], at: Progress): void {
     for (const { item: hazard, distanceM } of due) {
-      const justDropped =
+      const isOwnPin =
         hazard.kind === 'pin' &&
         state.ownPins.some(({ id }) => id === hazard.pin.id);
-      if (justDropped || !claim(state, hazard, to)) {
+      if (isOwnPin || !claim(state, hazard, at)) {
         continue;
       }
       alerts.push({ kind: 'hazard', hazard, distanceM });
-      // Whichever way the walker turns out to go, they have heard of it.
-      if (alsoTo) {
-        [...underfoot(hazards, alsoTo), ...upcoming(hazards, alsoTo, WARNING_M)]
-          .filter(({ item }) => subjectOf(item) === subjectOf(hazard))
-          .forEach(({ item }) => claim(state, item, alsoTo));
-      }
+      // One alert serves whichever direction the walker then takes.
+      directions
+        .filter(other => other.direction !== at.direction)
+        .forEach(other => markEquivalentPass(course, state, hazard, other));
     }
   }
 
   if (justJoined) {
-    announce(underfoot(hazards, at), at, rival);
-    if (rival) {
-      announce(underfoot(hazards, rival), rival, at);
+    for (const at of directions) {
+      announceHazards(findHazardsAround(hazards, at, POSITION_ERROR_M), at);
     }
   }
-  announce(upcoming(hazards, at, rival ? URGENT_M : WARNING_M), at, rival);
+  if (opposite) {
+    announceHazards(upcoming(hazards, likeliest, URGENT_M), likeliest);
+  } else {
+    announceHazards(upcoming(hazards, likeliest, WARNING_M), likeliest);
+    announceHazards(upcoming(hazards, furthest, URGENT_M), furthest);
+  }
 }
 
 export function cuePassedPins(

@@ -7,7 +7,9 @@ import {
 } from '../../geo/index.ts';
 
 const SPACING_M = 2;
-/** The nearest station is found to within this share of its distance. */
+/** The nearest-station search is exact up to this distance, which covers the off-route limit. */
+const EXACT_SEARCH_M = 50;
+/** Its relative error beyond `EXACT_SEARCH_M`. */
 const NEAREST_TOLERANCE = 0.02;
 
 /** A line as evenly spaced points, so that a place on it is an index. */
@@ -46,7 +48,10 @@ function stationsToClose({ spacingM }: Stations, metres: number): number {
   return Math.max(1, Math.floor(metres / spacingM));
 }
 
-export function nearestStation(line: Stations, target: LatLng): NearStation {
+export function findNearestStation(
+  line: Stations,
+  target: LatLng,
+): NearStation {
   const measure = rulerFrom(target);
   let nearest = { station: 0, awayM: Infinity };
   for (let station = 0; station < line.points.length;) {
@@ -54,8 +59,9 @@ export function nearestStation(line: Stations, target: LatLng): NearStation {
     if (awayM < nearest.awayM) {
       nearest = { station, awayM };
     }
-    const toBeatM = nearest.awayM * (1 - NEAREST_TOLERANCE);
-    station += stationsToClose(line, awayM - toBeatM);
+    const toleranceM =
+      Math.max(0, nearest.awayM - EXACT_SEARCH_M) * NEAREST_TOLERANCE;
+    station += stationsToClose(line, awayM - nearest.awayM + toleranceM);
   }
   return nearest;
 }

@@ -2,10 +2,10 @@ import type { Fix } from '../../contract/walks.ts';
 import { bearingDeg, distanceM } from '../../geo/index.ts';
 import { MAX_FIX_ACCURACY_M, OFF_ROUTE_DISTANCE_M } from '../limits.ts';
 import type { Course } from './course.ts';
-import { cueAlongLine } from './cues.ts';
+import { addLineAlerts } from './cues.ts';
 import { firstGuesses, nextGuesses, turnedGuesses } from './matcher.ts';
 import { isOffRoute, type GuidanceState } from './state.ts';
-import { nearestStation } from './stations.ts';
+import { findNearestStation } from './stations.ts';
 import type { GuidanceAlert } from './types.ts';
 import { HEADING_LASTS_MS, wayToLine } from './view.ts';
 
@@ -13,21 +13,38 @@ import { HEADING_LASTS_MS, wayToLine } from './view.ts';
 const ON_LINE_M = 25;
 /** Evidence is weighed by distance and not by time, so that a rest proves nothing. */
 const STRIDE_M = 4;
+/** Slower movement may be GPS drift, and gives no heading. */
+const DRIFT_SPEED_MPS = 0.35;
+/** A fix is an outlier if it lies further from the last than this margin plus this speed allow. */
+const OUTLIER_MARGIN_M = 25;
+const OUTLIER_SPEED_MPS = 5;
+/** Beyond this distance the walker's own pin is announced like any other. */
+const OWN_PIN_RADIUS_M = 30;
 
 export interface GuidanceStep {
   state: GuidanceState;
   alerts: GuidanceAlert[];
 }
 
-function nextStride(
-  { stride }: GuidanceState,
+function advanceStride(
+  before: GuidanceState,
   fix: Fix,
 ): GuidanceState['stride'] {
-  if (stride && distanceM(stride.end, fix) < STRIDE_M) {
-    return stride;
+  const isRecent = ({ timeMs }: Fix): boolean =>
+    fix.timeMs - timeMs <= HEADING_LASTS_MS;
+  if (!before.fix || !isRecent(before.fix)) {
+    return { end: fix, headingDeg: null };
   }
-  const walked = stride && fix.timeMs - stride.end.timeMs <= HEADING_LASTS_MS;
-  return { end: fix, headingDeg: walked ? bearingDeg(stride.end, fix) : null };
+  // After a rest, the stride starts from the previous fix, without the drift before it.
+  const stride =
+    before.stride && isRecent(before.stride.end)
+      ? before.stride
+      : { end: before.fix, headingDeg: null };
+  const movedM = distanceM(stride.end, fix);
+  const elapsedS = (fix.timeMs - stride.end.timeMs) / 1000;
+  return movedM >= Math.max(STRIDE_M, DRIFT_SPEED_MPS * elapsedS)
+    ? { end: fix, headingDeg: bearingDeg(stride.end, fix) }
+    : stride;
 }
 
 function match(
@@ -50,7 +67,20 @@ function match(
   return { guesses, matchedFix };
 }
 
-/** An inaccurate or out-of-order fix changes nothing. */
+function isOutlier(previous: Fix | null, fix: Fix): boolean {
+  if (!previous) {
+    return false;
+  }
+  const elapsedS = (fix.timeMs - previous.timeMs) / 1000;
+  return (
+    distanceM(previous, fix) > OUTLIER_MARGIN_M + OUTLIER_SPEED_MPS * elapsedS
+  );
+}
+
+/**
+ * An inaccurate or out-of-order fix changes nothing. An outlier moves the
+ * progress only once the next fix agrees with it.
+ */
 export function stepGuidance(
   course: Course,
   before: GuidanceState,
@@ -62,15 +92,19 @@ export function stepGuidance(
   ) {
     return { state: before, alerts: [] };
   }
-  const { awayM } = nearestStation(course, fix);
+  const { awayM } = findNearestStation(course, fix);
   const isAway = awayM > OFF_ROUTE_DISTANCE_M;
   const hadJoined = before.matchedFix !== null;
+  const isTrusted = !isOutlier(before.fix, fix);
   const alerts: GuidanceAlert[] = [];
   const state: GuidanceState = {
     ...before,
-    ...match(course, before, fix, awayM),
+    ...(isTrusted && match(course, before, fix, awayM)),
     fix,
-    stride: nextStride(before, fix),
+    ownPins: before.ownPins.filter(
+      pin => !isTrusted || distanceM(pin, fix) <= OWN_PIN_RADIUS_M,
+    ),
+    stride: advanceStride(before, fix),
     awaySinceMs:
       isAway && hadJoined && !before.arrived
         ? (before.awaySinceMs ?? fix.timeMs)
@@ -80,12 +114,12 @@ export function stepGuidance(
   if (isOffRoute(state) && !state.departed) {
     state.departed = true;
     alerts.push({ kind: 'offRoute', wayToLine: wayToLine(course, state, fix) });
-  } else if (state.departed && awayM <= ON_LINE_M) {
+  } else if (isTrusted && state.departed && awayM <= ON_LINE_M) {
     state.departed = false;
     alerts.push({ kind: 'backOnRoute' });
   }
-  if (state.matchedFix && !isAway) {
-    cueAlongLine(course, { state, alerts }, fix, !hadJoined);
+  if (isTrusted && state.matchedFix && !isAway) {
+    addLineAlerts(course, { state, alerts }, fix, before.guesses.at(0));
   }
   return { state, alerts };
 }

@@ -3,7 +3,7 @@ import { bearingDeg, distanceM } from '../../geo/index.ts';
 import { metresToEnd, turnFacing, upcoming, type Course } from './course.ts';
 import { progressOf } from './matcher.ts';
 import { isOffRoute, type GuidanceState } from './state.ts';
-import { nearestStation } from './stations.ts';
+import { findNearestStation } from './stations.ts';
 import { angleBetweenDeg } from './turns.ts';
 import type { GuidancePhase, GuidanceView, WayToLine } from './types.ts';
 
@@ -15,7 +15,7 @@ export function wayToLine(
   { stride }: GuidanceState,
   fix: Fix,
 ): WayToLine {
-  const point = course.points[nearestStation(course, fix).station];
+  const point = course.points[findNearestStation(course, fix).station];
   const towardDeg = bearingDeg(fix, point);
   const headingDeg =
     stride && fix.timeMs - stride.end.timeMs <= HEADING_LASTS_MS

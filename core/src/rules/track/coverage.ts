@@ -1,5 +1,4 @@
 import {
-  distanceM,
   measureLine,
   pointAlong,
   type LatLng,
