@@ -1,4 +1,4 @@
-import type { CallReply } from '@evenway/core';
+import { dateInZone, type CallReply } from '@evenway/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,14 @@ import { IdentityCard } from '../components/me/IdentityCard.tsx';
 import { ShortcutTile } from '../components/me/ShortcutTile.tsx';
 import { TileGrid } from '../components/me/TileGrid.tsx';
 import { TotalFigures } from '../components/me/TotalFigures.tsx';
+import { useCompactLayout } from '../components/me/useCompactLayout.ts';
 import { WeekPanel } from '../components/me/WeekPanel.tsx';
 import { useRead } from '../hooks/useRead.ts';
 import { useRefetchOnTabReturn } from '../hooks/useRefetchOnTabReturn.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
 import { selectUnsentCount } from '../store/outbox/selectors.ts';
 import { selectUser } from '../store/session/slice.ts';
+import { useSurroundings } from '../utils/surroundings.ts';
 import { useFormat } from '../utils/useFormat.ts';
 import { RefusedUploadsBanner } from './parts/RefusedUploadsBanner.tsx';
 
@@ -92,6 +94,12 @@ export function MeScreen(): ReactNode {
   const user = useAppSelector(selectUser);
   const read = useRead('me', {});
   useRefetchOnTabReturn(read.refetch);
+  const { nowMs } = useSurroundings();
+  const city = useRead('city', {}).data;
+  const today = city && dateInZone(nowMs(), city.timeZone);
+  // Large text makes the week panel taller than the screen.
+  const shortcutsFirst = useCompactLayout();
+
   // The identity card and the shortcuts do not depend on the read, so they work offline.
   return (
     <Page root title={t('common.tabs.Me')} refresh={read}>
@@ -102,8 +110,11 @@ export function MeScreen(): ReactNode {
           onEdit={() => navigation.navigate('EditProfile')}
         />
       )}
-      <ReadGate read={read}>{me => <WeekPanel recent={me} />}</ReadGate>
-      <Shortcuts />
+      {shortcutsFirst && <Shortcuts />}
+      <ReadGate read={read}>
+        {me => <WeekPanel recent={me} today={today} />}
+      </ReadGate>
+      {!shortcutsFirst && <Shortcuts />}
       {read.data && <LifetimeSections me={read.data} />}
     </Page>
   );

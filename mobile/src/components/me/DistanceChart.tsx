@@ -1,4 +1,4 @@
-import type { WalkDay } from '@evenway/core';
+import type { CalendarDate, WalkDay } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -111,21 +111,31 @@ function HorizontalBars({ days }: { days: ChartDay[] }): ReactNode {
   ));
 }
 
-/** `days` ends with today. A screen reader hears the chart as one sentence per day. */
-export function DistanceChart({ days }: { days: WalkDay[] }): ReactNode {
+interface Props {
+  days: WalkDay[];
+  /** In the city's time zone. A cached `days` may end before it. */
+  today: CalendarDate | undefined;
+}
+
+/** A screen reader hears the chart as one sentence per day. */
+export function DistanceChart({ days, today }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { units } = useSurroundings();
-  const Bars = useCompactLayout() ? HorizontalBars : VerticalBars;
+  const compact = useCompactLayout();
+  const Bars = compact ? HorizontalBars : VerticalBars;
+  const caption = compact
+    ? t('me.chart.title')
+    : t(`me.chart.caption.${units}`);
 
   // A date without a time parses as midnight UTC, so any other zone could name the wrong day.
   const formatWeekday = (date: string, weekday: 'short' | 'long'): string =>
     format.date(date, { weekday, timeZone: 'UTC' });
   const maxDistanceM = Math.max(...days.map(day => day.distanceM));
-  const chartDays = days.map((day, index): ChartDay => ({
+  const chartDays = days.map((day): ChartDay => ({
     ...day,
     weekday: formatWeekday(day.date, 'short'),
-    isToday: index === days.length - 1,
+    isToday: day.date === today,
     ratio:
       day.distanceM > 0
         ? Math.max(MIN_BAR_RATIO, day.distanceM / maxDistanceM)
@@ -145,9 +155,7 @@ export function DistanceChart({ days }: { days: WalkDay[] }): ReactNode {
     : [t('me.chart.title'), ...chartDays.map(describeDay)].join('. ');
   return (
     <Column gap="s" accessible role="img" aria-label={description}>
-      <AppText variant="small">
-        {isEmpty ? description : t(`me.chart.caption.${units}`)}
-      </AppText>
+      <AppText variant="small">{isEmpty ? description : caption}</AppText>
       <Bars days={chartDays} />
     </Column>
   );

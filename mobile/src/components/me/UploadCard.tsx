@@ -14,7 +14,15 @@ export interface UploadDescription {
 }
 
 export type UploadStatus =
-  | { kind: 'offline' | 'sending' | 'afterWalk' | 'afterPin' | 'retrying' }
+  | {
+      kind:
+        | 'offline'
+        | 'sending'
+        | 'queued'
+        | 'afterWalk'
+        | 'afterPin'
+        | 'retrying';
+    }
   | { kind: 'refused'; message: string };
 
 interface Props extends UploadDescription {

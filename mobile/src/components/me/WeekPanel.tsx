@@ -1,4 +1,4 @@
-import type { RecentWalking } from '@evenway/core';
+import type { CalendarDate, RecentWalking } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,11 +10,15 @@ import { Tag } from '../common/Tag.tsx';
 import { DistanceChart } from './DistanceChart.tsx';
 import { TotalFigures } from './TotalFigures.tsx';
 
+interface Props {
+  recent: RecentWalking;
+  today: CalendarDate | undefined;
+}
+
 export function WeekPanel({
   recent: { week, days, streakDays },
-}: {
-  recent: RecentWalking;
-}): ReactNode {
+  today,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

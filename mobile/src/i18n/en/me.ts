@@ -18,7 +18,7 @@ export const me = {
     empty: 'No walks in the last 7 days.\nYour next one will show here.',
   },
   badgeGrid: {
-    title: 'Badges · {{earned}} of {{total}}',
+    title: 'Badges · {{earned}}\u00A0of\u00A0{{total}}',
     locked: 'Locked',
     earned: 'Earned',
     earnedOn: 'Earned on {{date}}',
@@ -132,6 +132,7 @@ export const me = {
     status: {
       offline: 'Waiting for a connection',
       sending: 'Sending…',
+      queued: 'Waiting its turn',
       afterWalk: 'Will be sent after its walk',
       afterPin: 'Will be sent after its pin',
       retrying: 'Not sent yet. Evenway will keep trying.',

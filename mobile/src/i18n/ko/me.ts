@@ -61,7 +61,7 @@ export const me = {
   openMap: '지도 열기',
   trails: {
     title: '내 산책로',
-    importGpx: 'GPX 파일 가져오기',
+    importGpx: 'GPX 가져오기',
     recorded: '{{date}} 기록',
     imported: '{{date}} 가져옴',
     empty: '아직 만든 산책로가 없어요',
@@ -96,7 +96,7 @@ export const me = {
     title: '저장한 산책로',
     summary_one: '산책로 1개, 저장 공간 {{megabytes}} MB 사용 중',
     summary_other: '산책로 {{count}}개, 저장 공간 {{megabytes}} MB 사용 중',
-    pinsAge: '{{age}} 핀 확인',
+    pinsAge: '핀 확인: {{age}}',
     remove: '저장 해제',
     removeNamed: '{{name}} 저장 해제',
     removal: {
@@ -127,6 +127,7 @@ export const me = {
     status: {
       offline: '인터넷 연결을 기다리는 중',
       sending: '보내는 중…',
+      queued: '차례를 기다리는 중',
       afterWalk: '산책 기록을 보낸 뒤에 보낼게요',
       afterPin: '핀을 보낸 뒤에 보낼게요',
       retrying: '아직 보내지 못했어요. 계속 시도할게요.',

@@ -51,7 +51,9 @@ function useUploadDescription(entry: OutboxEntry): UploadDescription {
 function useUploadStatus(entry: OutboxEntry): UploadStatus {
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
-  const hasFailed = useAppSelector(({ outbox }) => entry.id in outbox.setbacks);
+  const failedIds = Object.keys(
+    useAppSelector(({ outbox }) => outbox.setbacks),
+  );
   const hasUnsentParent = useAppSelector(({ outbox }) =>
     outbox.entries.some(({ id }) => id === parentIdOf(entry)),
   );
@@ -64,7 +66,10 @@ function useUploadStatus(entry: OutboxEntry): UploadStatus {
   if (!online) {
     return { kind: 'offline' };
   }
-  return { kind: hasFailed ? 'retrying' : 'sending' };
+  if (failedIds.includes(entry.id)) {
+    return { kind: 'retrying' };
+  }
+  return { kind: failedIds.length > 0 ? 'queued' : 'sending' };
 }
 
 export function UploadItem({ entry }: { entry: OutboxEntry }): ReactNode {
