@@ -35,7 +35,7 @@ export function WeekPanel({
       </Row>
       <TotalFigures period="week" totals={week} />
       <View style={styles.divider} />
-      <DistanceChart days={days} />
+      <DistanceChart days={days} today={today} />
     </Panel>
   );
 }
