@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
+import { mkdtemp, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -16,6 +17,9 @@ import { createTestClient } from './testClient.ts';
 import { createMigratedDatabase } from './testDatabase.ts';
 
 const SERVER_DIRECTORY = join(import.meta.dirname, '../../server');
+const { scripts } = JSON.parse(
+  readFileSync(join(SERVER_DIRECTORY, '../package.json'), 'utf8'),
+);
 
 interface ProcessOptions {
   env?: Record<string, string | undefined>;
@@ -35,12 +39,9 @@ function spawnServer(
   cwd: string,
   { env, fileSizeLimit = 'unlimited' }: ProcessOptions,
 ) {
-  const command = [process.execPath, join(SERVER_DIRECTORY, 'dist/main.js')];
-  const child = spawn(
-    '/bin/sh',
-    ['-c', `ulimit -f ${fileSizeLimit}; exec "$0" "$1"`, ...command],
-    { cwd, env },
-  );
+  // npm also runs its scripts with `sh -c`, and sends signals to that process only.
+  const command = `ulimit -f ${fileSizeLimit}; ${scripts.start}`;
+  const child = spawn('/bin/sh', ['-c', command], { cwd, env });
   const logEntries: { url?: string; migrations?: string[] }[] = [];
   createInterface(child.stdout).on('line', line =>
     logEntries.push(JSON.parse(line)),
@@ -64,7 +65,9 @@ export async function createDeployment(
   const pool = new pg.Pool({ connectionString: database.url });
   const inbox = await startInbox();
   const directory = await mkdtemp(join(tmpdir(), 'evenway-deployment-'));
+  await symlink(SERVER_DIRECTORY, join(directory, 'server'));
   const sharedEnv = {
+    PATH: process.env.PATH,
     DATABASE_URL: database.url,
     PORT: '0',
     JWT_SECRET: randomBytes(32).toString('hex'),
