@@ -25,7 +25,7 @@ const viewer = await server.signUp();
 
 // A private trail that starts at the owner's home and is then published with a trim.
 const home = allocatePosition();
-const points = buildEastwardLine(home, 600);
+const points = [...buildEastwardLine(home, 560), offsetBy(home, 560, 40)];
 const trim = { startM: 200, endM: 50 };
 const { id: trailId } = await importTrail(owner, points, {
   name: 'Morning round',
@@ -33,6 +33,7 @@ const { id: trailId } = await importTrail(owner, points, {
 });
 const pinAtHome = await createPin(owner, home, { trailId });
 const pinOnTrail = await createPin(owner, offsetBy(home, 400, 0), { trailId });
+const untrimmedThumbnail = await owner.call('trailThumbnail', { trailId });
 await owner.call('updateTrail', { trailId, visibility: 'public', trim });
 
 function assertOutsideTrim(positions: LatLng[]) {
@@ -83,6 +84,17 @@ test('every outline omits the trimmed ends', async () => {
   ]) {
     assertOutsideTrim(outline.flatMap(decodeLine));
   }
+});
+
+test('the GPX export omits the trimmed ends', async () => {
+  const file = await viewer.call('trailGpx', { trailId });
+  const { lines } = await viewer.call('readGpx', {}, { file });
+  assertOutsideTrim(lines.flatMap(({ path }) => fromLineString(path)));
+});
+
+test('a thumbnail cached before the trim is not served after it', async () => {
+  const thumbnail = await viewer.call('trailThumbnail', { trailId });
+  assert.notEqual(thumbnail.line, untrimmedThumbnail.line);
 });
 
 test('place search points at the trimmed start', async () => {
