@@ -80,7 +80,7 @@ export async function openMedia({
         await rename(draft, file);
         await syncFolder();
       } catch (cause) {
-        // If this fails too, housekeeping takes the draft.
+        // If this fails too, the cleanup job deletes `draft`.
         await rm(draft, { force: true }).catch(() => {});
         throw new Refusal('storageFull', {}, { cause });
       }

@@ -25,7 +25,7 @@ export async function storePhoto(
 
 /**
  * Call it after a commit that let photos go, as deleting a pin or an account
- * does. It never fails: what it cannot remove now is left to housekeeping.
+ * does. It never fails: what it cannot remove now is left to the cleanup job.
  */
 export async function removeReleasedPhotos({
   db,
