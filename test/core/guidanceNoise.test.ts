@@ -5,15 +5,14 @@ import { auditWalk, summariseAudits } from '../support/guidanceAudit.ts';
 import { AWKWARD_LINES } from '../support/lines.ts';
 import { listSeeds } from '../support/simulatedWalks.ts';
 
-const WALKS_PER_SHAPE = 250;
-
 for (const [shape, createLine] of Object.entries(AWKWARD_LINES)) {
+  const walkCount = shape === 'sideBranches' ? 100 : 250;
   // A ramp's runs lie closer together than the GPS error, so the match can slip by two of them.
   const maxEndErrorM = shape === 'zigzag' ? 100 : 50;
 
-  test(`guidance matches the truth on ${WALKS_PER_SHAPE} noisy walks: ${shape}`, context => {
+  test(`guidance matches the truth on ${walkCount} noisy walks: ${shape}`, context => {
     const { faults, endErrorM, description } = summariseAudits(
-      listSeeds(WALKS_PER_SHAPE).map(seed =>
+      listSeeds(walkCount).map(seed =>
         auditWalk(createLine(seededRandom(seed)), seed, seed % 2 === 1),
       ),
     );

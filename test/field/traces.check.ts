@@ -56,3 +56,11 @@ test('the subway exit, whose first fix is 18 km away, measures under 250 m', asy
 test('a trace without one accurate fix measures 0 m', async context => {
   assert.equal(await measureTrace(context, 'iphone-coarse'), 0);
 });
+
+for (const { name, referenceM } of traces.filter(trace =>
+  trace.name.includes('canyon'),
+)) {
+  test(`${name}, among towers, measures within 50% of its mapped line`, async context => {
+    assertNear(await measureTrace(context, name), referenceM, referenceM * 0.5);
+  });
+}

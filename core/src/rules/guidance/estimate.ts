@@ -63,18 +63,19 @@ function findOpposite(course: Course, guesses: Guess[]): Guess | undefined {
 
 function findFurthest(course: Course, guesses: Guess[]): Guess {
   const [best] = guesses;
-  const getLeadM = ({ station }: Guess): number =>
-    (station - best.station) * best.direction * course.spacingM;
-  return guesses
-    .filter(
-      guess =>
-        guess.cost < PLAUSIBLE_POSITION_COST &&
-        guess.direction === best.direction &&
-        getLeadM(guess) <= MAX_LAG_M,
-    )
-    .reduce((furthest, guess) =>
-      getLeadM(guess) > getLeadM(furthest) ? guess : furthest,
-    );
+  let furthest = { guess: best, leadM: 0 };
+  for (const guess of guesses) {
+    const leadM =
+      (guess.station - best.station) * best.direction * course.spacingM;
+    const isPlausible =
+      guess.cost < PLAUSIBLE_POSITION_COST &&
+      guess.direction === best.direction &&
+      leadM <= MAX_LAG_M;
+    if (isPlausible && leadM > furthest.leadM) {
+      furthest = { guess, leadM };
+    }
+  }
+  return furthest.guess;
 }
 
 /** `state.guesses` must not be empty. */

@@ -26,18 +26,20 @@ export interface GuidanceStep {
   alerts: GuidanceAlert[];
 }
 
+function isRecent(earlier: Fix, current: Fix): boolean {
+  return current.timeMs - earlier.timeMs <= HEADING_LASTS_MS;
+}
+
 function advanceStride(
   before: GuidanceState,
   fix: Fix,
 ): GuidanceState['stride'] {
-  const isRecent = ({ timeMs }: Fix): boolean =>
-    fix.timeMs - timeMs <= HEADING_LASTS_MS;
-  if (!before.fix || !isRecent(before.fix)) {
+  if (!before.fix || !isRecent(before.fix, fix)) {
     return { end: fix, headingDeg: null };
   }
   // After a rest, the stride starts from the previous fix, without the drift before it.
   const stride =
-    before.stride && isRecent(before.stride.end)
+    before.stride && isRecent(before.stride.end, fix)
       ? before.stride
       : { end: before.fix, headingDeg: null };
   const movedM = distanceM(stride.end, fix);
