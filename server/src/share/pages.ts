@@ -51,7 +51,7 @@ function renderPage(
   language: Language,
   { title, summary, mainHtml, trailId, url }: Page,
 ): string {
-  const appLink = `evenway://${trailId ? `trails/${trailId}` : ''}`;
+  const appLink = `evenway://trails/${trailId ?? ''}`;
   return `<!doctype html>
 <html lang="${language}">
 <head>
