@@ -8,6 +8,7 @@ import {
   buildEastwardLine,
   buildWalkInput,
   createPin,
+  getIds,
   importTrail,
   insertCityTrail,
   postComment,
@@ -177,6 +178,16 @@ test('three completions with the same profile give suits', async () => {
     [verdict, reasons[0].kind, reasons[0].count],
     ['suits', 'completed', 3],
   );
+});
+
+test("the month of the last completion is in the city's time zone", async () => {
+  const { trailId, walks } = await createCompletedTrail(3);
+  await server.sql(
+    `UPDATE walk SET ended_at = '2026-02-01T07:00+09:00' WHERE id = ANY ($1)`,
+    [getIds(walks)],
+  );
+  const { reasons } = (await viewer.call('trail', { trailId })).trail.fit;
+  assert.equal(reasons[0].at, '2026-02-15T00:00:00.000Z');
 });
 
 test('two completions are not disclosed', async () => {

@@ -1,5 +1,6 @@
 import {
   CITY_WARNING_KINDS,
+  dateInZone,
   explainFit,
   PAGE_SIZE,
   type Landmark,
@@ -92,6 +93,7 @@ export async function findTrailDetail(
   }));
   const landmarks = row.landmarks ?? [];
   const evidence = toTrailEvidence(row);
+  const completions = getViewerCompletions(row);
   const trail: Trail = Object.assign(toTrailSummary(row), row.fields, {
     origin: evidence.origin,
     cityGrade: evidence.cityGrade,
@@ -104,7 +106,9 @@ export async function findTrailDetail(
       warningsSurveyedAt: findLatestSurveyTime(landmarks, CITY_WARNING_KINDS),
       mappedAt: findLatestSurveyTime(landmarks, ['steps']),
       madeAt: row.fields.createdAt,
-      lastCompletedAt: getViewerCompletions(row)?.lastAt ?? null,
+      lastCompletedAt: completions
+        ? dateInZone(Date.parse(completions.lastAt), settings.cityTimeZone)
+        : null,
     }),
   });
   return {
