@@ -26,7 +26,7 @@
     <script type="module" src="/phone.ts"></script>
   </head>
   <body>
-    <main id="root"></main>
+    <div id="root"></div>
     <div id="announcements"></div>
   </body>
 </html>

@@ -1,4 +1,10 @@
-import type { Bounds, LatLng, TrailFilter } from '@evenway/core';
+import {
+  boundsOf,
+  padBounds,
+  type Bounds,
+  type LatLng,
+  type TrailFilter,
+} from '@evenway/core';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useCamera, type Camera } from '../components/map/useCamera.ts';
@@ -9,6 +15,8 @@ import type { TrailSearch } from '../utils/routes.ts';
 import { useAppSelector } from './useStore.ts';
 
 const NEIGHBOURHOOD_ZOOM = 14.6;
+/** Covers a phone's viewport at NEIGHBOURHOOD_ZOOM. */
+const PLACE_SEARCH_RADIUS_M = 750;
 
 export interface MapBrowsing {
   camera: Camera;
@@ -21,12 +29,13 @@ export interface MapBrowsing {
   setFilter(filter: TrailFilter): void;
   onRegionChange(region: MapRegion): void;
   zoomBy(levels: number, center?: LatLng): void;
-  goTo(place: LatLng): void;
+  /** Centres the map on `place` and searches for trails around it. */
+  showPlace(place: LatLng): void;
   searchArea(): void;
   locate(): void;
 }
 
-/** Where the home map looks, and which trails it asks for. `home` is the user, or else the city hall. */
+/** Camera and trail search state of the Map screen. `home` is the user's position, or else the city hall. */
 export function useMapBrowsing(home: LatLng): MapBrowsing {
   const store = useStore<RootState>();
   const camera = useCamera();
@@ -47,6 +56,11 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
     }
   }, [camera, store, followsUser, lat, lng]);
 
+  function searchArea(): void {
+    setMoved(false);
+    setArea(view);
+  }
+
   return {
     camera,
     initialCamera: { center: home, zoom: NEIGHBOURHOOD_ZOOM },
@@ -56,7 +70,13 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
       : origin && { kind: 'nearby', origin, filter },
     filter,
     moved,
-    setFilter,
+    setFilter: nextFilter => {
+      setFilter(nextFilter);
+      // Without a position there is no nearby search for the filter to apply to.
+      if (!origin && !area) {
+        searchArea();
+      }
+    },
     onRegionChange: ({ bounds, byGesture }) => {
       setView(bounds);
       setMoved(before => before || byGesture);
@@ -65,14 +85,12 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
       setMoved(true);
       camera.zoomBy(levels, center);
     },
-    goTo: place => {
-      setMoved(true);
+    showPlace: place => {
+      setMoved(false);
+      setArea(padBounds(boundsOf([place]), PLACE_SEARCH_RADIUS_M));
       camera.moveTo({ center: place, zoom: NEIGHBOURHOOD_ZOOM });
     },
-    searchArea: () => {
-      setMoved(false);
-      setArea(view);
-    },
+    searchArea,
     locate: () => {
       setMoved(false);
       setArea(null);

@@ -9,60 +9,59 @@ import { useAppSelector } from './useStore.ts';
 
 export interface TrailResults {
   read: Read<CallReply<'nearbyTrails'>>;
-  /** Names the order in use, or what was found. */
+  /** The sort order of a nearby search, or the result count of an area search. */
   title: string;
-  /** What to say if there are no trails. */
-  whyEmpty: string;
+  /** Explains an empty result. */
+  emptyText: string;
+  isTruncated: boolean;
 }
 
 export function useTrailSearch(search: TrailSearch | null): TrailResults {
   const { t } = useTranslation();
   const format = useFormat();
   const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
-  const nearby = useRead(
+  const nearbyRead = useRead(
     'nearbyTrails',
     search?.kind === 'nearby' ? { ...search.origin, ...search.filter } : null,
     { keepPrevious: true },
   );
-  const inArea = useRead(
+  const areaRead = useRead(
     'trailsInView',
     search?.kind === 'area'
       ? { bbox: toBbox(search.bounds), ...search.filter }
       : null,
   );
+  const read = search?.kind === 'area' ? areaRead : nearbyRead;
+  const isTruncated = areaRead.data?.truncated ?? false;
 
-  if (!search) {
-    return {
-      read: nearby,
-      title: t('map.strip.title'),
-      whyEmpty: t('map.strip.noSearch'),
-    };
-  }
-  const filteredOut =
-    Object.values(search.filter).some(Boolean) && t('map.strip.noneFiltered');
-  if (search.kind === 'nearby') {
-    return {
-      read: nearby,
-      title: t(
-        profile === 'wheelchair'
-          ? 'map.strip.stepFreeFirst'
-          : 'map.strip.nearest',
-      ),
-      whyEmpty:
-        filteredOut ||
-        t('map.strip.noneNearby', {
-          distance: format.distance(NEARBY_RADIUS_M),
-        }),
-    };
-  }
-  const found =
-    inArea.data &&
-    (inArea.data.truncated
+  function getTitle(): string {
+    if (search?.kind === 'nearby') {
+      return profile === 'wheelchair'
+        ? t('map.strip.stepFreeFirst')
+        : t('map.strip.nearest');
+    }
+    if (!areaRead.data?.trails.length) {
+      return t('map.strip.title');
+    }
+    return isTruncated
       ? t('map.strip.zoomIn')
-      : t('map.strip.inArea', { count: inArea.data.trails.length }));
-  return {
-    read: inArea,
-    title: found ?? t('map.strip.title'),
-    whyEmpty: filteredOut || t('map.strip.noneInArea'),
-  };
+      : t('map.strip.inArea', { count: areaRead.data.trails.length });
+  }
+
+  function getEmptyText(): string {
+    // Without the city's data, an empty result does not show that there are no trails.
+    if (read.data?.cityTrails !== 'ready') {
+      return t('map.strip.noneWithoutCity');
+    }
+    if (Object.values(search?.filter ?? {}).some(Boolean)) {
+      return t('map.strip.noneFiltered');
+    }
+    return search?.kind === 'nearby'
+      ? t('map.strip.noneNearby', {
+          distance: format.distance(NEARBY_RADIUS_M),
+        })
+      : t('map.strip.noneInArea');
+  }
+
+  return { read, title: getTitle(), emptyText: getEmptyText(), isTruncated };
 }

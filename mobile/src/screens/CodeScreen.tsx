@@ -12,6 +12,7 @@ import { Page } from '../components/common/Page.tsx';
 import { SubmitFooter } from '../components/common/SubmitFooter.tsx';
 import { TextButton } from '../components/common/TextButton.tsx';
 import { useWrite } from '../hooks/useWrite.ts';
+import { getRefusalMessage } from '../utils/getRefusalMessage.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 
 export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
@@ -20,11 +21,18 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
   const signIn = useWrite('signIn');
   const request = useWrite('requestCode');
   const [resent, setResent] = useState(false);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(calls.signIn.input),
     defaultValues: { email, code: '' },
   });
-  const submit = handleSubmit(input => signIn.send(input));
+  const submit = handleSubmit(async input => {
+    setResent(false);
+    const message = getRefusalMessage(await signIn.send(input), 'wrongCode');
+    if (message) {
+      signIn.reset();
+      setError('code', { message }, { shouldFocus: true });
+    }
+  });
 
   async function resend(): Promise<void> {
     setResent(false);
@@ -55,7 +63,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={signIn.busy ? undefined : () => submit()}
         style={styles.code}
       />
       {resent && (

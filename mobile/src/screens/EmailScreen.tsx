@@ -35,7 +35,6 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
         />
       }
     >
-      <AppText>{t('signIn.email.intro')}</AppText>
       <FormField
         autoFocus
         control={control}
@@ -46,8 +45,9 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={request.busy ? undefined : () => submit()}
       />
+      <AppText colour="inkSoft">{t('signIn.email.intro')}</AppText>
     </Page>
   );
 }

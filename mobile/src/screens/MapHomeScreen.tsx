@@ -19,12 +19,12 @@ import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { FilterChips } from '../components/map/FilterChips.tsx';
 import { MapCredit } from '../components/map/MapCredit.tsx';
-import { PinPreview } from '../components/pins/PinPreview.tsx';
-import { useHere } from '../hooks/useHere.ts';
+import { useMapRoom } from '../components/map/useMapRoom.ts';
 import { useLiveArea } from '../hooks/useLiveArea.ts';
 import { useMapBrowsing } from '../hooks/useMapBrowsing.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useRead } from '../hooks/useRead.ts';
+import { useSelectedTrail } from '../hooks/useSelectedTrail.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
 import { useThingsInView } from '../hooks/useThingsInView.ts';
 import { useTrailActions } from '../hooks/useTrailActions.ts';
@@ -33,7 +33,8 @@ import { selectNearbyOrigin } from '../store/position/slice.ts';
 import { createStyles, radius, space } from '../styles/theme.ts';
 import { HomeBanners } from './parts/HomeBanners.tsx';
 import { HomeButtons } from './parts/HomeButtons.tsx';
-import { HomeMapCanvas } from './parts/HomeMapCanvas.tsx';
+import { HomeMapCanvas, type MarkerSelection } from './parts/HomeMapCanvas.tsx';
+import { HomeMarkerPreview } from './parts/HomeMarkerPreview.tsx';
 import { HomeTrailSheet } from './parts/HomeTrailSheet.tsx';
 import { PlaceSearch } from './parts/PlaceSearch.tsx';
 
@@ -42,18 +43,24 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const surface = useMapSurface();
-  const here = useHere();
+  const isCramped = useMapRoom() === 'cramped';
   const browsing = useMapBrowsing(home);
   const { view, search } = browsing;
   const results = useTrailSearch(search);
   const things = useThingsInView(view);
   const trailActions = useTrailActions();
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [place, setPlace] = useState<Place | null>(null);
-  const [pinId, setPinId] = useState<string | null>(null);
+  const [marker, setMarker] = useState<MarkerSelection>({});
   const trails = results.read.data?.trails;
-  const pin = things.pins.find(({ id }) => id === pinId);
-  const typing = typed.trim() !== '';
+  const isSearching = query.trim() !== '';
+  // Omits the origin, so that walking does not reset the strip's scroll position.
+  const searchKey = JSON.stringify({ ...search, origin: null });
+  const { selectedTrail, selectTrail } = useSelectedTrail(
+    trails,
+    browsing.camera,
+    isSearching ? null : searchKey,
+  );
 
   // A card's verdict can change through a pin that lies outside the view.
   useLiveArea(
@@ -76,32 +83,38 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
   }
 
   function showPlace(chosen: Place): void {
-    setTyped('');
+    setQuery('');
+    setMarker({});
     setPlace(chosen);
-    browsing.goTo(chosen);
+    browsing.showPlace(chosen);
     if (chosen.trailId) {
       trailActions.actions.onOpen(chosen.trailId);
     }
   }
 
   return (
-    <Column fill style={typing && styles.covering}>
+    <Column fill style={isSearching && styles.covering}>
       <Column fill style={styles.underSheet}>
         <HomeMapCanvas
           surface={surface}
           browsing={browsing}
           trails={trails}
+          selectedTrail={selectedTrail}
           things={things}
           place={place}
           onOpenTrail={trailActions.actions.onOpen}
-          onSelectPin={setPinId}
+          onSelectMarker={setMarker}
         />
         <SafeAreaView
           edges={['top', 'left', 'right']}
-          style={[styles.overMap, typing && styles.covering]}
+          style={[styles.overMap, isSearching && styles.covering]}
         >
-          <PlaceSearch typed={typed} onType={setTyped} onChoose={showPlace} />
-          {!typing && (
+          <PlaceSearch
+            query={query}
+            onQueryChange={setQuery}
+            onChoose={showPlace}
+          />
+          {!isSearching && (
             <>
               <FilterChips
                 filter={browsing.filter}
@@ -121,40 +134,39 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
                 />
               </ScrollView>
               <View style={styles.open}>
-                {(browsing.moved || !search) && (
+                {browsing.moved && (
                   <Button
                     floats
                     kind="secondary"
                     icon="magnify"
-                    label={t('map.searchArea')}
+                    label={t(
+                      isCramped ? 'map.searchAreaShort' : 'map.searchArea',
+                    )}
                     onPress={browsing.searchArea}
                   />
                 )}
               </View>
               <Column gap="xs" style={styles.foot}>
-                {pin ? (
-                  <PinPreview
-                    pin={pin}
-                    origin={here}
-                    onOpen={() =>
-                      navigation.navigate('PinDetail', { pinId: pin.id })
-                    }
-                    onClose={() => setPinId(null)}
-                  />
-                ) : (
-                  <HomeButtons browsing={browsing} />
-                )}
+                <HomeMarkerPreview
+                  selection={marker}
+                  things={things}
+                  onClose={() => setMarker({})}
+                  fallback={<HomeButtons browsing={browsing} />}
+                />
                 <MapCredit credit={surface.credit} />
               </Column>
             </>
           )}
         </SafeAreaView>
       </Column>
-      {!typing && (
+      {!isSearching && (
         <HomeTrailSheet
           search={search}
+          searchKey={searchKey}
           results={results}
           trailActions={trailActions}
+          onSelectTrail={selectTrail}
+          onSearchArea={browsing.searchArea}
           onOpenList={openList}
         />
       )}
@@ -189,6 +201,7 @@ const useStyles = createStyles(palette => ({
     pointerEvents: 'box-none',
   },
   foot: {
+    flexShrink: 1,
     paddingHorizontal: space.m,
     paddingBottom: space.xs,
     pointerEvents: 'box-none',

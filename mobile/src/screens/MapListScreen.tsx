@@ -1,5 +1,6 @@
 import {
   boundsContain,
+  centreOf,
   distanceM,
   type Bounds,
   type LatLng,
@@ -12,12 +13,9 @@ import { AppText } from '../components/common/AppText.tsx';
 import { ChoiceGroup } from '../components/common/ChoiceGroup.tsx';
 import { EmptyNotice } from '../components/common/EmptyNotice.tsx';
 import { FailureBanner } from '../components/common/FailureBanner.tsx';
-import { IconDisc } from '../components/common/IconDisc.tsx';
-import { LANDMARK_EMBLEMS } from '../components/common/icons.ts';
-import { ListRow } from '../components/common/ListRow.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { ReadList } from '../components/common/ReadList.tsx';
-import { describeLandmark } from '../components/map/describeLandmark.ts';
+import { LandmarkRow } from '../components/map/LandmarkRow.tsx';
 import { landmarkSpot } from '../components/map/markerOverlays.ts';
 import { PinRow } from '../components/pins/PinRow.tsx';
 import { TrailCard } from '../components/trails/TrailCard.tsx';
@@ -25,15 +23,25 @@ import { useHere } from '../hooks/useHere.ts';
 import { useThingsInView } from '../hooks/useThingsInView.ts';
 import { useTrailActions } from '../hooks/useTrailActions.ts';
 import { useTrailSearch } from '../hooks/useTrailSearch.ts';
-
 import { space } from '../styles/theme.ts';
 import type { ScreenProps, TrailSearch } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
 
 const TOPICS = ['trails', 'pins', 'landmarks'] as const;
 
+function sortByDistance<Item>(
+  items: readonly Item[],
+  origin: LatLng,
+  getPosition: (item: Item) => LatLng,
+): Item[] {
+  return items
+    .map(item => ({ item, metres: distanceM(origin, getPosition(item)) }))
+    .sort((first, second) => first.metres - second.metres)
+    .map(({ item }) => item);
+}
+
 function TrailList({ search }: { search: TrailSearch }): ReactNode {
-  const { read, title, whyEmpty } = useTrailSearch(search);
+  const { read, title, emptyText } = useTrailSearch(search);
   const { actions, savedIds, failure, dismissFailure } = useTrailActions();
   return (
     <ReadList
@@ -47,7 +55,7 @@ function TrailList({ search }: { search: TrailSearch }): ReactNode {
           {...actions}
         />
       )}
-      empty={<EmptyNotice icon="map-search-outline" title={whyEmpty} />}
+      empty={<EmptyNotice icon="map-search-outline" title={emptyText} />}
       header={
         <>
           <FailureBanner failure={failure} onDismiss={dismissFailure} />
@@ -68,11 +76,12 @@ function MarkerList({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const here = useHere();
+  const position = useHere();
+  const sortOrigin = position ?? centreOf(bounds);
   const { pins, pinsRead, landmarksRead } = useThingsInView(bounds);
-  const away = (spot: LatLng): string | undefined =>
-    here
-      ? t('map.away', { distance: format.distance(distanceM(here, spot)) })
+  const describeDistance = (point: LatLng): string | undefined =>
+    position
+      ? t('map.away', { distance: format.distance(distanceM(position, point)) })
       : undefined;
   const header = (topic === 'pins' ? pinsRead : landmarksRead).data
     ?.truncated && <AppText variant="heading">{t('map.strip.zoomIn')}</AppText>;
@@ -81,12 +90,16 @@ function MarkerList({
     <ReadList
       read={pinsRead}
       header={header}
-      items={pins.filter(pin => boundsContain(bounds, pin))}
+      items={sortByDistance(
+        pins.filter(pin => boundsContain(bounds, pin)),
+        sortOrigin,
+        pin => pin,
+      )}
       keyOf={({ id }) => id}
       renderItem={pin => (
         <PinRow
           pin={pin}
-          place={away(pin)}
+          place={describeDistance(pin)}
           onOpen={pinId => navigation.navigate('PinDetail', { pinId })}
         />
       )}
@@ -102,19 +115,14 @@ function MarkerList({
     <ReadList
       read={landmarksRead}
       header={header}
-      items={landmarksRead.data?.landmarks ?? []}
+      items={sortByDistance(
+        landmarksRead.data?.landmarks ?? [],
+        sortOrigin,
+        landmarkSpot,
+      )}
       keyOf={({ id }) => id}
       renderItem={landmark => (
-        <ListRow
-          title={[
-            t(`terms.landmark.${landmark.kind}`),
-            away(landmarkSpot(landmark)),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-          details={describeLandmark(t, landmark)}
-          leading={<IconDisc {...LANDMARK_EMBLEMS[landmark.kind]} />}
-        />
+        <LandmarkRow landmark={landmark} origin={position} />
       )}
       empty={
         <EmptyNotice

@@ -27,7 +27,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   );
   return (
     <SafeAreaView style={styles.page}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+        {expired && (
+          <Banner
+            tone="caution"
+            icon="account-clock-outline"
+            text={t('signIn.lapsed')}
+          />
+        )}
         <Column gap="m" style={styles.brand}>
           <Logo size={104} />
           <AppText
@@ -51,27 +58,28 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             />
           ))}
         </Column>
-        {expired && (
-          <Banner
-            tone="caution"
-            icon="account-clock-outline"
-            text={t('signIn.lapsed')}
-          />
-        )}
+      </ScrollView>
+      <Column style={styles.footer}>
         <Button
           large
           icon="email-outline"
           label={t('signIn.start')}
           onPress={() => navigation.navigate('Email')}
         />
-      </ScrollView>
+      </Column>
     </SafeAreaView>
   );
 }
 
 const useStyles = createStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
-  content: { flexGrow: 1, gap: space.xxl, padding: space.xxl },
+  content: {
+    flexGrow: 1,
+    gap: space.xxl,
+    padding: space.xxl,
+    paddingBottom: space.m,
+  },
+  footer: { paddingHorizontal: space.l, paddingVertical: space.m },
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   wordmark: { ...ROUND_FONT, fontSize: 38, lineHeight: 48 },
 }));

@@ -9,6 +9,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/common/AppText.tsx';
 import { Button } from '../components/common/Button.tsx';
 import { ConfirmSheet } from '../components/common/ConfirmSheet.tsx';
 import { FailureBanner } from '../components/common/FailureBanner.tsx';
@@ -30,12 +31,14 @@ import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
 import { useTrailActions } from '../hooks/useTrailActions.ts';
+import { useUserId } from '../hooks/useUserId.ts';
 import { useWalkLauncher } from '../hooks/useWalkLauncher.ts';
 import { savingRetried, selectSavedTrail } from '../store/savedTrails/slice.ts';
 import { selectUser } from '../store/session/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
 import { TrailMenu } from './parts/TrailMenu.tsx';
+import { TrailReviews } from './parts/TrailReviews.tsx';
 
 function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +47,7 @@ function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
   const { system } = useDevice();
   const surface = useMapSurface();
   const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
-  const { trail, pins, landmarks } = detail;
+  const { trail, pins, landmarks, reviews } = detail;
   const points = useMemo(() => fromLineString(trail.path), [trail.path]);
   const way = useMemo(
     () => alongTheWay({ points, gaps: trail.gaps, pins, landmarks }),
@@ -54,33 +57,33 @@ function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
     navigation.navigate('PinDetail', { pinId });
   useLiveArea(padBounds(boundsOf(points), MAX_PIN_ACCURACY_M));
 
+  const figures: { label: string; value: string }[] = [
+    { label: t('trail.length'), value: format.distance(trail.lengthM) },
+    { label: t('trail.time'), value: format.minutes(trail.estMinutes) },
+  ];
+  if (trail.ratingCount > 0) {
+    figures.push({
+      label: t('trail.rating'),
+      value: t('trail.outOfFive', { rating: trail.ratingAvg.toFixed(1) }),
+    });
+  }
+
   return (
     <>
       <TrailHeading trail={trail} />
       {profile && (
         <FitPanel fit={trail.fit} profile={profile} onOpenPin={openPin} />
       )}
-      <Figures
-        columns={3}
-        figures={[
-          { label: t('trail.length'), value: format.distance(trail.lengthM) },
-          { label: t('trail.time'), value: format.minutes(trail.estMinutes) },
-          {
-            label: t('trail.rating'),
-            value:
-              trail.ratingCount > 0
-                ? t('trail.outOfFive', { rating: trail.ratingAvg.toFixed(1) })
-                : t('trail.unrated'),
-          },
-        ]}
-      />
+      <Figures columns={3} figures={figures} />
       <TrailMap surface={surface} detail={detail} />
+      {trail.description !== '' && <AppText>{trail.description}</AppText>}
       <AlongTheWayPanel
         way={way}
         openPinCount={pins.length}
         onOpenPin={openPin}
       />
       <TrailFacts trail={trail} />
+      <TrailReviews trail={trail} reviews={reviews} />
       <Row wrap>
         <Button
           grow
@@ -163,7 +166,7 @@ export function TrailDetailScreen({
   const read = useRead('trail', { trailId });
   const saved = useAppSelector(state => selectSavedTrail(state, trailId));
   const { actions, failure, dismissFailure } = useTrailActions();
-  const userId = useAppSelector(state => selectUser(state)?.id);
+  const userId = useUserId();
   const detail = read.data;
 
   if (!detail) {

@@ -12,18 +12,29 @@ import { ProfileChoice } from '../components/me/ProfileChoice.tsx';
 import { useAppDispatch } from '../hooks/useStore.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import { signOutRequested } from '../store/session/slice.ts';
+import { getRefusalMessage } from '../utils/getRefusalMessage.ts';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const update = useWrite('updateMe');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(profileFormSchema),
     defaultValues: { nickname: '' },
   });
   const { field, fieldState } = useController({
     control,
     name: 'mobilityProfile',
+  });
+  const submit = handleSubmit(async input => {
+    const message = getRefusalMessage(
+      await update.send(input),
+      'nicknameTaken',
+    );
+    if (message) {
+      update.reset();
+      setError('nickname', { message }, { shouldFocus: true });
+    }
   });
   return (
     <Page
@@ -33,7 +44,7 @@ export function WelcomeScreen(): ReactNode {
         <SubmitFooter
           work={update}
           label={t('signIn.welcome.submit')}
-          onPress={handleSubmit(input => update.send(input))}
+          onPress={submit}
         />
       }
     >

@@ -15,7 +15,7 @@ interface Props {
   height?: number;
 }
 
-const PADDING = { top: 28, right: 36, bottom: 44, left: 36 };
+const PADDING = { top: 28, right: 36, bottom: 52, left: 36 };
 
 /** A still map inside a page. It takes no gesture, so the page scrolls under a thumb. */
 export function MapInset({

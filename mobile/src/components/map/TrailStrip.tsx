@@ -1,6 +1,13 @@
 import type { TrailSummary } from '@evenway/core';
-import { memo, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useRef, type ReactNode } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { space } from '../../styles/theme.ts';
 import { TrailCard, type TrailCardActions } from '../trails/TrailCard.tsx';
 
@@ -8,19 +15,37 @@ interface Props extends TrailCardActions {
   trails: TrailSummary[];
   savedIds: readonly string[];
   brief: boolean;
+  /** Called when scrolling brings another card to the front. */
+  onSelect(trail: TrailSummary): void;
 }
 
 const MAX_CARD_WIDTH = 340;
-/** Enough of the next card shows to say that there is one. */
-const PEEK = 52;
+/** Leaves the edge of the next card visible. */
+const CARD_INSET = 52;
 
 export const TrailStrip = memo(function TrailStrip({
   trails,
   savedIds,
+  onSelect,
   ...card
 }: Props): ReactNode {
-  const width = Math.min(MAX_CARD_WIDTH, useWindowDimensions().width - PEEK);
-  const pitch = width + space.s;
+  const width = Math.min(
+    MAX_CARD_WIDTH,
+    useWindowDimensions().width - CARD_INSET,
+  );
+  const itemWidth = width + space.s;
+  const selectedIndex = useRef(0);
+
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const index = Math.round(nativeEvent.contentOffset.x / itemWidth);
+    if (index !== selectedIndex.current && trails[index]) {
+      selectedIndex.current = index;
+      onSelect(trails[index]);
+    }
+  }
+
   return (
     <FlatList
       horizontal
@@ -29,8 +54,8 @@ export const TrailStrip = memo(function TrailStrip({
       keyExtractor={({ id }) => id}
       getItemLayout={(_, index) => ({
         index,
-        length: pitch,
-        offset: pitch * index,
+        length: itemWidth,
+        offset: itemWidth * index,
       })}
       renderItem={({ item }) => (
         <View style={[styles.slot, { width }]}>
@@ -41,8 +66,10 @@ export const TrailStrip = memo(function TrailStrip({
           />
         </View>
       )}
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
       windowSize={5}
-      snapToInterval={pitch}
+      snapToInterval={itemWidth}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

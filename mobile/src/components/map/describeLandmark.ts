@@ -6,9 +6,12 @@ export function describeLandmark(
   t: TFunction,
   { kind, name, access, wheelchair }: Landmark,
 ): (string | null)[] {
-  const use =
-    kind === 'toilet'
-      ? `${t(`map.toilet.access.${access ?? 'unknown'}`)} · ${t(`map.toilet.wheelchair.${wheelchair ?? 'unknown'}`)}`
-      : null;
-  return [name, use];
+  if (kind !== 'toilet') {
+    return [name];
+  }
+  return [
+    name,
+    t(`map.toilet.wheelchair.${wheelchair ?? 'unknown'}`),
+    t(`map.toilet.access.${access ?? 'unknown'}`),
+  ];
 }

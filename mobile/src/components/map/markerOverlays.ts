@@ -83,8 +83,11 @@ export function landmarkOverlay(
 ): MapOverlay {
   const minzoom = always ? 0 : LANDMARKS_FROM_ZOOM;
   const features = landmarks.flatMap(landmark => [
-    ...lineFeatures([decodeLine(landmark.outline)]),
+    ...lineFeatures([decodeLine(landmark.outline)], {
+      landmarkId: landmark.id,
+    }),
     pointFeature(landmarkSpot(landmark), {
+      landmarkId: landmark.id,
       marker: `landmark-${landmark.kind}`,
       kind: landmark.kind,
     }),

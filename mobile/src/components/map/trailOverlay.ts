@@ -65,3 +65,26 @@ export function trailOverlay(
     pressable: true,
   };
 }
+
+/** A halo for the selected trail. It goes below the trail lines. */
+export function buildHighlightOverlay(
+  parts: DrawnLine['parts'],
+  palette: Palette,
+): MapOverlay {
+  return {
+    id: 'highlight',
+    data: collection(lineFeatures(parts)),
+    layers: [
+      {
+        id: 'highlight-halo',
+        type: 'line',
+        layout: ROUND,
+        paint: {
+          'line-color': palette.brand,
+          'line-width': 18,
+          'line-opacity': 0.55,
+        },
+      },
+    ],
+  };
+}

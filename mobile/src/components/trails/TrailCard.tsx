@@ -113,7 +113,6 @@ const useStyles = createStyles(palette => ({
   frame: { flexGrow: 1 },
   card: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: 6,
     padding: space.m,
     borderRadius: radius.card,

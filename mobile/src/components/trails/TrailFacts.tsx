@@ -1,7 +1,6 @@
 import { stopsWheels, type Trail, type TrailTag } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../common/AppText.tsx';
 import { FactRow } from '../common/FactRow.tsx';
 import type { IconName } from '../common/Icon.tsx';
 import { TAG_ICONS } from '../common/icons.ts';
@@ -66,7 +65,6 @@ export function TrailFacts({ trail }: { trail: Trail }): ReactNode {
   ];
   return (
     <Panel title={t('trail.facts.title')}>
-      {trail.description !== '' && <AppText>{trail.description}</AppText>}
       <Ruled>
         {facts.map(([icon, label, value]) => (
           <FactRow

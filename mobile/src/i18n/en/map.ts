@@ -7,9 +7,11 @@ export const map = {
   dropPin: 'Drop pin',
   backToWalk: 'Back to walk',
   searchArea: 'Search this area',
+  searchAreaShort: 'Search here',
+  cityHall: 'City hall',
   away: '{{distance}} away',
-  locationDenied:
-    'Location is off, so the map shows the city hall. Turn it on to get trails near you.',
+  locationDenied: 'Location is off. Turn it on to get trails near you.',
+  locationDeniedShort: 'Location is off.',
   locationApproximate:
     'Your location is only approximate. Walks and pins need precise location.',
   cityTrails: {
@@ -63,7 +65,11 @@ export const map = {
     title: 'Trails',
     locating: 'Finding where you are…',
     loading: 'Looking for trails…',
-    noSearch: 'Move the map and choose Search this area to see trails.',
+    showInView: 'Show trails on this map',
+    count_one: '1 trail',
+    count_other: '{{count}} trails',
+    noneWithoutCity:
+      'No community trails found here. There may be city trails.',
     noneNearby:
       'No trails within {{distance}}. Move the map to look further, or record the first.',
     noneInArea: 'No trails cross this area. Zoom out, or record the first.',

@@ -8,7 +8,6 @@ export const trail = {
   time: 'Time',
   rating: 'Rating',
   outOfFive: '{{rating}} / 5',
-  unrated: 'None',
   rated: 'rated {{rating}} of 5',
   pinWarning_one: '1 open pin',
   pinWarning_other: '{{count}} open pins',

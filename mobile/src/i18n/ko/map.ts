@@ -7,9 +7,11 @@ export const map = {
   dropPin: '핀 남기기',
   backToWalk: '산책으로',
   searchArea: '이 지역에서 검색',
+  searchAreaShort: '여기서 검색',
+  cityHall: '시청',
   away: '{{distance}} 거리',
-  locationDenied:
-    '위치가 꺼져 있어 시청 주변을 보여 드려요. 위치를 켜면 가까운 산책로를 추천해요.',
+  locationDenied: '위치가 꺼져 있어요. 위치를 켜면 가까운 산책로를 추천해요.',
+  locationDeniedShort: '위치가 꺼져 있어요.',
   locationApproximate:
     '대략적인 위치만 받고 있어요. 산책과 핀에는 정확한 위치가 필요해요.',
   cityTrails: {
@@ -63,7 +65,11 @@ export const map = {
     title: '산책로',
     locating: '현재 위치를 찾는 중…',
     loading: '산책로를 찾는 중…',
-    noSearch: '지도를 옮긴 뒤 ‘이 지역에서 검색’을 누르면 산책로가 나와요.',
+    showInView: '이 지도의 산책로 보기',
+    count_one: '산책로 1개',
+    count_other: '산책로 {{count}}개',
+    noneWithoutCity:
+      '여기에는 커뮤니티 산책로가 없어요. 시 제공 산책로는 있을 수 있어요.',
     noneNearby:
       '{{distance}} 안에 산책로가 없어요. 지도를 옮겨 찾거나 첫 산책로를 기록해 보세요.',
     noneInArea:

@@ -9,7 +9,6 @@ export const trail = {
   time: '예상 시간',
   rating: '별점',
   outOfFive: '{{rating}} / 5',
-  unrated: '없음',
   rated: '5점 만점에 {{rating}}점',
   pinWarning_one: '미해결 핀 1개',
   pinWarning_other: '미해결 핀 {{count}}개',

@@ -1,12 +1,15 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.tsx';
+import { DismissibleBanner } from '../../components/common/DismissibleBanner.tsx';
 import { OfflineBanner } from '../../components/common/OfflineBanner.tsx';
+import { useMapRoom } from '../../components/map/useMapRoom.ts';
 import { useRead } from '../../hooks/useRead.ts';
 import type { TrailResults } from '../../hooks/useTrailSearch.ts';
 import type { Read } from '../../utils/read.ts';
 import { useSurroundings } from '../../utils/surroundings.ts';
 import { LocationBanner } from './LocationBanner.tsx';
+import { PinUploadBanners } from './PinUploadBanners.tsx';
 
 interface Props {
   trailsRead: TrailResults['read'];
@@ -16,22 +19,15 @@ interface Props {
 const CITY_TRAILS_POLL_MS = 3000;
 
 function DismissibleNote({ text }: { text: string }): ReactNode {
-  const [dismissed, setDismissed] = useState(false);
   return (
-    !dismissed && (
-      <Banner
-        tone="neutral"
-        icon="information-outline"
-        text={text}
-        onDismiss={() => setDismissed(true)}
-      />
-    )
+    <DismissibleBanner tone="neutral" icon="information-outline" text={text} />
   );
 }
 
 export function HomeBanners({ trailsRead, pinsRead }: Props): ReactNode {
   const { t } = useTranslation();
   const { online } = useSurroundings();
+  const isCompact = useMapRoom() !== 'roomy';
   const hasMap = useRead('city', {}).data?.hasMap ?? true;
   const { refetch } = trailsRead;
   const cityTrails = trailsRead.data?.cityTrails ?? 'ready';
@@ -43,13 +39,18 @@ export function HomeBanners({ trailsRead, pinsRead }: Props): ReactNode {
     }
   }, [cityTrails, refetch]);
 
-  const pinsAreOld =
+  const arePinsStale =
     pinsRead.failure !== undefined || pinsRead.keptAtMs !== undefined;
   return (
     <>
-      <LocationBanner deniedText={t('map.locationDenied')} />
+      <LocationBanner
+        deniedText={t(
+          isCompact ? 'map.locationDeniedShort' : 'map.locationDenied',
+        )}
+      />
       <OfflineBanner read={trailsRead} />
-      {online && pinsAreOld && trailsRead.keptAtMs === undefined && (
+      <PinUploadBanners />
+      {online && arePinsStale && trailsRead.keptAtMs === undefined && (
         <Banner
           tone="caution"
           icon="map-marker-alert-outline"

@@ -26,7 +26,7 @@ export function HomeButtons({
         onPress: backToWalk,
       } as const)
     : ({
-        icon: 'record-circle-outline',
+        icon: 'record',
         label: t('map.record'),
         onPress: record,
       } as const);

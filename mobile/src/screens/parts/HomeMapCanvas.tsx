@@ -1,11 +1,13 @@
 import {
   decodeLine,
   fromPosition,
+  type Landmark,
   type Place,
   type TrailSummary,
 } from '@evenway/core';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { MapCanvas, type MapSurface } from '../../components/map/MapCanvas.tsx';
 import {
   captionOverlay,
@@ -13,36 +15,48 @@ import {
   pinOverlay,
   positionOverlay,
 } from '../../components/map/markerOverlays.ts';
-import { trailOverlay } from '../../components/map/trailOverlay.ts';
+import {
+  buildHighlightOverlay,
+  trailOverlay,
+} from '../../components/map/trailOverlay.ts';
 import type { MapBrowsing } from '../../hooks/useMapBrowsing.ts';
+import { useRead } from '../../hooks/useRead.ts';
 import { useAppSelector } from '../../hooks/useStore.ts';
 import type { ThingsInView } from '../../hooks/useThingsInView.ts';
 import type { MapPress } from '../../ports/mapView.ts';
-import { selectFix } from '../../store/position/slice.ts';
+import { selectFix, selectLocationAccess } from '../../store/position/slice.ts';
 import { usePalette } from '../../styles/theme.ts';
 import { useInView, useSurroundings } from '../../utils/surroundings.ts';
+
+/** At most one id is set. */
+export interface MarkerSelection {
+  pinId?: string;
+  landmarkId?: Landmark['id'];
+}
 
 interface Props {
   surface: MapSurface;
   browsing: MapBrowsing;
   trails: TrailSummary[] | undefined;
+  selectedTrail: TrailSummary | undefined;
   things: ThingsInView;
   place: Place | null;
   onOpenTrail(trailId: string): void;
-  onSelectPin(pinId: string | null): void;
+  onSelectMarker(selection: MarkerSelection): void;
 }
 
 const CLUSTER_ZOOM_STEP = 2;
 
-/** The only part of the Map screen that a GPS fix renders again. */
+/** The only part of the Map screen that re-renders on every GPS fix. */
 export function HomeMapCanvas({
   surface,
   browsing,
   trails,
+  selectedTrail,
   things,
   place,
   onOpenTrail,
-  onSelectPin,
+  onSelectMarker,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -50,8 +64,16 @@ export function HomeMapCanvas({
   const inView = useInView();
   const fix = useAppSelector(state => (inView ? selectFix(state) : null));
   const landmarks = things.landmarksRead.data?.landmarks;
+  const isLocationDenied = useAppSelector(selectLocationAccess) === 'denied';
+  const cityHall = useRead('city', {}).data?.cityHall;
+  const selectedOutline = selectedTrail?.outline;
 
   const overlays = [
+    useMemo(
+      () =>
+        buildHighlightOverlay(selectedOutline?.map(decodeLine) ?? [], palette),
+      [selectedOutline, palette],
+    ),
     useMemo(() => {
       const lines = (trails ?? []).map(({ id, source, outline }) => ({
         trailId: id,
@@ -61,17 +83,19 @@ export function HomeMapCanvas({
       return trailOverlay('trails', lines, palette);
     }, [trails, palette]),
     useMemo(
-      () => landmarkOverlay(landmarks ?? [], palette),
+      () => ({ ...landmarkOverlay(landmarks ?? [], palette), pressable: true }),
       [landmarks, palette],
     ),
-    useMemo(
-      () =>
-        captionOverlay(
-          place ? [{ at: place, caption: place.name }] : [],
-          palette,
-        ),
-      [place, palette],
-    ),
+    useMemo(() => {
+      const captions = [];
+      if (place) {
+        captions.push({ at: place, caption: place.name });
+      }
+      if (isLocationDenied && cityHall) {
+        captions.push({ at: cityHall, caption: t('map.cityHall') });
+      }
+      return captionOverlay(captions, palette);
+    }, [place, isLocationDenied, cityHall, t, palette]),
     useMemo(() => positionOverlay(fix, palette), [fix, palette]),
     useMemo(
       () => pinOverlay(things.pins, nowMs(), palette),
@@ -80,8 +104,10 @@ export function HomeMapCanvas({
   ];
 
   function handlePress(press: MapPress | null): void {
-    const { trailId, pinId = null, cluster } = press?.feature.properties ?? {};
-    onSelectPin(pinId);
+    const { trailId, pinId, landmarkId, cluster } =
+      press?.feature.properties ?? {};
+    Keyboard.dismiss();
+    onSelectMarker({ pinId, landmarkId });
     if (trailId) {
       onOpenTrail(trailId);
     } else if (cluster && press?.feature.geometry.type === 'Point') {

@@ -1,7 +1,9 @@
+import type { TrailSummary } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/common/AppText.tsx';
+import { Button } from '../../components/common/Button.tsx';
 import { FailureBanner } from '../../components/common/FailureBanner.tsx';
 import { IconDisc } from '../../components/common/IconDisc.tsx';
 import { Column, Row } from '../../components/common/Layout.tsx';
@@ -19,28 +21,43 @@ import { useAnnouncement } from '../../utils/surroundings.ts';
 
 interface Props {
   search: TrailSearch | null;
+  /** The strip scrolls back to its first card when this changes. */
+  searchKey: string;
   results: TrailResults;
   trailActions: TrailActions;
+  onSelectTrail(trail: TrailSummary): void;
+  onSearchArea(): void;
   onOpenList(): void;
 }
 
-function NoCards({
+function StripPlaceholder({
   search,
-  results: { read, whyEmpty },
-}: Pick<Props, 'search' | 'results'>): ReactNode {
+  results: { read, emptyText },
+  onSearchArea,
+}: Pick<Props, 'search' | 'results' | 'onSearchArea'>): ReactNode {
   const { t } = useTranslation();
-  const denied = useAppSelector(selectLocationAccess) === 'denied';
-  const settled = search ? read.data !== undefined : denied;
-  useAnnouncement(settled ? whyEmpty : undefined);
-  if (read.failure && !settled) {
+  const isLocationDenied = useAppSelector(selectLocationAccess) === 'denied';
+  const isEmpty = read.data !== undefined;
+  useAnnouncement(isEmpty ? emptyText : undefined);
+  if (!search && isLocationDenied) {
+    return (
+      <Button
+        kind="secondary"
+        icon="map-search-outline"
+        label={t('map.strip.showInView')}
+        onPress={onSearchArea}
+      />
+    );
+  }
+  if (read.failure && !isEmpty) {
     return <FailureBanner failure={read.failure} onRetry={read.refetch} />;
   }
   return (
     <Row gap="m">
-      {settled ? <IconDisc icon="map-search-outline" /> : <Spinner />}
+      {isEmpty ? <IconDisc icon="map-search-outline" /> : <Spinner />}
       <AppText colour="inkSoft">
-        {settled
-          ? whyEmpty
+        {isEmpty
+          ? emptyText
           : t(search ? 'map.strip.loading' : 'map.strip.locating')}
       </AppText>
     </Row>
@@ -49,8 +66,11 @@ function NoCards({
 
 export function HomeTrailSheet({
   search,
+  searchKey,
   results,
   trailActions,
+  onSelectTrail,
+  onSearchArea,
   onOpenList,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -63,19 +83,29 @@ export function HomeTrailSheet({
       : undefined,
   );
 
+  // The cramped layout has no cards, so its title gives their count.
+  const countTitle = results.read.data
+    ? t('map.strip.count', { count: trails.length })
+    : t('map.strip.title');
+  const title =
+    room === 'cramped' && !results.isTruncated ? countTitle : results.title;
   const body =
     trails.length > 0 ? (
       <TrailStrip
-        // A new search starts from its first card; a live update or a few steps keep the place.
-        key={JSON.stringify({ ...search, origin: null })}
+        key={searchKey}
         brief={room === 'tight'}
         trails={trails}
         savedIds={trailActions.savedIds}
+        onSelect={onSelectTrail}
         {...trailActions.actions}
       />
     ) : (
       <Column style={styles.note}>
-        <NoCards search={search} results={results} />
+        <StripPlaceholder
+          search={search}
+          results={results}
+          onSearchArea={onSearchArea}
+        />
       </Column>
     );
 
@@ -84,7 +114,7 @@ export function HomeTrailSheet({
       <Row style={styles.header}>
         <Column fill>
           <AppText variant="label" role="heading" aria-level={1}>
-            {room === 'cramped' ? t('map.strip.title') : results.title}
+            {title}
           </AppText>
         </Column>
         <TextButton

@@ -1,7 +1,14 @@
 import type { Place } from '@evenway/core';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { SearchField } from '../../components/common/SearchField.tsx';
 import { PlaceResults } from '../../components/map/PlaceResults.tsx';
 import { useHere } from '../../hooks/useHere.ts';
@@ -12,22 +19,44 @@ import { selectNearbyOrigin } from '../../store/position/slice.ts';
 import { space } from '../../styles/theme.ts';
 
 interface Props {
-  typed: string;
-  onType(text: string): void;
+  query: string;
+  onQueryChange(text: string): void;
   onChoose(place: Place): void;
 }
 
-export function PlaceSearch({ typed, onType, onChoose }: Props): ReactNode {
+export function PlaceSearch({
+  query,
+  onQueryChange,
+  onChoose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const origin = useAppSelector(selectNearbyOrigin);
   const here = useHere();
-  const q = useSearchText(typed);
+  const q = useSearchText(query);
   const read = useRead('places', q ? { q, ...origin } : null, {
     keepPrevious: true,
   });
-  const best = q === typed.trim() && !read.fetching && read.data?.places[0];
+  const topResult =
+    q === query.trim() && !read.fetching && read.data?.places[0];
+  const hasQuery = query.trim() !== '';
 
-  function choose(place: Place): void {
+  // Android's Back button closes the results instead of leaving the app.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasQuery) {
+        const subscription = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            onQueryChange('');
+            return true;
+          },
+        );
+        return () => subscription.remove();
+      }
+    }, [hasQuery, onQueryChange]),
+  );
+
+  function choosePlace(place: Place): void {
     Keyboard.dismiss();
     onChoose(place);
   }
@@ -38,14 +67,14 @@ export function PlaceSearch({ typed, onType, onChoose }: Props): ReactNode {
         <SearchField
           floats
           label={t('map.search.label')}
-          value={typed}
-          onChange={onType}
-          onSubmit={() => best && choose(best)}
+          value={query}
+          onChange={onQueryChange}
+          onSubmit={() => topResult && choosePlace(topResult)}
         />
       </View>
-      {typed.trim() !== '' && (
+      {hasQuery && (
         <KeyboardAvoidingView behavior="padding" style={styles.results}>
-          <PlaceResults read={read} origin={here} onChoose={choose} />
+          <PlaceResults read={read} origin={here} onChoose={choosePlace} />
         </KeyboardAvoidingView>
       )}
     </>
