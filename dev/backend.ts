@@ -9,7 +9,7 @@ import { startServer } from '../server/src/server.ts';
 import { mapArchivePath, startProviderStandIn } from './city.ts';
 import { createDatabase, databaseExists, databaseUrl } from './database.ts';
 import {
-  developerSettings,
+  readDeveloperSettings,
   PROJECT_DIR,
   type Environment,
 } from './environment.ts';
@@ -103,7 +103,7 @@ function databaseNameFor(env: Environment): string {
 export async function startDevBackend(options: {
   env: Environment;
 }): Promise<DevBackend> {
-  const env = { ...developerSettings(), ...options.env };
+  const env = { ...readDeveloperSettings(), ...options.env };
   const name = env.DEV_DATABASE ?? databaseNameFor(env);
   if (!/^\w{1,63}$/.test(name)) {
     throw new SetupProblem(

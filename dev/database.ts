@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { developerSettings } from './environment.ts';
+import { readDeveloperSettings } from './environment.ts';
 import { SetupProblem } from './setupProblem.ts';
 
 /** Where Debian's and macOS's builds of PostgreSQL keep their socket. */
@@ -21,7 +21,7 @@ export interface Database {
 /** `pg` alone would try TCP as $USER, where `psql` takes the socket as the OS user. */
 function serverUrl(): URL {
   const { DATABASE_URL, PGDATABASE, PGHOST, PGPASSWORD, PGPORT, PGUSER } =
-    developerSettings();
+    readDeveloperSettings();
   if (DATABASE_URL && !/^postgres(ql)?:\/\//.test(DATABASE_URL)) {
     throw new SetupProblem(
       'DATABASE_URL is not a PostgreSQL address. Write it as postgresql://user:password@host:5432/database.',

@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { clearTimeout, setTimeout } from 'node:timers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-const CODE_WAIT_MS = 30_000;
+const CODE_TIMEOUT_MS = 30_000;
 
 export interface Mail {
   /** In lower case. */
@@ -71,7 +70,7 @@ export async function startInbox(): Promise<Inbox> {
       const timeout = setTimeout(() => {
         stopListening();
         reject(new Error(`No code was mailed to ${to}`));
-      }, CODE_WAIT_MS).unref();
+      }, CODE_TIMEOUT_MS);
       function takeCode(): void {
         const code = unreadCodes.get(to);
         if (code) {

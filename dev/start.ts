@@ -1,5 +1,5 @@
 import { startDevBackend } from './backend.ts';
-import { developerSettings } from './environment.ts';
+import { readDeveloperSettings } from './environment.ts';
 import { pageConfig } from './preview/pageConfig.ts';
 import { startPreview } from './preview/startPreview.ts';
 import { exitOnSetupProblem } from './setupProblem.ts';
@@ -7,7 +7,7 @@ import { exitOnSetupProblem } from './setupProblem.ts';
 const DEFAULT_PORT = 3000;
 
 const preview = await startPreview({
-  port: Number(developerSettings().PORT ?? DEFAULT_PORT),
+  port: Number(readDeveloperSettings().PORT ?? DEFAULT_PORT),
   page: pageConfig,
   startBackend: env => startDevBackend({ env }),
 }).catch(exitOnSetupProblem);

@@ -1,13 +1,19 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { chromium } from 'playwright-core';
-import { developerSettings } from '../../../dev/environment.ts';
+import {
+  chromium,
+  type Browser,
+  type BrowserContextOptions,
+} from 'playwright-core';
+import { readDeveloperSettings } from '../../../dev/environment.ts';
 import { SetupProblem } from '../../../dev/setupProblem.ts';
+import { collectPageErrors } from './pageErrors.ts';
+import { DEFAULT_TIMEOUT_MS } from './waitUntil.ts';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = developerSettings();
+  const { CHROMIUM_PATH, PATH = '' } = readDeveloperSettings();
   const candidatePaths = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : EXECUTABLE_NAMES.flatMap(name =>
@@ -34,4 +40,18 @@ export function launchChromium() {
       '--disable-sync',
     ],
   });
+}
+
+/** Creates a blank page with its own storage, restricted to the host of `serverUrl`. */
+export async function createPage(
+  browser: Browser,
+  serverUrl: string,
+  options?: BrowserContextOptions,
+) {
+  const context = await browser.newContext(options);
+  context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
+  // tsx wraps named functions in __name(), including those passed to page.evaluate().
+  await context.addInitScript('globalThis.__name = target => target');
+  const errors = await collectPageErrors(context, serverUrl);
+  return { page: await context.newPage(), errors };
 }

@@ -14,9 +14,8 @@ import { startBackend } from '../../../dev/backend.ts';
 import type { Environment } from '../../../dev/environment.ts';
 import { startPreview } from '../../../dev/preview/startPreview.ts';
 import { createMigratedDatabase } from '../../support/testDatabase.ts';
-import { launchChromium } from './chromium.ts';
+import { createPage, launchChromium } from './chromium.ts';
 import { buildPage } from './pageBuild.ts';
-import { collectPageErrors } from './pageErrors.ts';
 import {
   buildContextOptions,
   createPhone,
@@ -24,7 +23,7 @@ import {
   type PhoneOptions,
 } from './phone.ts';
 import { signInOnScreen } from './signIn.ts';
-import { DEFAULT_TIMEOUT_MS, waitUntil } from './waitUntil.ts';
+import { waitUntil } from './waitUntil.ts';
 
 const IMPORT_TIMEOUT_MS = 180_000;
 
@@ -101,12 +100,7 @@ export async function launchEvenway({ env = {} }: EvenwayOptions = {}) {
   }
 
   async function openPage(path: string, options?: BrowserContextOptions) {
-    const context = await browser.newContext(options);
-    context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
-    // tsx wraps named functions in __name(), including those passed to page.evaluate().
-    await context.addInitScript('globalThis.__name = target => target');
-    const errors = await collectPageErrors(context, url);
-    const page = await context.newPage();
+    const { page, errors } = await createPage(browser, url, options);
     pages.push({ page, errors });
     await page.goto(new URL(path, url).href);
     return page;

@@ -1,7 +1,8 @@
 import type { LatLng } from '@evenway/core';
 import type { Page } from 'playwright-core';
 
-const MAX_DRAG_PX = 300;
+// Keeps the pointer inside the narrowest viewport; outside it, the page receives no mouseup.
+const MAX_DRAG_PX = 150;
 // MapLibre applies inertia unless the pointer is stationary for this long before release.
 const INERTIA_WINDOW_MS = 200;
 export const IDLE_POLLING = { polling: 50 };

@@ -26,6 +26,6 @@ export async function signInOnScreen(
     .getByRole('radio', { name: terms.profile[profile.mobilityProfile] })
     .click();
   await pressButton(signIn.welcome.submit);
-  await page.getByRole('tablist').waitFor();
+  await getField(signIn.welcome.nickname).waitFor({ state: 'detached' });
   return profile;
 }
