@@ -65,6 +65,27 @@ test('Korean matches when partial, spaced, decomposed or partly typed', async ()
   }
 });
 
+test('a Korean name matches while its last syllable is incomplete', async () => {
+  for (const query of [
+    '솔',
+    '솔ㅂ',
+    '솔비',
+    '솔빛',
+    '솔빛ㄱ',
+    '솔빛고',
+    '솔빛공',
+    '솔빛공ㅇ',
+    '솔빛공워',
+  ]) {
+    assert.ok((await searchNames(query)).includes('솔빛공원'), query);
+  }
+  assert.deepEqual(await searchNames('한길댈'), ['한길대로']);
+});
+
+test('a different last syllable does not match', async () => {
+  assert.deepEqual(await searchNames('솔빛숲'), []);
+});
+
 test('English matches in any case, width, spacing or hyphenation', async () => {
   for (const query of ['PINELIGHT', 'ne  lig', 'ｐｉｎｅ']) {
     assert.deepEqual(await searchNames(query), ['Pine Light Park'], query);

@@ -1,13 +1,9 @@
 import { VIEW_LANDMARK_COUNT } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import { readLandmarksInView } from '../db/landmarks.ts';
-import { findTrailsNamed } from '../db/places.ts';
 import { found } from '../lib/refusal.ts';
-import { RESULTS_OF_EACH_SORT } from '../map/placeIndex.ts';
+import { searchPlaces } from '../map/searchPlaces.ts';
 import type { TopicHandlers } from './handlers.ts';
-
-/** A Korean keyboard shows a syllable's first letter alone until its vowel is typed. */
-const HALF_TYPED_SYLLABLE = /(?<=[가-힣]\s*)[ㄱ-ㅎ]$/;
 
 export function mapHandlers({
   settings,
@@ -24,16 +20,8 @@ export function mapHandlers({
     }),
 
     async places({ q, lat = cityHall.lat, lng = cityHall.lng }, { userId }) {
-      const near = { lat, lng };
-      const query = q.replace(HALF_TYPED_SYLLABLE, '');
-      const trails = await findTrailsNamed(
-        db,
-        userId,
-        query,
-        near,
-        RESULTS_OF_EACH_SORT,
-      );
-      return { places: streetMap.places.search(query, near, trails) };
+      const search = { viewerId: userId, query: q, near: { lat, lng } };
+      return { places: await searchPlaces(db, streetMap.places, search) };
     },
 
     async landmarksInView({ bbox }) {
