@@ -26,12 +26,13 @@ async function startImportedCity(t, rows) {
   return { ...city, initialReply, refreshWith };
 }
 
-function startGeojsonPeer({ server, service }) {
+function startGeojsonPeer({ server, service }, env = {}) {
   return server.startPeer({
     env: {
       OPEN_DATA_PROVIDER: 'geojson',
       OPEN_DATA_URL: `${service.origin}/FeatureServer/0`,
       OPEN_DATA_NAME_FIELD: 'Title',
+      ...env,
     },
   });
 }
@@ -230,4 +231,17 @@ test('changed provider settings that fail are reported as unavailable', async t 
   city.service.answer = respondUnavailable;
   const reply = await city.waitForNearby(await startGeojsonPeer(city));
   assert.deepEqual(reply, { ...city.initialReply, cityTrails: 'unavailable' });
+});
+
+test('the trail credit is Seoul only for its provider, or else OPEN_DATA_CREDIT', async t => {
+  const city = await startCity(t, asSeoul([]));
+  const getCredit = async server =>
+    (await server.anonymous.call('city')).trailCredit;
+  const env = { OPEN_DATA_CREDIT: 'City of Testbury' };
+  assert.match(await getCredit(city.server), /Seoul Metropolitan Government/);
+  assert.equal(await getCredit(await startGeojsonPeer(city)), '');
+  assert.equal(
+    await getCredit(await startGeojsonPeer(city, env)),
+    env.OPEN_DATA_CREDIT,
+  );
 });

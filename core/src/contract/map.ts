@@ -74,6 +74,11 @@ export const mapCalls = {
       mapCredit: z
         .string()
         .describe("The archive's attribution, as plain text"),
+      trailCredit: z
+        .string()
+        .describe(
+          "The attribution of the city's trail data; empty if none is set",
+        ),
     }),
   },
   places: {

@@ -5,6 +5,11 @@ import { found } from '../lib/refusal.ts';
 import { searchPlaces } from '../map/searchPlaces.ts';
 import type { TopicHandlers } from './handlers.ts';
 
+const DEFAULT_TRAIL_CREDITS = {
+  seoul: 'Seoul Metropolitan Government, Smart Seoul Map',
+  geojson: '',
+};
+
 export function mapHandlers({
   settings,
   db,
@@ -17,6 +22,9 @@ export function mapHandlers({
       timeZone: settings.cityTimeZone,
       hasMap: streetMap.archive !== null,
       mapCredit: streetMap.archive?.credit ?? '',
+      trailCredit:
+        settings.openDataCredit ??
+        DEFAULT_TRAIL_CREDITS[settings.openData.provider],
     }),
 
     async places({ q, lat = cityHall.lat, lng = cityHall.lng }, { userId }) {
