@@ -2,6 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import {
+  allocatePosition,
+  buildEastwardLine,
+  insertCityTrail,
+} from '../support/builders.ts';
+import {
   createAuthorWithContent,
   createTrail,
 } from '../support/socialBuilders.ts';
@@ -34,6 +39,16 @@ test('the page describes the trail and links to it in the app', async () => {
   ]) {
     assert.ok(html.includes(expected), expected);
   }
+});
+
+test("only a city trail's page credits the city's data", async () => {
+  const cityTrailId = await insertCityTrail(
+    server,
+    buildEastwardLine(allocatePosition()),
+  );
+  const userTrail = await createTrail(owner);
+  assert.match(await getHtml(cityTrailId), /Smart Seoul Map/);
+  assert.doesNotMatch(await getHtml(userTrail.id), /Smart Seoul Map/);
 });
 
 test('HTML in the name and description is escaped everywhere', async () => {

@@ -3,12 +3,8 @@ import type { AppContext } from '../context.ts';
 import { readLandmarksInView } from '../db/landmarks.ts';
 import { found } from '../lib/refusal.ts';
 import { searchPlaces } from '../map/searchPlaces.ts';
+import { getTrailCredit } from '../openData/credit.ts';
 import type { TopicHandlers } from './handlers.ts';
-
-const DEFAULT_TRAIL_CREDITS = {
-  seoul: 'Seoul Metropolitan Government, Smart Seoul Map',
-  geojson: '',
-};
 
 export function mapHandlers({
   settings,
@@ -22,9 +18,7 @@ export function mapHandlers({
       timeZone: settings.cityTimeZone,
       hasMap: streetMap.archive !== null,
       mapCredit: streetMap.archive?.credit ?? '',
-      trailCredit:
-        settings.openDataCredit ??
-        DEFAULT_TRAIL_CREDITS[settings.openData.provider],
+      trailCredit: getTrailCredit(settings),
     }),
 
     async places({ q, lat = cityHall.lat, lng = cityHall.lng }, { userId }) {

@@ -6,6 +6,7 @@ import { contentSecurityPolicy } from 'helmet';
 import type { AppContext } from '../context.ts';
 import { findPublicTrail } from '../db/publicTrails.ts';
 import { languageOf } from '../lib/language.ts';
+import { getTrailCredit } from '../openData/credit.ts';
 import { renderTrailPage, renderNotFoundPage } from '../share/pages.ts';
 import { HEADING_FONT_FILE, shareStyles } from '../share/styles.ts';
 
@@ -60,6 +61,7 @@ export function sharePageRouter({
         renderTrailPage(language, trail, {
           map,
           mapCredit: streetMap.archive?.credit,
+          trailCredit: getTrailCredit(settings),
           url: `${settings.publicUrl}${request.baseUrl}/${trail.id}`,
         }),
       );

@@ -135,12 +135,21 @@ export function renderTrailPage(
   {
     map,
     mapCredit,
+    trailCredit,
     url,
-  }: { map: MapThumbnail; mapCredit?: string; url: string },
+  }: {
+    map: MapThumbnail;
+    mapCredit?: string;
+    trailCredit: string;
+    url: string;
+  },
 ): string {
   const t = getTranslator(language);
   const { id, name, source, description } = trail;
   const facts = listFacts(t, trail);
+  const credits = [mapCredit, source === 'public' && trailCredit]
+    .filter(Boolean)
+    .join(' · ');
   return renderPage(language, {
     title: name,
     summary: [t(`source.${source}`), ...facts.map(fact => fact.text)].join(
@@ -151,7 +160,7 @@ export function renderTrailPage(
     mainHtml: `
       <figure class="${source}">
         ${renderMap(map, t('mapOfTrail'))}
-        ${mapCredit ? `<figcaption>${escapeHtml(mapCredit)}</figcaption>` : ''}
+        ${credits ? `<figcaption>${escapeHtml(credits)}</figcaption>` : ''}
       </figure>
       <div>
         <p class="source ${source}">${t(`source.${source}`)}</p>
