@@ -130,6 +130,7 @@ export function PinDetailScreen({
             hint={t('pins.thread.addHint')}
           />
           <Button
+            kind="outline"
             icon="send"
             label={t('pins.thread.send')}
             busyLabel={sendingAction === 'none' && t('common.saving')}

@@ -89,12 +89,8 @@ export function WalkScreen({
           />
         )
       }
-      dashboard={
-        <>
-          <WalkFigures walk={walk} />
-          <WalkButtons walk={walk} />
-        </>
-      }
+      figures={<WalkFigures walk={walk} />}
+      walkButtons={<WalkButtons walk={walk} />}
       mainButton={
         <Button
           large

@@ -11,7 +11,11 @@ interface Props extends ViewProps {
 export function Column({ gap, fill, style, ...rest }: Props): ReactNode {
   return (
     <View
-      style={[gap && { gap: space[gap] }, fill && styles.fill, style]}
+      style={[
+        gap && { rowGap: space[gap], columnGap: space[gap] },
+        fill && styles.fill,
+        style,
+      ]}
       {...rest}
     />
   );

@@ -39,9 +39,12 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
               { paddingBottom: insets.bottom + space.l },
             ]}
           >
-            <AppText variant="heading" anyScript>
-              {title}
-            </AppText>
+            {/* Takes the initial keyboard focus, which would otherwise land on a destructive button. */}
+            <View tabIndex={-1} style={styles.heading}>
+              <AppText variant="heading" anyScript>
+                {title}
+              </AppText>
+            </View>
             {children}
           </ScrollView>
         </View>
@@ -53,6 +56,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 const useStyles = createStyles(palette => ({
   scrim: { flex: 1, backgroundColor: palette.scrim },
   outside: { flexGrow: 1 },
+  heading: { outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

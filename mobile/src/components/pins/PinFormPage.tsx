@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import type { CallFailure } from '../../ports/backend.ts';
 import { AppText } from '../common/AppText.tsx';
 import { ChoiceGroup } from '../common/ChoiceGroup.tsx';
+import { FooterFieldError } from '../common/FooterFieldError.tsx';
 import { FormField } from '../common/FormField.tsx';
 import { CATEGORY_ICONS } from '../common/icons.ts';
 import { Page } from '../common/Page.tsx';
@@ -52,6 +53,7 @@ export function PinFormPage({
       footer={
         <>
           {positionStatus}
+          <FooterFieldError message={category.fieldState.error?.message} />
           <SubmitFooter
             work={{ busy: formState.isSubmitting, failure }}
             label={t('pins.form.save')}

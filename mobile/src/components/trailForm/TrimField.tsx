@@ -34,7 +34,9 @@ export function TrimField({
   const { t } = useTranslation();
   const format = useFormat();
   const maxTotalTrimM = untrimmedLengthM - MIN_TRAIL_LENGTH_M;
-  const defaultTrimM = Math.min(DEFAULT_TRIM_M, Math.floor(maxTotalTrimM / 2));
+  const defaultTrimM = Math.floor(
+    Math.min(DEFAULT_TRIM_M, untrimmedLengthM / 4, maxTotalTrimM / 2),
+  );
   const canTrim = defaultTrimM >= MIN_TRIM_M || isTrimmed(value);
   const options = canTrim ? (['hide', 'keep'] as const) : (['keep'] as const);
 

@@ -16,7 +16,8 @@ interface Props {
   renderMap(padding: EdgePadding): ReactNode;
   mapControls: ReactNode;
   question: ReactNode;
-  dashboard: ReactNode;
+  figures: ReactNode;
+  walkButtons: ReactNode;
   mainButton: ReactNode;
 }
 
@@ -51,8 +52,10 @@ function OverlayLayout(props: Props): ReactNode {
           <View style={styles.spacer} />
           {props.question || props.mapControls}
           <Column gap="s" style={[styles.panel, styles.dashboard]}>
-            {props.dashboard}
+            {props.figures}
             {props.mainButton}
+            {/* Lowest, so that a double tap on Stop hits the dialog's continue button. */}
+            {props.walkButtons}
           </Column>
         </Column>
       </SafeAreaView>
@@ -70,7 +73,8 @@ function ScrollingLayout(props: Props): ReactNode {
     >
       <Column gap="s">{props.messages}</Column>
       {props.question}
-      {props.dashboard}
+      {props.figures}
+      {props.walkButtons}
       <View style={styles.mapInset}>
         {props.renderMap(INSET_PADDING)}
         {props.mapControls}

@@ -58,7 +58,7 @@ export const pins = {
     saved: 'Thank you. The pin is up to date.',
     offline: 'Answering needs a connection.',
     progress:
-      '{{resolveCount}} of {{required}} people needed say it’s resolved.',
+      'Marked resolved by {{resolveCount}} of {{required}} people needed to close it.',
     mine: 'You’re one of them.',
   },
   deletion: {

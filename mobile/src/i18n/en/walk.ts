@@ -23,8 +23,7 @@ export const walk = {
     'Location is off, so this walk can’t be measured and you’ll get no warnings.',
   onlyWhileOpen:
     'Background location is off, so Evenway records only while it’s open on the screen.',
-  offline:
-    'You’re offline. Your walk is safe on this phone, but new pins from others won’t arrive.',
+  offline: 'You’re offline. Your walk is safe, but new pins won’t arrive.',
   signal: {
     searching: 'Looking for GPS…',
     weak: 'Weak GPS signal. Distance isn’t being counted.',
