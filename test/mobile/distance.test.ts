@@ -14,9 +14,9 @@ import {
   selectWalk,
   selectWalkedLines,
 } from '../../mobile/src/store/walk/selectors.ts';
+import { assertNear } from '../support/assertNear.ts';
 import {
   advanceSeconds,
-  assertNear,
   flushPromises,
   installTestHooks,
   startRecordingApp,

@@ -13,9 +13,9 @@ import {
   selectWalk,
 } from '../../mobile/src/store/walk/selectors.ts';
 import { turnedBack } from '../../mobile/src/store/walk/slice.ts';
+import { assertNear } from '../support/assertNear.ts';
 import {
   advanceSeconds,
-  assertNear,
   buildHttpFailure,
   flushPromises,
   installTestHooks,

@@ -13,9 +13,9 @@ import {
   selectOnlyWhileOpen,
   selectTotals,
 } from '../../mobile/src/store/walk/selectors.ts';
+import { assertNear } from '../support/assertNear.ts';
 import {
   advanceSeconds,
-  assertNear,
   createTestApp,
   flushPromises,
   installTestHooks,

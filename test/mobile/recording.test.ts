@@ -16,11 +16,11 @@ import {
   selectWalkedLines,
 } from '../../mobile/src/store/walk/selectors.ts';
 import { summaryClosed } from '../../mobile/src/store/walk/slice.ts';
+import { assertNear } from '../support/assertNear.ts';
 import { zigzag } from '../support/lines.ts';
 import { PRIVATE_TRAIL_FORM } from '../support/samples.ts';
 import {
   advanceSeconds,
-  assertNear,
   flushPromises,
   installTestHooks,
   startRecordingApp,

@@ -13,8 +13,8 @@ import {
   selectTotals,
   selectWalk,
 } from '../../mobile/src/store/walk/selectors.ts';
+import { assertNear } from '../support/assertNear.ts';
 import {
-  assertNear,
   createTestApp,
   flushPromises,
   installTestHooks,

@@ -86,17 +86,6 @@ export function buildHttpFailure(
   return { kind: 'refused', status, code: 'rejected', message };
 }
 
-export function assertNear(
-  actual: number,
-  expected: number,
-  tolerance: number,
-) {
-  assert.ok(
-    Math.abs(actual - expected) <= tolerance,
-    `Expected ${expected} ± ${tolerance}, got ${actual}.`,
-  );
-}
-
 /** The store and sagas, without screens, on a fake device. */
 export function createTestApp(backend: FakeBackend = createFakeBackend()) {
   const phone = createFakePhone(backend);
