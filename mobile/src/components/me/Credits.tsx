@@ -16,7 +16,7 @@ export function Credits({ city }: { city: CallReply<'city'> }): ReactNode {
       )}
       <ListRow
         title={t('preferences.credits.cityTrails')}
-        details={[t('preferences.credits.cityFallback')]}
+        details={[city.trailCredit || t('preferences.credits.cityFallback')]}
       />
       <ListRow
         title={t('preferences.credits.community')}
