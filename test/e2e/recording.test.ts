@@ -14,6 +14,7 @@ import {
   readMetres,
   selectRadio,
   startRecording,
+  waitForJournal,
   waitForTracking,
 } from './support/walkActions.ts';
 
@@ -155,10 +156,7 @@ test('check 12: a walk that continues offline syncs with its full path', async (
 test('a relaunch mid-walk offers Resume and keeps the distance', async () => {
   const { phone } = await openRecordScreen();
   await walkEast(phone, 150);
-  // Storage runs in real time, so it needs real seconds to catch up with the accelerated walker.
-  await phone.walker.updateSettings({ speedUp: 1 });
-  await phone.walker.advanceSeconds(5);
-  await phone.walker.updateSettings({ speedUp: 100 });
+  await waitForJournal(phone);
 
   await phone.relaunchApp();
   await phone.pressButton('Resume');

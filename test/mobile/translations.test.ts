@@ -4,7 +4,11 @@ import { en } from '../../mobile/src/i18n/en/index.ts';
 import { ko } from '../../mobile/src/i18n/ko/index.ts';
 
 const PLACEHOLDER = /\{\{(\w+)[^}]*\}\}/g;
-const UNTRANSLATED_KEYS = ['common.appName', 'preferences.language.en'];
+const PROPER_NOUN_KEYS = [
+  'common.appName',
+  'preferences.language.en',
+  'preferences.credits.designSource',
+];
 
 function flattenResource(resource: object, prefix = ''): [string, string][] {
   return Object.entries(resource).flatMap(([key, value]) =>
@@ -44,5 +48,5 @@ test('no Korean text is left in English', () => {
     .filter(([, text]) => /[a-z]{4}/i.test(text.replace(PLACEHOLDER, '')))
     .filter(([, text]) => !/\p{Script=Hangul}/u.test(text))
     .map(([key]) => key);
-  assert.deepEqual(englishOnlyKeys, UNTRANSLATED_KEYS);
+  assert.deepEqual(englishOnlyKeys, PROPER_NOUN_KEYS);
 });

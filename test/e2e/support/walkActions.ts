@@ -49,6 +49,19 @@ export async function waitForTracking(phone: Phone) {
   await phone.getText('Looking for GPS').waitFor({ state: 'hidden' });
 }
 
+/** Storage runs in real time, so it lags behind the accelerated walker. Waits until it has caught up. */
+export async function waitForJournal({ page }: Phone) {
+  const nowMs = await page.evaluate(() => window.simulator.clock.nowMs());
+  await waitUntil(async () => {
+    const state = await page.context().storageState({ indexedDB: true });
+    const match = /lastActiveAtMs\D+(\d+)/.exec(JSON.stringify(state));
+    assert.ok(
+      Number(match?.[1]) >= nowMs,
+      `The walk journal has not reached ${nowMs}`,
+    );
+  });
+}
+
 export async function startFollowing(phone: Phone, trail: Trail) {
   await openTrail(phone, trail);
   await phone.pressButton('Start walk');

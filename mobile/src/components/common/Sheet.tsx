@@ -33,18 +33,17 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
         />
         <View style={styles.sheet} onAccessibilityEscape={onClose}>
           <ScrollView
+            // Takes the initial keyboard focus, which would otherwise land on a destructive button.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
               { paddingBottom: insets.bottom + space.l },
             ]}
           >
-            {/* Takes the initial keyboard focus, which would otherwise land on a destructive button. */}
-            <View tabIndex={-1} style={styles.heading}>
-              <AppText variant="heading" anyScript>
-                {title}
-              </AppText>
-            </View>
+            <AppText variant="heading" anyScript>
+              {title}
+            </AppText>
             {children}
           </ScrollView>
         </View>
@@ -56,7 +55,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 const useStyles = createStyles(palette => ({
   scrim: { flex: 1, backgroundColor: palette.scrim },
   outside: { flexGrow: 1 },
-  heading: { outlineWidth: 0, outlineStyle: 'solid' },
+
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

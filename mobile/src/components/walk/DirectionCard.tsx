@@ -12,6 +12,7 @@ import {
 } from '../../utils/describeAlert.ts';
 import type { Units } from '../../utils/format.ts';
 import { useSurroundings } from '../../utils/surroundings.ts';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { AppText } from '../common/AppText.tsx';
 import { Icon, type IconName } from '../common/Icon.tsx';
 import { Row } from '../common/Layout.tsx';
@@ -80,6 +81,7 @@ export function DirectionCard({
   const { t } = useTranslation();
 
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const direction = getDirection(t, guidance, useSurroundings().units);
   if (!direction) {
     return null;
@@ -92,7 +94,11 @@ export function DirectionCard({
       style={[styles.card, { backgroundColor: palette[direction.background] }]}
     >
       <Icon name={direction.icon} size={34} colour="onStatus" />
-      <AppText variant="lead" colour="onStatus" style={styles.text}>
+      <AppText
+        variant="strong"
+        colour="onStatus"
+        style={!isLargeText && styles.enlargedText}
+      >
         {direction.text}
       </AppText>
     </Row>
@@ -101,5 +107,5 @@ export function DirectionCard({
 
 const styles = StyleSheet.create({
   card: { padding: space.m, borderRadius: radius.card },
-  text: { fontSize: 20, lineHeight: 26 },
+  enlargedText: { fontSize: 20, lineHeight: 26 },
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createStyles, radius, space } from '../../styles/theme.ts';
 import { describeHazard } from '../../utils/describeAlert.ts';
 import { useSurroundings } from '../../utils/surroundings.ts';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { IconDisc } from '../common/IconDisc.tsx';
 import { ListRow } from '../common/ListRow.tsx';
 import { Tag } from '../common/Tag.tsx';
@@ -21,6 +22,7 @@ export function HazardCard({ nextHazard, onOpenPin }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { units } = useSurroundings();
+  const isLargeText = useIsLargeText();
   if (!nextHazard) {
     return <Tag icon="eye-outline" label={t('walk.noHazards')} />;
   }
@@ -34,7 +36,7 @@ export function HazardCard({ nextHazard, onOpenPin }: Props): ReactNode {
       <ListRow
         title={describeHazard(t, nextHazard, units)}
         details={[pin?.note]}
-        leading={<IconDisc {...emblemOf(hazard)} />}
+        leading={!isLargeText && <IconDisc {...emblemOf(hazard)} />}
         onPress={pin && (() => onOpenPin(pin.id))}
       />
     </View>

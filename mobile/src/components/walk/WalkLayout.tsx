@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { EdgePadding } from '../../ports/mapView.ts';
@@ -64,10 +65,11 @@ function OverlayLayout(props: Props): ReactNode {
 }
 
 function ScrollingLayout(props: Props): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Page
-      title={props.title}
+      title={t('walk.title.short')}
       actions={props.headerButtons}
       footer={props.mainButton}
     >

@@ -1,5 +1,5 @@
 export const walk = {
-  title: { follow: 'Walk in progress', record: 'Recording' },
+  title: { follow: 'Walk in progress', record: 'Recording', short: 'Walk' },
   pausedNote: 'Paused. Distance and time aren’t being counted.',
   mapLabel: 'Map of your walk. The list button gives all that is on it.',
   listHazards: 'List what is on the way',

@@ -1,5 +1,5 @@
 export const walk = {
-  title: { follow: '산책 중', record: '기록 중' },
+  title: { follow: '산책 중', record: '기록 중', short: '산책' },
   pausedNote: '일시 정지 중이에요. 거리와 시간을 재지 않아요.',
   mapLabel: '산책 지도. 목록 버튼으로 지도의 내용을 모두 볼 수 있어요.',
   listHazards: '가는 길의 정보 목록',
