@@ -64,7 +64,9 @@ CREATE TABLE session (
   user_id uuid NOT NULL REFERENCES account ON DELETE CASCADE,
   -- How often the refresh token has been traded in.
   generation int NOT NULL DEFAULT 0,
-  rotated_at timestamptz NOT NULL DEFAULT now()
+  rotated_at timestamptz NOT NULL DEFAULT now(),
+  -- The first use of this generation's access token, which proves that the client received the pair.
+  first_used_at timestamptz
 );
 CREATE INDEX ON session (user_id);
 

@@ -78,7 +78,7 @@ export async function startServer(
       streetMap,
       cityTrails,
       mailer: createMailer(settings),
-      gatekeeper: await startGatekeeper(db, keys, listener),
+      gatekeeper: await startGatekeeper(db, keys, listener, now),
       limits: createRateLimits(db, settings.rateLimitFactor),
     };
     opened.push(startCleanupJob(context));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { DAY_MS } from '@evenway/core';
 import { formatRefusal, runConcurrently } from '../support/builders.ts';
 import { createTestClient } from '../support/testClient.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -181,28 +182,64 @@ test('a refresh returns a new, working pair of tokens', async () => {
   assert.equal((await createClient(tokens.accessToken).call('me')).user.id, id);
 });
 
-test('a retry within the grace period returns the same refresh token', async () => {
+/** Signs up and refreshes once. Returns the replaced refresh token and the pair that replaced it. */
+async function rotateTokens() {
   const { refreshToken } = await server.signUp();
-  const lostReply = await anonymous.call('refreshTokens', { refreshToken });
-  nowMs += 9 * MINUTE_MS;
+  const successor = await anonymous.call('refreshTokens', { refreshToken });
+  return { refreshToken, successor };
+}
+
+test('a refresh whose reply was lost can be retried for seven days', async () => {
+  const { refreshToken, successor } = await rotateTokens();
+  nowMs += 7 * DAY_MS;
   const retryReply = await anonymous.call('refreshTokens', { refreshToken });
-  assert.equal(retryReply.refreshToken, lostReply.refreshToken);
+  assert.equal(retryReply.refreshToken, successor.refreshToken);
 });
 
-test('reuse after the grace period revokes the session', async () => {
-  const { refreshToken } = await server.signUp();
-  const current = await anonymous.call('refreshTokens', { refreshToken });
+test('a replaced refresh token expires after seven days', async () => {
+  const { refreshToken } = await rotateTokens();
+  nowMs += 7 * DAY_MS + 1;
+  await assertRefreshFails(refreshToken);
+});
+
+test('using the old access token after a lost reply does not prevent the retry', async () => {
+  const { successor: tokens } = await rotateTokens();
+  await createClient(tokens.accessToken).call('me');
+  const lostReply = await anonymous.call('refreshTokens', tokens);
+  const peer = await server.startPeer();
+  await createTestClient(peer.url, () => tokens.accessToken).call('me');
+  assert.deepEqual(await anonymous.call('refreshTokens', tokens), lostReply);
+});
+
+test('a replaced refresh token is rejected once the new access token is used', async () => {
+  const { refreshToken, successor } = await rotateTokens();
+  await createClient(successor.accessToken).call('me');
+  await assertRefreshFails(refreshToken);
+});
+
+test('a replaced refresh token is rejected once the new refresh token is used', async () => {
+  const { refreshToken, successor } = await rotateTokens();
+  await anonymous.call('refreshTokens', successor);
+  await assertRefreshFails(refreshToken);
+});
+
+test('a delayed duplicate of a retried refresh does not revoke the session', async () => {
+  const { refreshToken } = await rotateTokens();
+  nowMs += DAY_MS;
+  const tokens = await anonymous.call('refreshTokens', { refreshToken });
+  await createClient(tokens.accessToken).call('me');
+  nowMs += MINUTE_MS;
+  await assertRefreshFails(refreshToken);
+  assert.ok((await anonymous.send('refreshTokens', tokens)).ok);
+});
+
+test('a replay more than ten minutes after the first use revokes the session', async () => {
+  const { refreshToken, successor } = await rotateTokens();
+  await createClient(successor.accessToken).call('me');
   nowMs += 11 * MINUTE_MS;
   await assertRefreshFails(refreshToken);
-  await assertRefreshFails(current.refreshToken);
-  await assertAccessFails(current.accessToken);
-});
-
-test('a refresh token two rotations old is rejected', async () => {
-  const { refreshToken } = await server.signUp();
-  const tokens = await anonymous.call('refreshTokens', { refreshToken });
-  await anonymous.call('refreshTokens', tokens);
-  await assertRefreshFails(refreshToken);
+  await assertRefreshFails(successor.refreshToken);
+  await assertAccessFails(successor.accessToken);
 });
 
 test('signing out revokes both tokens', async () => {

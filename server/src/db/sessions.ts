@@ -1,5 +1,5 @@
 import { DAY_MS } from '@evenway/core';
-import { ACCESS_TOKEN_LIFETIME_MS } from '../lib/tokens.ts';
+import { ACCESS_TOKEN_LIFETIME_MS, type TokenClaims } from '../lib/tokens.ts';
 import type { Queryable } from './database.ts';
 
 /** A sign-in that is not used for this long ends. */
@@ -7,15 +7,13 @@ const IDLE_LIFETIME = `interval '${180 * DAY_MS} ms'`;
 /** Twice a token's life, which leaves room for clocks that differ. */
 export const REVOCATION_LIFETIME_MS = 2 * ACCESS_TOKEN_LIFETIME_MS;
 
-export interface Session {
-  sessionId: string;
-  userId: string;
-  generation: number;
+export interface Session extends TokenClaims {
   rotatedAt: string;
+  firstUsedAt: string | null;
 }
 
-const COLUMNS =
-  'id AS "sessionId", user_id AS "userId", generation, rotated_at AS "rotatedAt"';
+const COLUMNS = `id AS "sessionId", user_id AS "userId", generation,
+  rotated_at AS "rotatedAt", first_used_at AS "firstUsedAt"`;
 
 export async function createSession(
   db: Queryable,
@@ -38,9 +36,21 @@ export function rotateSession(
   return db.row(
     `UPDATE session SET
        generation = greatest(generation, $2::int + 1),
-       rotated_at = CASE WHEN generation <= $2 THEN $3 ELSE rotated_at END
+       rotated_at = CASE WHEN generation <= $2 THEN $3 ELSE rotated_at END,
+       first_used_at = CASE WHEN generation > $2 THEN first_used_at END
      WHERE id = $1 AND rotated_at > $3::timestamptz - ${IDLE_LIFETIME}
      RETURNING ${COLUMNS}`,
+    [sessionId, generation, now],
+  );
+}
+
+export async function recordFirstTokenUse(
+  db: Queryable,
+  { sessionId, generation }: TokenClaims,
+  now: Date,
+): Promise<void> {
+  await db.run(
+    'UPDATE session SET first_used_at = $3 WHERE id = $1 AND generation = $2 AND first_used_at IS NULL',
     [sessionId, generation, now],
   );
 }

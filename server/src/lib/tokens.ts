@@ -6,21 +6,23 @@ import { LRUCache } from 'lru-cache';
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 const REMEMBERED_TOKENS = 20_000;
 
-export interface Identity {
-  userId: string;
-  sessionId: string;
-  expiresAtMs: number;
-}
-
 interface RefreshClaim {
   sessionId: string;
   generation: number;
 }
 
+export interface TokenClaims extends RefreshClaim {
+  userId: string;
+}
+
+export interface Identity extends TokenClaims {
+  expiresAtMs: number;
+}
+
 export interface TokenKeys {
   /** A keyed hash. Without the secret, nobody can test guesses against it. */
   hash(purpose: string, text: string): string;
-  issue(session: RefreshClaim & { userId: string }): Tokens;
+  issue(session: TokenClaims): Tokens;
   /** Undefined for a forged or lapsed token. It may still have been revoked. */
   readAccessToken(token: string): Identity | undefined;
   readRefreshToken(token: string): RefreshClaim | undefined;
@@ -42,8 +44,13 @@ export function createTokenKeys(key: string, now: () => number): TokenKeys {
   const verified = new LRUCache<string, Identity>({
     max: REMEMBERED_TOKENS,
     memoMethod: token => {
-      const { sub, sid, exp } = verify(token);
-      return { userId: sub, sessionId: sid, expiresAtMs: exp * 1000 };
+      const { sub, sid, gen, exp } = verify(token);
+      return {
+        userId: sub,
+        sessionId: sid,
+        generation: gen,
+        expiresAtMs: exp * 1000,
+      };
     },
   });
 

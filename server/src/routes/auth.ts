@@ -1,10 +1,6 @@
 import type { AppContext } from '../context.ts';
-import {
-  endSession,
-  mailCode,
-  renewTokens,
-  signInWithCode,
-} from '../services/signIn.ts';
+import { endSession, renewTokens } from '../services/sessions.ts';
+import { mailCode, signInWithCode } from '../services/signIn.ts';
 import type { TopicHandlers } from './handlers.ts';
 
 export function authHandlers(context: AppContext): TopicHandlers<'auth'> {

@@ -3,6 +3,7 @@ import type { Queryable } from '../db/database.ts';
 import type { Listener } from '../db/listener.ts';
 import {
   listRevokedSessionIds,
+  recordFirstTokenUse,
   REVOCATION_LIFETIME_MS,
   sessionExists,
 } from '../db/sessions.ts';
@@ -24,6 +25,7 @@ export async function startGatekeeper(
   db: Queryable,
   keys: TokenKeys,
   listener: Listener,
+  now: () => number,
 ): Promise<Gatekeeper> {
   // It has no size limit, since an entry pushed out would be a token let back in.
   const revoked = new LRUCache<string, true>({
@@ -33,6 +35,8 @@ export async function startGatekeeper(
   /** One unbroken spell of listening. */
   let spell: { caughtUp: boolean } | null = { caughtUp: false };
   let catchingUp: Promise<void> | null = null;
+  // `keys` caches one `Identity` per token, so each token costs one write.
+  const usedTokens = new WeakSet<Identity>();
 
   async function catchUp(): Promise<void> {
     const spellAtStart = spell;
@@ -68,6 +72,11 @@ export async function startGatekeeper(
       const identity = keys.readAccessToken(accessToken);
       if (!identity || (await isRevoked(identity.sessionId))) {
         throw new Refusal('signedOut');
+      }
+      if (identity.generation > 0 && !usedTokens.has(identity)) {
+        // Invalidates the previous refresh token.
+        await recordFirstTokenUse(db, identity, new Date(now()));
+        usedTokens.add(identity);
       }
       return identity;
     },

@@ -1,15 +1,13 @@
 import { randomInt } from 'node:crypto';
-import type { CallReply, Language, Tokens } from '@evenway/core';
+import type { CallReply, Language } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import { findOrCreateAccount, toUser } from '../db/accounts.ts';
-import { createSession, deleteSession, rotateSession } from '../db/sessions.ts';
+import { createSession } from '../db/sessions.ts';
 import { storeCode, tryCode } from '../db/signInCodes.ts';
 import { Refusal } from '../lib/refusal.ts';
 import type { TokenKeys } from '../lib/tokens.ts';
 
 const CODE_LIFETIME_MINUTES = 10;
-/** How long the last refresh token still works, in case the reply that replaced it was lost. */
-const REFRESH_GRACE_MS = 10 * 60_000;
 
 function hashCode(keys: TokenKeys, email: string, code: string) {
   return {
@@ -58,36 +56,4 @@ export async function signInWithCode(
     throw new Refusal('wrongCode');
   }
   return reply;
-}
-
-export async function endSession(
-  { db, keys, gatekeeper }: AppContext,
-  refreshToken: string,
-): Promise<void> {
-  const claim = keys.readRefreshToken(refreshToken);
-  if (claim) {
-    await deleteSession(db, claim.sessionId);
-    await gatekeeper.catchUp();
-  }
-}
-
-export async function renewTokens(
-  context: AppContext,
-  refreshToken: string,
-): Promise<Tokens> {
-  const { db, keys, now } = context;
-  const claim = keys.readRefreshToken(refreshToken);
-  const session = claim && (await rotateSession(db, claim, new Date(now())));
-  if (!session) {
-    throw new Refusal('signedOut');
-  }
-  if (now() - Date.parse(session.rotatedAt) > REFRESH_GRACE_MS) {
-    // An old token turning up this late may have been copied, so no copy may go on.
-    await endSession(context, refreshToken);
-    throw new Refusal('signedOut');
-  }
-  if (session.generation !== claim.generation + 1) {
-    throw new Refusal('signedOut');
-  }
-  return keys.issue(session);
 }
