@@ -200,6 +200,28 @@ test('a private trail earns firstTrail when an edit publishes it', async () => {
   assert.deepEqual(newBadges, ['firstTrail']);
 });
 
+/** Publishes a new user's private trail. Returns the user and the edit that did it. */
+async function publishByEdit() {
+  const user = await server.signUp();
+  const { id: trailId } = await createTrail(user, { visibility: 'private' });
+  const trim = { startM: 0, endM: 0 };
+  const edit = { trailId, visibility: 'public', trim } as const;
+  await user.call('updateTrail', edit);
+  return { user, edit };
+}
+
+test('a retry of the edit that published a trail returns firstTrail', async () => {
+  const { user, edit } = await publishByEdit();
+  const { newBadges } = await user.call('updateTrail', edit);
+  assert.deepEqual(newBadges, ['firstTrail']);
+});
+
+test('a later edit of a published trail returns no badge', async () => {
+  const { user, edit } = await publishByEdit();
+  const reply = await user.call('updateTrail', { ...edit, name: 'Renamed' });
+  assert.deepEqual(reply.newBadges, []);
+});
+
 test('the tenth pin earns pins10, also on a retry', async () => {
   const user = await server.signUp();
   await createPins(user, 9);

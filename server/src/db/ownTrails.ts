@@ -99,19 +99,22 @@ export async function insertTrail(
   );
 }
 
+/** Returns a revision id, which is the same whenever the trail is saved with an equal `form`. */
 export async function updateTrailForm(
   tx: Queryable,
   trailId: string,
   form: TrailForm,
   now: Date,
-): Promise<void> {
-  await tx.run(
+): Promise<string> {
+  const [{ revisionId }] = await tx.rows<{ revisionId: string }>(
     `WITH original AS (UPDATE trail_original SET trim = $7 WHERE trail_id = $1)
      UPDATE trail SET
        name = $2, search_key = $3, description = $4, tags = $5, visibility = $6, updated_at = $8
-     WHERE id = $1`,
+     WHERE id = $1
+     RETURNING md5((id, name, description, tags, visibility, $7::json)::text)::uuid AS "revisionId"`,
     toFormParameters(trailId, form, now),
   );
+  return revisionId;
 }
 
 export async function markTrailDeleted(

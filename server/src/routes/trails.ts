@@ -20,18 +20,22 @@ import type { TopicHandlers } from './handlers.ts';
 export function trailHandlers(context: AppContext): TopicHandlers<'trails'> {
   const { db, cityTrails } = context;
 
+  /** `causeId` identifies the write, so that its retry returns the same badges and a later edit none. */
   async function buildWriteReply(
     userId: string,
     trailId: string,
-    published: boolean,
+    causeId: string,
   ): Promise<CallReply<'createTrail'>> {
-    const { trail } = found(
-      await findTrailDetail(context, userId, trailId),
-    ).detail;
-    const newBadges = published
-      ? await awardBadges(context, userId, ['publishedTrails'], trailId)
-      : [];
-    return { trail, newBadges };
+    const { detail } = found(await findTrailDetail(context, userId, trailId));
+    return {
+      trail: detail.trail,
+      newBadges: await awardBadges(
+        context,
+        userId,
+        ['publishedTrails'],
+        causeId,
+      ),
+    };
   }
 
   return {
@@ -64,7 +68,7 @@ export function trailHandlers(context: AppContext): TopicHandlers<'trails'> {
 
     async createTrail(input, { userId }) {
       await createTrail(context, userId, input);
-      return buildWriteReply(userId, input.id, input.visibility !== 'private');
+      return buildWriteReply(userId, input.id, input.id);
     },
 
     async trailOriginal({ trailId }, { userId }) {
@@ -81,8 +85,8 @@ export function trailHandlers(context: AppContext): TopicHandlers<'trails'> {
     },
 
     async updateTrail(change, { userId }) {
-      const { published } = await updateTrail(context, userId, change);
-      return buildWriteReply(userId, change.trailId, published);
+      const revisionId = await updateTrail(context, userId, change);
+      return buildWriteReply(userId, change.trailId, revisionId);
     },
 
     async deleteTrail({ trailId }, { userId }) {

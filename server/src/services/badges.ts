@@ -19,9 +19,6 @@ export async function awardBadges(
   metrics: BadgeMetric[],
   causeId: string,
 ): Promise<BadgeCode[]> {
-  if (metrics.length === 0) {
-    return [];
-  }
   const { badges, walkEndsMs, ...counts } = await readBadgeState(
     db,
     userId,

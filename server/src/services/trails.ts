@@ -10,6 +10,7 @@ import {
   toLineString,
   type CheckedInput,
   type LineString,
+  type TrailForm,
   type TrailShape,
   type Trim,
 } from '@evenway/core';
@@ -158,11 +159,16 @@ async function applyTrimChange(
   }
 }
 
+function isSharedWithoutTrim({ visibility, trim }: TrailForm): boolean {
+  return visibility !== 'private' && !trim;
+}
+
+/** Returns the revision id of the saved form. */
 export function updateTrail(
   { db, now }: AppContext,
   userId: string,
   { trailId, ...change }: CheckedInput<'updateTrail'>,
-): Promise<{ published: boolean }> {
+): Promise<string> {
   return db.transaction(async tx => {
     await lockTrailLinks(tx);
     const before = requireOwnership(
@@ -170,24 +176,17 @@ export function updateTrail(
       await findTrailRecord(tx, userId, trailId),
     ).form;
     const after = { ...before, ...change };
-    const isSharedWithoutTrim = ({
-      visibility,
-      trim,
-    }: typeof before): boolean => visibility !== 'private' && !trim;
     if (isSharedWithoutTrim(after) && !isSharedWithoutTrim(before)) {
       throw new Refusal('trimNeeded');
     }
-    await updateTrailForm(tx, trailId, after, new Date(now()));
+
     await applyTrimChange(
       tx,
       trailId,
       before.trim ?? NO_TRIM,
       after.trim ?? NO_TRIM,
     );
-    return {
-      published:
-        before.visibility === 'private' && after.visibility !== 'private',
-    };
+    return updateTrailForm(tx, trailId, after, new Date(now()));
   });
 }
 
