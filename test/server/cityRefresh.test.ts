@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, offsetBy } from '@evenway/core';
+import {
+  buildEastwardLine,
+  buildWalkInput,
+  createPin,
+  runConcurrently,
+} from '../support/builders.ts';
 import {
   CITY_HALL,
   eastward,
@@ -130,11 +135,7 @@ test('a trail that is removed and restored keeps its reviews and pins', async t 
   ]);
   const trailId = initialReply.trails[0].id;
   await user.call('reviewTrail', { trailId, rating: 4, body: 'Smooth' });
-  await user.call('createPin', {
-    id: randomUUID(),
-    ...offsetBy(CITY_HALL, 50, 0),
-    category: 'obstacle',
-  });
+  await createPin(user, offsetBy(CITY_HALL, 50, 0));
   await refreshWith([secondRow]);
   await refreshWith([seoulRow('1', eastward(0, 300))]);
   const { trail, pins, reviews } = await user.call('trail', { trailId });
@@ -153,6 +154,37 @@ test('a refresh adds and removes warnings on unchanged trails', async t => {
     verdicts.push((await city.getNearby()).trails[0].verdict);
   }
   assert.deepEqual(verdicts, ['caution', 'suits', 'caution']);
+});
+
+/** Imports `firstRow`, has three wheelchair users complete it, then refreshes once for each of `downloads`. */
+async function getCompletionCountAfter(t, ...downloads) {
+  const city = await startImportedCity(t, [firstRow]);
+  const trailId = city.initialReply.trails[0].id;
+  await runConcurrently(3, async () => {
+    const user = await city.server.signUp({ mobilityProfile: 'wheelchair' });
+    const line = buildEastwardLine(CITY_HALL, 200);
+    await user.call('uploadWalk', buildWalkInput(line, { trailId }));
+  });
+  for (const rows of downloads) {
+    await city.refreshWith(rows);
+  }
+  const { reasons } = (await city.user.call('trail', { trailId })).trail.fit;
+  return reasons.find(({ kind }) => kind === 'completed')?.count ?? 0;
+}
+
+test('a refresh that renames a trail keeps its completions', async t => {
+  const renamedRow = { ...firstRow, COT_CONTS_NAME: 'Mill walk' };
+  assert.equal(await getCompletionCountAfter(t, [renamedRow]), 3);
+});
+
+test('a refresh that extends a trail resets its completions', async t => {
+  const extension = seoulRow('3', eastward(200, 400));
+  assert.equal(await getCompletionCountAfter(t, [firstRow, extension]), 0);
+});
+
+test('a trail that is restored with another line has no completions', async t => {
+  const movedRow = seoulRow('1', eastward(0, 200, 90));
+  assert.equal(await getCompletionCountAfter(t, [secondRow], [movedRow]), 0);
 });
 
 const FAILING_HANDLERS = {

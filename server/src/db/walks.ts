@@ -1,7 +1,9 @@
 import type { CallReply, LineString, Walk } from '@evenway/core';
 import { canSeeTrail } from './access.ts';
 import type { Queryable } from './database.ts';
+import { toGeometry } from './geometry.ts';
 import { PAGE_LIMIT, readCursor, toPage } from './paging.ts';
+import type { TrailLine } from './trailLines.ts';
 
 export interface MeasuredWalk extends Omit<Walk, 'trailName'> {
   completed: boolean;
@@ -123,14 +125,25 @@ export async function linkWalkToTrail(
   );
 }
 
+const RESET_COMPLETIONS = `
+  UPDATE walk SET completed = false
+  FROM unnest($1::uuid[], $2::bytea[]) AS replacement (trail_id, line)
+  WHERE walk.trail_id = replacement.trail_id AND completed AND NOT EXISTS (
+    SELECT FROM trail_line stored
+    WHERE stored.trail_id = replacement.trail_id AND stored.line = replacement.line::geometry)`;
+
+/**
+ * Call it before storing `lines`. A completion is evidence only for the line
+ * that was walked, so it is cleared where the stored line is about to change.
+ */
 export async function resetCompletions(
   tx: Queryable,
-  trailId: string,
+  lines: readonly TrailLine[],
 ): Promise<void> {
-  await tx.run(
-    'UPDATE walk SET completed = false WHERE trail_id = $1 AND completed',
-    [trailId],
-  );
+  await tx.run(RESET_COMPLETIONS, [
+    lines.map(line => line.trailId),
+    lines.map(line => toGeometry(line.points)),
+  ]);
 }
 
 const FOLLOWED_PATH = `

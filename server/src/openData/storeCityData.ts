@@ -8,6 +8,7 @@ import {
 import type { Queryable } from '../db/database.ts';
 import { toGeometry } from '../db/geometry.ts';
 import { lockTrailLinks } from '../db/trailLines.ts';
+import { resetCompletions } from '../db/walks.ts';
 import { searchKey } from '../lib/text.ts';
 import { replaceLandmarks } from '../services/landmarks.ts';
 import { eraseTrailLines, storeTrailLines } from '../services/trailLines.ts';
@@ -48,15 +49,14 @@ export async function storeCityData(
   await eraseTrailLines(tx, deletedIds);
   await replaceLandmarks(tx, 'city', warnings);
   const trailIds = await upsertCityTrails(tx, rows, fetchedAt);
-  await storeTrailLines(
-    tx,
-    changedTrails.map(({ externalId, points }) => ({
-      trailId: trailIds.get(externalId)!,
-      points,
-      gaps: [],
-      lengthM: lineLengthM(points),
-    })),
-  );
+  const lines = changedTrails.map(({ externalId, points }) => ({
+    trailId: trailIds.get(externalId)!,
+    points,
+    gaps: [],
+    lengthM: lineLengthM(points),
+  }));
+  await resetCompletions(tx, lines);
+  await storeTrailLines(tx, lines);
   return {
     changedCount: changedTrails.length,
     deletedCount: deletedIds.length,

@@ -148,14 +148,15 @@ async function applyTrimChange(
     return;
   }
   const lines = found(await findOriginalLines(tx, trailId));
-  await storeTrailLines(tx, [{ trailId, ...buildValidShape(lines, after) }]);
+  const line = { trailId, ...buildValidShape(lines, after) };
+  if (after.startM < before.startM || after.endM < before.endM) {
+    // Earlier walks were not checked against the restored part of the line.
+    await resetCompletions(tx, [line]);
+  }
+  await storeTrailLines(tx, [line]);
   if (after.startM > before.startM || after.endM > before.endM) {
     // A pin that kept this `trailId` would reveal the position of the trimmed part.
     await detachDistantPins(tx, trailId);
-  }
-  if (after.startM < before.startM || after.endM < before.endM) {
-    // Earlier walks were not checked against the restored part of the line.
-    await resetCompletions(tx, trailId);
   }
 }
 
