@@ -133,14 +133,19 @@ test('street noise does not put a perpendicular flight on the line', () => {
   assert.equal(measureDetectionRate(toPoints([0, 2], [0, 8])), 0);
 });
 
-test('a landmark beside an unchecked gap is not on the trail', () => {
-  const findPart = landmarkTest(
-    [toPoints([-100, 0], [0, 0]), toPoints([200, 0])],
-    'recorded',
-  );
-  assert.equal(findPart('steps', toPoints([90, 0], [110, 0])), null);
-  assert.equal(findPart('bench', toPoints([100, 0])), null);
-  assert.ok(findPart('bench', toPoints([205, 0])));
+const findPartOfTrailWithGap = landmarkTest(
+  [toPoints([-100, 0], [0, 0]), toPoints([200, 0])],
+  'recorded',
+);
+
+test('a bench beside an unchecked gap is not on the trail', () => {
+  assert.equal(findPartOfTrailWithGap('bench', toPoints([100, 0])), null);
+  assert.ok(findPartOfTrailWithGap('bench', toPoints([205, 0])));
+});
+
+test('a hazard along an unchecked gap is on the trail', () => {
+  assert.ok(findPartOfTrailWithGap('steps', toPoints([90, 0], [110, 0])));
+  assert.ok(findPartOfTrailWithGap('cityObstacle', toPoints([100, 0])));
 });
 
 test('a point landmark is on the trail exactly when it is within reach', () => {

@@ -35,18 +35,20 @@ export type LandmarkTest = (
 
 /**
  * Steps belong to a trail only where its line runs along them; anything else,
- * where it lies within reach. `lines` are the trail's checked parts.
+ * where it lies within reach. `lines` are the trail's checked parts. Guidance
+ * also leads across the gaps between them, so a hazard counts there; an amenity does not.
  */
 export function landmarkTest(
   lines: readonly (readonly LatLng[])[],
   origin: TrailOrigin,
 ): LandmarkTest {
-  const hopsNear = hopFinder(
-    lines,
-    Math.max(...Object.values(LANDMARK_REACH_M)),
-  );
+  const longestReachM = Math.max(...Object.values(LANDMARK_REACH_M));
+  const findCheckedHops = hopFinder(lines, longestReachM);
+  const findAllHops = hopFinder([lines.flat()], longestReachM);
 
   return (kind, points) => {
+    const isAmenity = kind === 'toilet' || kind === 'bench';
+    const hopsNear = isAmenity ? findCheckedHops : findAllHops;
     const shape = measureLine(points);
     const sampleCount = Math.ceil(shape.lengthM / SAMPLE_EVERY_M) + 1;
     const byTrailM = Array.from({ length: sampleCount }, (_, index) =>
