@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import {
   decodeLine,
@@ -13,9 +12,11 @@ import {
   allocatePosition,
   buildBbox,
   buildEastwardLine,
+  buildWalkInput,
   createPin,
   importTrail,
 } from '../support/builders.ts';
+import { createPost } from '../support/socialBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -70,11 +71,7 @@ test('the detail omits the trimmed ends', async () => {
 
 test('every outline omits the trimmed ends', async () => {
   await viewer.call('saveTrail', { trailId });
-  await owner.call('createPost', {
-    id: randomUUID(),
-    trailId,
-    audience: 'public',
-  });
+  await createPost(owner, trailId);
   for (const { outline } of [
     (await viewer.call('trail', { trailId })).trail,
     (await viewer.call('nearbyTrails', home)).trails[0],
@@ -130,4 +127,17 @@ test('only the owner can read the untrimmed line', async () => {
   const { form, lines } = await owner.call('trailOriginal', { trailId });
   assert.deepEqual(form.trim, trim);
   assert.deepEqual(lines, [toLineString(points)]);
+});
+
+test("a post's walk figures omit the trimmed ends", async () => {
+  const line = buildEastwardLine(allocatePosition(), 600);
+  const { walk } = await owner.call('uploadWalk', buildWalkInput(line));
+  const walkId = walk.id;
+  const trail = await importTrail(owner, line, {
+    path: undefined,
+    walkId,
+    trim,
+  });
+  const post = await createPost(owner, trail.id, { walkId });
+  assert.deepEqual(post.walk, { distanceM: 350, durationS: 350 });
 });

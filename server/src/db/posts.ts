@@ -32,12 +32,19 @@ export const VISIBLE_POSTS = `
   WHERE NOT p.hidden AND (
     p.audience = 'public' AND ${notBlocked('p.user_id', '$1')} OR p.user_id = ANY ${VIEWER_AND_FRIENDS})`;
 
+/** A recording is scaled to its trail `t`: the difference in length would tell how far the trimmed ends reach. */
+const WALK_TOTALS = `(
+  SELECT json_build_object('distanceM', (distance_m * ratio)::int, 'durationS', (duration_s * ratio)::int)
+  FROM walk w, LATERAL (SELECT CASE
+    WHEN w.kind = 'record' AND w.trail_id = t.id AND distance_m > t.length_m
+    THEN t.length_m::float8 / distance_m ELSE 1 END AS ratio) shown
+  WHERE w.id = p.walk_id)`;
+
 const buildPostQuery = (id: string): string => `
   SELECT p.id, ${buildPersonColumns('a')}, p.caption, p.rating, p.audience,
     p.like_count AS "likeCount", iso_time(p.created_at) AS "createdAt",
     p.like_count > 0 AND EXISTS (SELECT FROM post_like WHERE post_id = p.id AND user_id = $1 OFFSET 0) AS liked,
-    (SELECT json_build_object('distanceM', distance_m, 'durationS', duration_s)
-      FROM walk WHERE id = p.walk_id) AS walk,
+    ${WALK_TOTALS} AS walk,
     ${trailSummaryColumns('t', '$1')}
   FROM account a, ${VISIBLE_POSTS} AND p.id = ${id} AND a.id = p.user_id`;
 
