@@ -21,7 +21,7 @@ const INTRODUCTION = `# API reference
 
 ## Conventions
 
-- Bodies are JSON in UTF-8. Unknown fields are ignored. [Limits](limits.md) gives sizes, text lengths and rates.
+- Bodies are JSON in UTF-8. Unknown fields are ignored, and null counts as omitted unless the field's type includes it. [Limits](limits.md) gives sizes, text lengths and rates.
 - A call needs \`Authorization: Bearer <accessToken>\` unless it says otherwise.
 - A \`:name\` in a path is the input field of that name. The other fields go in the query string for GET and DELETE, with commas between list items, and otherwise in the body.
 - The client chooses the \`id\` of what it creates. A retry returns the stored result; another user's \`id\` gets 409, and a deleted one 410.

@@ -10,6 +10,7 @@ import {
   type CallName,
   type CallSpec,
 } from '@evenway/core';
+import { checkInput } from '../../server/src/middleware/validation.ts';
 import {
   buildEastwardLine,
   buildPinInput,
@@ -17,6 +18,7 @@ import {
   buildWalkInput,
   CITY_HALL,
   formatRefusal,
+  importTrail,
 } from '../support/builders.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -49,10 +51,35 @@ for (const [description, callName, input, expectedMessage] of [
   ],
   ['a missing longitude', 'nearbyTrails', { lat: 0 }, /^lng: .*-180 to 180/],
   [
-    'a non-numeric latitude',
+    'a latitude in quotes',
     'createPin',
-    { ...pin, lat: 'abc' },
-    /^lat: .*-90 to 90/,
+    { ...pin, lat: '37.5' },
+    /^lat: .*type number/,
+  ],
+  ['a numeric note', 'createPin', { ...pin, note: 5 }, /^note: .*type string/],
+  ['a null latitude', 'createPin', { ...pin, lat: null }, /^lat: .*-90 to 90/],
+  [
+    'a misspelt category',
+    'createPin',
+    { ...pin, category: 'no ramp' },
+    /one of: step, .*noRamp/,
+  ],
+  [
+    'a time without an offset',
+    'uploadWalk',
+    { ...walk, startedAt: '2026-03-01T09:00:00' },
+    /^startedAt: .*UTC offset/,
+  ],
+  [
+    'fix times in seconds',
+    'uploadWalk',
+    {
+      ...walk,
+      segments: [
+        walk.segments[0].map(item => ({ ...item, timeMs: item.timeMs / 1000 })),
+      ],
+    },
+    /^segments: .*milliseconds/,
   ],
   [
     'a bbox of three numbers',
@@ -140,6 +167,52 @@ for (const [description, callName, input, expectedMessage] of [
     assert.match(refusal.message, expectedMessage);
   });
 }
+
+test('null in an optional field is accepted by every call', () => {
+  const id = pin.id;
+  const requiredFields = {
+    ...walk,
+    ...pin,
+    ...trail,
+    trailId: id,
+    pinId: id,
+    targetId: id,
+    target: 'pin',
+    reason: 'spam',
+    rating: 4,
+    action: 'confirm',
+    body: 'Still there',
+  };
+  for (const [callName, { method, input }] of Object.entries<CallSpec>(calls)) {
+    const optionalNames = Object.keys(input.shape).filter(
+      name =>
+        name !== 'path' &&
+        name !== 'endedAt' &&
+        input.shape[name].safeParse(undefined).success,
+    );
+    for (const name of method === 'GET' ? [] : optionalNames) {
+      assert.doesNotThrow(
+        () => checkInput(input, { ...requiredFields, [name]: null }),
+        `${callName}.${name}`,
+      );
+    }
+  }
+});
+
+test('a trail sent with nulls gets the defaults, including private', async () => {
+  const nulls = {
+    description: null,
+    tags: null,
+    visibility: null,
+    walkId: null,
+  };
+  const { description, tags, visibility } = await importTrail(
+    user,
+    line,
+    nulls,
+  );
+  assert.deepEqual([description, tags, visibility], ['', [], 'private']);
+});
 
 test('a validation message follows Accept-Language', async () => {
   const { message } = await user.refusal(

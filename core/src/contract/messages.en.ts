@@ -46,7 +46,7 @@ export const fieldProblemsEn = {
   lat: 'Give a latitude from -90 to 90.',
   lng: 'Give a longitude from -180 to 180.',
   bbox: 'Give the bounds as west,south,east,north, in degrees and in that order.',
-  time: 'Give a time in ISO 8601, such as 2027-01-07T09:30:00Z.',
+  time: 'Give a time in ISO 8601 with seconds and a UTC offset, such as 2027-01-07T09:30:00+09:00.',
   endedAt: 'A finished walk needs an end time, no earlier than its start.',
   path: `Give a GeoJSON LineString of 2 to ${MAX_TRAIL_POINTS} points, longitude first.`,
   fixCount: `A walk holds up to ${MAX_WALK_FIXES} GPS points.`,

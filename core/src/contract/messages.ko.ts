@@ -34,7 +34,7 @@ export const fieldProblemsKo: Record<FieldProblem, string> = {
   lat: '위도는 -90에서 90 사이로 보내 주세요.',
   lng: '경도는 -180에서 180 사이로 보내 주세요.',
   bbox: '범위는 서,남,동,북 순서의 도 단위로 보내 주세요.',
-  time: '시각은 2027-01-07T09:30:00Z 같은 ISO 8601 형식으로 보내 주세요.',
+  time: '시각은 2027-01-07T09:30:00+09:00처럼 초와 UTC 시차가 있는 ISO 8601 형식으로 보내 주세요.',
   endedAt: '끝난 산책에는 시작 시각보다 이르지 않은 종료 시각이 필요해요.',
   path: `경도가 먼저 오는 점 2~${MAX_TRAIL_POINTS}개의 GeoJSON LineString을 보내 주세요.`,
   fixCount: `산책 하나에는 GPS 지점을 ${MAX_WALK_FIXES}개까지 담을 수 있어요.`,

@@ -2,9 +2,23 @@ import { fieldProblemsEn, type FieldProblem } from '@evenway/core';
 import type { z } from 'zod';
 import { FieldRefusal } from '../lib/refusal.ts';
 
+/** A schema's own message describes its range, which misleads when the value is of another JSON type or not a choice. */
+function hasWrongTypeOrChoice(issue: z.core.$ZodIssue): boolean {
+  if (issue.input === undefined) {
+    return false;
+  }
+  return issue.code === 'invalid_type'
+    ? ['string', 'number'].includes(issue.expected) &&
+        typeof issue.input !== issue.expected
+    : issue.code === 'invalid_value';
+}
+
 function toRefusal(issue: z.core.$ZodIssue): FieldRefusal {
   const field = issue.path.join('.');
-  if (Object.hasOwn(fieldProblemsEn, issue.message)) {
+  if (
+    Object.hasOwn(fieldProblemsEn, issue.message) &&
+    !hasWrongTypeOrChoice(issue)
+  ) {
     return new FieldRefusal(field, issue.message as FieldProblem);
   }
   switch (issue.code) {
@@ -23,14 +37,25 @@ function toRefusal(issue: z.core.$ZodIssue): FieldRefusal {
   }
 }
 
-/** Refuses with the first field that is wrong. */
+/**
+ * Throws a `FieldRefusal` for the first invalid field. Many JSON serializers write
+ * null for an unset field, so a null that `schema` rejects counts as omitted.
+ */
 export function checkInput<Input>(
   schema: z.ZodType<Input>,
-  fields: unknown,
+  fields: Record<string, unknown>,
 ): Input {
-  const result = schema.safeParse(fields);
-  if (!result.success) {
-    throw toRefusal(result.error.issues[0]);
+  const result = schema.safeParse(fields, { reportInput: true });
+  if (result.success) {
+    return result.data;
   }
-  return result.data;
+  const { issues } = result.error;
+  const invalidNames = new Set(issues.map(({ path }) => path[0]));
+  const remainingEntries = Object.entries(fields).filter(
+    ([name, value]) => value !== null || !invalidNames.has(name),
+  );
+  if (remainingEntries.length < Object.keys(fields).length) {
+    return checkInput(schema, Object.fromEntries(remainingEntries));
+  }
+  throw toRefusal(issues[0]);
 }
