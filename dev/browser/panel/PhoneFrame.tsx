@@ -48,7 +48,10 @@ export function PhoneFrame({
       className="stand"
       style={{ width: width * scale, height: height * scale }}
     >
-      <div className="phone" style={{ width, height, padding: BEZEL, scale }}>
+      <div
+        className="phone"
+        style={{ width, height, padding: BEZEL, transform: `scale(${scale})` }}
+      >
         <iframe
           ref={frame}
           title="Evenway"
