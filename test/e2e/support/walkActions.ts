@@ -11,6 +11,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { ApiUser } from '../../../dev/apiUser.ts';
 import type { Phone } from './phone.ts';
+import { waitUntil } from './waitUntil.ts';
 
 const measureTrail = (trail: Trail) => measureLine(fromLineString(trail.path));
 

@@ -69,7 +69,7 @@ export const me = {
       '지도에서 산책을 기록해 산책로로 저장하거나, 파일에서 가져와 보세요.',
   },
   walks: {
-    title: '내 산책',
+    title: '산책 기록',
     untitled: { follow: '산책로 따라 산책', record: '직접 기록한 산책' },
     empty: '아직 산책 기록이 없어요',
     emptyHint:
