@@ -106,20 +106,34 @@ FOR EACH ROW WHEN (
   (NEW.status, NEW.hidden, NEW.trail_id, NEW.trail_reach_m, NEW.blocking_reach_m))
 EXECUTE FUNCTION link_pin();
 
+-- Cuts a line into sections of 32 segments. Searching around each section takes time
+-- linear in the line's length, where testing its whole box against it is quadratic.
+CREATE FUNCTION split_line(line geometry) RETURNS SETOF geometry
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT ST_MakeLine(geom ORDER BY path[1]) FROM ST_DumpSegments(line) GROUP BY path[1] / 32
+$$;
+
+CREATE FUNCTION find_pins_on_line(l trail_line, longest_reach_m float8)
+RETURNS TABLE (pin_id uuid, blocking boolean) LANGUAGE sql STABLE AS $$
+  SELECT id, bool_or(blocking) FROM (
+    SELECT id, false AS blocking FROM pin WHERE status = 'open' AND NOT hidden AND trail_id = l.trail_id
+    UNION ALL
+    SELECT near.* FROM split_line(l.line) section, LATERAL (
+      SELECT id, within_reach(spot, blocking_reach_m, section) FROM pin
+      WHERE status = 'open' AND NOT hidden
+        AND spot && ST_Expand(section, map_units(longest_reach_m * 1.1, section))
+        AND within_reach(spot, trail_reach_m, section)
+      OFFSET 0) near
+  ) matches GROUP BY id
+$$;
+
 CREATE FUNCTION link_trails_to_pins(trail_ids uuid[], longest_reach_m float8) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM pg_advisory_xact_lock(trail_links_lock());
   DELETE FROM trail_pin WHERE trail_id = ANY (trail_ids);
   INSERT INTO trail_pin
-  SELECT l.trail_id, p.id, p.blocking
-  FROM trail_line l, LATERAL (
-    SELECT id, within_reach(spot, blocking_reach_m, l.line) AS blocking FROM pin
-    WHERE status = 'open' AND NOT hidden AND (
-      trail_id = l.trail_id
-      OR spot && ST_Expand(l.line, map_units(longest_reach_m * 1.1, l.line))
-        AND within_reach(spot, trail_reach_m, l.line))
-    OFFSET 0) p
+  SELECT l.trail_id, link.* FROM trail_line l, find_pins_on_line(l, longest_reach_m) link
   WHERE l.trail_id = ANY (trail_ids);
 END $$;
 

@@ -84,9 +84,13 @@ const SURROUNDINGS = `
     SELECT json_agg(json_build_object(
       'id', id, 'kind', kind,
       'positions', ST_AsGeoJSON(ST_Points(ST_Transform(shape, 4326)))::json -> 'coordinates')) AS landmarks
-    FROM landmark
-    WHERE shape && ST_Expand(tl.line, map_units(${LONGEST_REACH_M}, tl.line))
-      AND ST_DWithin(tl.line, shape, map_units(($2::jsonb ->> kind)::float8, shape))
+    FROM (
+      SELECT DISTINCT ON (id) candidate.* FROM split_line(tl.line) section, LATERAL (
+        SELECT id, kind, shape FROM landmark
+        WHERE shape && ST_Expand(section, map_units(${LONGEST_REACH_M}, section))
+          AND ST_DWithin(section, shape, map_units(($2::jsonb ->> kind)::float8, shape))
+        OFFSET 0) candidate
+    ) within_reach
   ) near
   JOIN trail t ON t.id = tl.trail_id
   JOIN trail_path p ON p.trail_id = tl.trail_id
