@@ -10,6 +10,7 @@ import {
   type LatLng,
   type ReadName,
 } from '@evenway/core';
+import type { Action } from '@reduxjs/toolkit';
 import {
   seededRandom,
   simulateWalk,
@@ -98,7 +99,7 @@ export function createTestApp(backend: FakeBackend = createFakeBackend()) {
     i18n,
     killController: new AbortController(),
     store: undefined as unknown as AppStore,
-    dispatch: (action => app.store.dispatch(action)) as AppDispatch,
+    dispatch: ((action: Action) => app.store.dispatch(action)) as AppDispatch,
     select: <Value, Args extends unknown[]>(
       selector: (state: RootState, ...args: Args) => Value,
       ...args: Args
