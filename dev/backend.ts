@@ -16,6 +16,8 @@ import {
 import { startInbox, type Inbox } from './inbox.ts';
 import { SetupProblem } from './setupProblem.ts';
 
+const SAMPLE_TRAIL_CREDIT = 'Sample Town (invented data)';
+
 export interface DevBackend {
   url: string;
   inbox: Inbox;
@@ -23,13 +25,13 @@ export interface DevBackend {
   close(): Promise<void>;
 }
 
-interface Home {
+interface StorageLocations {
   databaseUrl: string;
   /** For photos, the sample map and the token secret. */
   dataDir: string;
 }
 
-function keptSecret(dataDir: string): string {
+function readOrCreateSecret(dataDir: string): string {
   const path = join(dataDir, 'jwt-secret');
   if (!existsSync(path)) {
     writeFileSync(path, randomBytes(32).toString('hex'), { mode: 0o600 });
@@ -40,13 +42,13 @@ function keptSecret(dataDir: string): string {
 /** The real server, with stand-ins for mail and for whatever city data `env` leaves out. */
 export async function startBackend(
   env: Environment,
-  home: Home,
+  storage: StorageLocations,
 ): Promise<DevBackend> {
   const inbox = await startInbox();
-  const started: ({ close(): Promise<void> } | null)[] = [inbox];
+  const services: ({ close(): Promise<void> } | null)[] = [inbox];
   async function close(): Promise<void> {
-    for (const part of started.splice(0).reverse()) {
-      await part?.close();
+    for (const service of services.splice(0).reverse()) {
+      await service?.close();
     }
   }
 
@@ -56,28 +58,32 @@ export async function startBackend(
       // Every simulated phone and neighbour calls from the same address.
       RATE_LIMIT_FACTOR: '100',
       ...env,
-      // A .env written for production must not lend its data, photos or mail server.
-      DATABASE_URL: home.databaseUrl,
-      MEDIA_DIR: join(home.dataDir, 'media'),
-      JWT_SECRET: keptSecret(home.dataDir),
+      // These override `env`, so that a production .env cannot select real data or a real SMTP server.
+      DATABASE_URL: storage.databaseUrl,
+      MEDIA_DIR: join(storage.dataDir, 'media'),
+      JWT_SECRET: readOrCreateSecret(storage.dataDir),
       SMTP_URL: inbox.url,
       MAIL_FROM: 'Evenway <hello@example.com>',
     });
     const { cityHall, openData } = settings;
     const provider = await startProviderStandIn(env, cityHall);
-    started.push(provider);
+    services.push(provider);
     const { url, key } = provider ?? openData;
+    const hasSampleTrails = provider !== null && !env.FIELD_DATA_DIR;
     const server = await startServer(
       {
         ...settings,
         openData: { ...openData, url, key },
-        tilesPath: await mapArchivePath(env, cityHall, home.dataDir),
+        openDataCredit: hasSampleTrails
+          ? SAMPLE_TRAIL_CREDIT
+          : settings.openDataCredit,
+        tilesPath: await mapArchivePath(env, cityHall, storage.dataDir),
       },
       {
         logDestination: multistream({ level: 'warn', stream: process.stderr }),
       },
     );
-    started.push(server);
+    services.push(server);
     return { url: server.url, inbox, cityHall, close };
   } catch (error) {
     await close();
