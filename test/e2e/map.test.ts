@@ -176,7 +176,7 @@ test('scrolling to another card fits the map to its trail', async () => {
 
 test('a GPS fix resends only the position overlay', async () => {
   const phone = await openLoadedMap();
-  await waitForLayer(phone, 'landmarks-marker');
+  await waitForLayer(phone, 'landmarks-toilet-marker');
   await phone.walker.advanceSeconds(100);
   const countsBefore = await phone.map.getSendCounts();
 
@@ -200,7 +200,7 @@ test('pressing a trail line opens Trail Detail', async () => {
 
 test('pressing a toilet marker shows its wheelchair access', async () => {
   const phone = await openLoadedMap();
-  await waitForLayer(phone, 'landmarks-marker');
+  await waitForLayer(phone, 'landmarks-toilet-marker');
   await phone.map.pressAt(sampleSpot(cityHall, 'gardenToilet'));
   await phone.getText('Wheelchair accessible').waitFor();
 });

@@ -75,6 +75,7 @@ test('choosing a place replaces the cards with the trails around it', async () =
   const phone = await openMap();
   await typeQuery(phone, 'eastfield green');
   await phone.pressButton(/^Eastfield Green, Park/);
+  await phone.getText('Near Eastfield Green').waitFor();
   await getCard(phone, farLoop).waitFor();
   assert.equal(await getCard(phone, SAMPLE_TRAILS.fromHall).count(), 0);
 });
@@ -130,8 +131,8 @@ test('the list shows the pins in view, nearest first', async () => {
   await waitUntil(async () => {
     const texts = await phone.getButton(/^Step/).allInnerTexts();
     assert.deepEqual(
-      texts.map(text => /\d+ m away/.exec(text)?.[0]),
-      ['50 m away', '150 m away', '250 m away'],
+      texts.map(text => Number(/(\d+)\sm away/.exec(text)?.[1])),
+      [50, 150, 250],
     );
   });
 });

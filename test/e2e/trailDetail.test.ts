@@ -91,6 +91,13 @@ test('a fact that the city does not give reads "Not known"', async () => {
   );
 });
 
+test('the trail’s map draws the poor path at its end', async () => {
+  const phone = await openTrail(SAMPLE_TRAILS.endsAtPoorPath);
+  assert.ok(
+    (await phone.map.getRenderedLayers()).includes('landmarks-warning-line'),
+  );
+});
+
 test('a trail along mapped steps is blocked for a wheelchair', async () => {
   const phone = await openTrail(SAMPLE_TRAILS.alongSteps);
   assert.match(

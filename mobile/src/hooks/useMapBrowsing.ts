@@ -1,28 +1,22 @@
-import {
-  boundsOf,
-  padBounds,
-  type Bounds,
-  type LatLng,
-  type TrailFilter,
-} from '@evenway/core';
+import type { Bounds, LatLng, Place, TrailFilter } from '@evenway/core';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useCamera, type Camera } from '../components/map/useCamera.ts';
 import type { CameraTarget, MapRegion } from '../ports/mapView.ts';
 import { selectFix, selectNearbyOrigin } from '../store/position/slice.ts';
 import type { RootState } from '../store/rootReducer.ts';
-import type { TrailSearch } from '../utils/routes.ts';
 import { useAppSelector } from './useStore.ts';
+import type { MapSearch } from './useTrailSearch.ts';
 
 const NEIGHBOURHOOD_ZOOM = 14.6;
-/** Covers a phone's viewport at NEIGHBOURHOOD_ZOOM. */
-const PLACE_SEARCH_RADIUS_M = 750;
 
 export interface MapBrowsing {
   camera: Camera;
   initialCamera: CameraTarget;
   view: Bounds | null;
-  search: TrailSearch | null;
+  search: MapSearch | null;
+  /** The last place search result that the user chose. */
+  place: Place | null;
   filter: TrailFilter;
   /** The map has been moved since the trails on it were fetched. */
   moved: boolean;
@@ -30,7 +24,7 @@ export interface MapBrowsing {
   onRegionChange(region: MapRegion): void;
   zoomBy(levels: number, center?: LatLng): void;
   /** Centres the map on `place` and searches for trails around it. */
-  showPlace(place: LatLng): void;
+  showPlace(place: Place): void;
   searchArea(): void;
   locate(): void;
 }
@@ -42,10 +36,11 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
   const origin = useAppSelector(selectNearbyOrigin);
   const [view, setView] = useState<Bounds | null>(null);
   const [area, setArea] = useState<Bounds | null>(null);
+  const [place, setPlace] = useState<Place | null>(null);
   const [moved, setMoved] = useState(false);
   const [filter, setFilter] = useState<TrailFilter>({});
 
-  const followsUser = !moved && area === null;
+  const followsUser = !moved && !area && !place;
   const { lat, lng } = home;
   useEffect(() => {
     if (followsUser) {
@@ -56,6 +51,21 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
     }
   }, [camera, store, followsUser, lat, lng]);
 
+  function buildSearch(): MapSearch | null {
+    if (area) {
+      return { kind: 'area', bounds: area, filter };
+    }
+    if (place) {
+      return {
+        kind: 'nearby',
+        origin: { lat: place.lat, lng: place.lng },
+        placeName: place.name,
+        filter,
+      };
+    }
+    return origin && { kind: 'nearby', origin, filter };
+  }
+
   function searchArea(): void {
     setMoved(false);
     setArea(view);
@@ -65,15 +75,14 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
     camera,
     initialCamera: { center: home, zoom: NEIGHBOURHOOD_ZOOM },
     view,
-    search: area
-      ? { kind: 'area', bounds: area, filter }
-      : origin && { kind: 'nearby', origin, filter },
+    search: buildSearch(),
+    place,
     filter,
     moved,
     setFilter: nextFilter => {
       setFilter(nextFilter);
       // Without a position there is no nearby search for the filter to apply to.
-      if (!origin && !area) {
+      if (!buildSearch()) {
         searchArea();
       }
     },
@@ -85,15 +94,17 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
       setMoved(true);
       camera.zoomBy(levels, center);
     },
-    showPlace: place => {
+    showPlace: nextPlace => {
       setMoved(false);
-      setArea(padBounds(boundsOf([place]), PLACE_SEARCH_RADIUS_M));
-      camera.moveTo({ center: place, zoom: NEIGHBOURHOOD_ZOOM });
+      setArea(null);
+      setPlace(nextPlace);
+      camera.moveTo({ center: nextPlace, zoom: NEIGHBOURHOOD_ZOOM });
     },
     searchArea,
     locate: () => {
       setMoved(false);
       setArea(null);
+      setPlace(null);
       camera.moveTo({
         center: selectFix(store.getState()) ?? home,
         zoom: NEIGHBOURHOOD_ZOOM,

@@ -7,6 +7,9 @@ import { useFormat } from '../utils/useFormat.ts';
 import { useRead } from './useRead.ts';
 import { useAppSelector } from './useStore.ts';
 
+/** `placeName` is set when the origin is a searched place instead of the user. */
+export type MapSearch = TrailSearch & { placeName?: string };
+
 export interface TrailResults {
   read: Read<CallReply<'nearbyTrails'>>;
   /** The sort order of a nearby search, or the result count of an area search. */
@@ -16,14 +19,14 @@ export interface TrailResults {
   isTruncated: boolean;
 }
 
-export function useTrailSearch(search: TrailSearch | null): TrailResults {
+export function useTrailSearch(search: MapSearch | null): TrailResults {
   const { t } = useTranslation();
   const format = useFormat();
   const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
   const nearbyRead = useRead(
     'nearbyTrails',
     search?.kind === 'nearby' ? { ...search.origin, ...search.filter } : null,
-    { keepPrevious: true },
+    { keepPrevious: !search?.placeName },
   );
   const areaRead = useRead(
     'trailsInView',
@@ -35,6 +38,9 @@ export function useTrailSearch(search: TrailSearch | null): TrailResults {
   const isTruncated = areaRead.data?.truncated ?? false;
 
   function getTitle(): string {
+    if (search?.placeName) {
+      return t('map.strip.nearPlace', { name: search.placeName });
+    }
     if (search?.kind === 'nearby') {
       return profile === 'wheelchair'
         ? t('map.strip.stepFreeFirst')

@@ -50,7 +50,6 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
   const things = useThingsInView(view);
   const trailActions = useTrailActions();
   const [query, setQuery] = useState('');
-  const [place, setPlace] = useState<Place | null>(null);
   const [marker, setMarker] = useState<MarkerSelection>({});
   const trails = results.read.data?.trails;
   const isSearching = query.trim() !== '';
@@ -82,13 +81,12 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
     });
   }
 
-  function showPlace(chosen: Place): void {
+  function showPlace(place: Place): void {
     setQuery('');
     setMarker({});
-    setPlace(chosen);
-    browsing.showPlace(chosen);
-    if (chosen.trailId) {
-      trailActions.actions.onOpen(chosen.trailId);
+    browsing.showPlace(place);
+    if (place.trailId) {
+      trailActions.actions.onOpen(place.trailId);
     }
   }
 
@@ -101,7 +99,6 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
           trails={trails}
           selectedTrail={selectedTrail}
           things={things}
-          place={place}
           onOpenTrail={trailActions.actions.onOpen}
           onSelectMarker={setMarker}
         />

@@ -9,10 +9,10 @@ import {
   type Pin,
 } from '@evenway/core';
 import type { MapOverlay } from '../../ports/mapView.ts';
+import { buildLandmarkLayers } from './landmarkLayers.ts';
 import { collection, lineFeatures, pointFeature } from './overlayFeatures.ts';
 
 const LABEL_FONT = ['Noto Sans Regular'];
-const LANDMARKS_FROM_ZOOM = 14.5;
 
 /** The marker pictures come from the sprite of the server's map style. */
 export function pinOverlay(
@@ -75,15 +75,15 @@ export function landmarkSpot({ outline }: Landmark): LatLng {
   return pointAlong(line, line.lengthM / 2);
 }
 
-/** `always` is for the few landmarks of one trail, which matter at any zoom. */
+/** Set `ofOneTrail` to draw every hazard at any zoom level. */
 export function landmarkOverlay(
   landmarks: readonly Landmark[],
   palette: Palette,
-  always = false,
+  ofOneTrail = false,
 ): MapOverlay {
-  const minzoom = always ? 0 : LANDMARKS_FROM_ZOOM;
   const features = landmarks.flatMap(landmark => [
     ...lineFeatures([decodeLine(landmark.outline)], {
+      kind: landmark.kind,
       landmarkId: landmark.id,
     }),
     pointFeature(landmarkSpot(landmark), {
@@ -95,38 +95,7 @@ export function landmarkOverlay(
   return {
     id: 'landmarks',
     data: collection(features),
-    layers: [
-      {
-        id: 'landmarks-line',
-        type: 'line',
-        minzoom,
-        filter: ['!', ['has', 'marker']],
-        paint: {
-          'line-color': palette.caution,
-          'line-width': 5,
-          'line-dasharray': [0.5, 0.5],
-        },
-      },
-      {
-        id: 'landmarks-marker',
-        type: 'symbol',
-        minzoom,
-        filter: ['has', 'marker'],
-        layout: {
-          'icon-image': ['get', 'marker'],
-          // Where markers collide, a hazard wins over a toilet, and a toilet over a bench.
-          'symbol-sort-key': [
-            'match',
-            ['get', 'kind'],
-            'bench',
-            2,
-            'toilet',
-            1,
-            0,
-          ],
-        },
-      },
-    ],
+    layers: buildLandmarkLayers(palette, ofOneTrail),
   };
 }
 

@@ -37,8 +37,8 @@ export function TrailMap({
           [{ kind: source, parts: splitAtGaps(points, gaps) }],
           palette,
         ),
-        landmarkOverlay(landmarks, palette, true),
         endsOverlay(t, points, palette),
+        landmarkOverlay(landmarks, palette, true),
         pinOverlay(pins, nowMs(), palette),
       ],
     };

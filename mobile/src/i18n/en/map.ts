@@ -59,6 +59,7 @@ export const map = {
   strip: {
     nearest: 'Nearest first',
     stepFreeFirst: 'Step-free first, then nearest',
+    nearPlace: 'Near {{name}}',
     inArea_one: '1 trail in this area',
     inArea_other: '{{count}} trails in this area',
     zoomIn: 'Zoom in to see more',

@@ -59,6 +59,7 @@ export const map = {
   strip: {
     nearest: '가까운 순',
     stepFreeFirst: '계단 없는 길 먼저, 가까운 순',
+    nearPlace: '{{name}} 주변',
     inArea_one: '이 지역 산책로 1개',
     inArea_other: '이 지역 산책로 {{count}}개',
     zoomIn: '더 보려면 지도를 확대하세요',

@@ -2,7 +2,6 @@ import {
   decodeLine,
   fromPosition,
   type Landmark,
-  type Place,
   type TrailSummary,
 } from '@evenway/core';
 import { useMemo, type ReactNode } from 'react';
@@ -40,7 +39,6 @@ interface Props {
   trails: TrailSummary[] | undefined;
   selectedTrail: TrailSummary | undefined;
   things: ThingsInView;
-  place: Place | null;
   onOpenTrail(trailId: string): void;
   onSelectMarker(selection: MarkerSelection): void;
 }
@@ -54,7 +52,6 @@ export function HomeMapCanvas({
   trails,
   selectedTrail,
   things,
-  place,
   onOpenTrail,
   onSelectMarker,
 }: Props): ReactNode {
@@ -66,6 +63,7 @@ export function HomeMapCanvas({
   const landmarks = things.landmarksRead.data?.landmarks;
   const isLocationDenied = useAppSelector(selectLocationAccess) === 'denied';
   const cityHall = useRead('city', {}).data?.cityHall;
+  const { place } = browsing;
   const selectedOutline = selectedTrail?.outline;
 
   const overlays = [
