@@ -223,3 +223,16 @@ test('writes that race with a deletion leave no text behind', async () => {
     assert.deepEqual(await findTablesContaining(writer.nickname), []);
   }
 });
+
+test('a photo that is being uploaded during the deletion leaves no file', async t => {
+  const uploader = await server.signUp();
+  const expectedFiles = await listPhotoFiles();
+  const { media } = server.context;
+  const { write } = media;
+  t.mock.method(media, 'write', async (name, bytes) => {
+    await uploader.call('deleteMe');
+    await write(name, bytes);
+  });
+  await assert.rejects(uploadPhoto(uploader), /410/);
+  assert.deepEqual(await listPhotoFiles(), expectedFiles);
+});

@@ -15,6 +15,17 @@ export async function registerPhoto(
   return name;
 }
 
+export async function hasPhotoOwner(
+  db: Queryable,
+  name: string,
+): Promise<boolean> {
+  const rowCount = await db.run(
+    'SELECT FROM photo WHERE name = $1 AND owner_id IS NOT NULL',
+    [name],
+  );
+  return rowCount > 0;
+}
+
 /**
  * Makes these the only photos of a pin or an account, and lets its others go.
  * Each must be the owner's upload and in use nowhere else.

@@ -1,11 +1,13 @@
 import type { AppContext } from '../context.ts';
 import {
   forgetPhotos,
+  hasPhotoOwner,
   listReleasedPhotos,
   registerPhoto,
 } from '../db/photos.ts';
 import { cleanPhoto } from '../lib/cleanPhoto.ts';
 import { newPhotoName } from '../lib/media.ts';
+import { Refusal } from '../lib/refusal.ts';
 
 /** Gives the photo's address, once its file is safely on disk. */
 export async function storePhoto(
@@ -20,6 +22,11 @@ export async function storePhoto(
     uploadedAt: new Date(now()),
   });
   await media.write(name, jpeg);
+  if (!(await hasPhotoOwner(db, name))) {
+    // The account was deleted before the file existed, so the deletion could not remove it.
+    await media.remove(name);
+    throw new Refusal('deleted');
+  }
   return media.urlOf(name);
 }
 
