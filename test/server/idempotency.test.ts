@@ -70,6 +70,13 @@ for (const [createCall, deleteCall, idField] of [
     const refusal = await user.refusal(createCall, input);
     assert.equal(formatRefusal(refusal), '410 deleted');
   });
+
+  test(`${deleteCall}: a retry succeeds`, async () => {
+    const input = INPUT_BUILDERS[createCall]();
+    await otherUser.call(createCall, input);
+    await otherUser.call(deleteCall, { [idField]: input.id });
+    assert.ok((await otherUser.send(deleteCall, { [idField]: input.id })).ok);
+  });
 }
 
 test('uploadWalk: a retry returns the badges that the walk earned', async () => {

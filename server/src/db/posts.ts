@@ -2,6 +2,7 @@ import type { Audience, CheckedInput, Post, Visibility } from '@evenway/core';
 import type { Media } from '../lib/media.ts';
 import { canSeeTrail, friendIds, notBlocked } from './access.ts';
 import type { Queryable } from './database.ts';
+import { isDeletedId } from './deletedIds.ts';
 import { PAGE_LIMIT, readCursor } from './paging.ts';
 import { buildPersonColumns, toPerson, type PersonRow } from './people.ts';
 import {
@@ -163,7 +164,7 @@ export async function deleteOwnPost(
     authorId,
     postId,
   ]);
-  return (await db.run('SELECT FROM deleted_id WHERE id = $1', [postId])) > 0;
+  return isDeletedId(db, postId);
 }
 
 const LIKE = `INSERT INTO post_like (post_id, user_id)

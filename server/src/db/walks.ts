@@ -1,6 +1,7 @@
 import type { CallReply, LineString, Walk } from '@evenway/core';
 import { canSeeTrail } from './access.ts';
 import type { Queryable } from './database.ts';
+import { isDeletedId } from './deletedIds.ts';
 import { toGeometry } from './geometry.ts';
 import { PAGE_LIMIT, readCursor, toPage } from './paging.ts';
 import type { TrailLine } from './trailLines.ts';
@@ -100,7 +101,7 @@ export async function upsertWalk(
   );
 }
 
-/** Returns false if `userId` has no walk with `walkId`. */
+/** Returns true if the walk is now deleted, including by an earlier request. */
 export async function deleteWalk(
   db: Queryable,
   userId: string,
@@ -110,7 +111,7 @@ export async function deleteWalk(
     'DELETE FROM walk WHERE user_id = $1 AND id = $2',
     [userId, walkId],
   );
-  return deletedCount > 0;
+  return deletedCount > 0 || isDeletedId(db, walkId);
 }
 
 /** Links a recorded walk to the trail created from it. */

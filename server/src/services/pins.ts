@@ -6,6 +6,7 @@ import {
 } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
+import { isDeletedId } from '../db/deletedIds.ts';
 import type { PinJson } from '../db/events.ts';
 import { attachPhotos } from '../db/photos.ts';
 import {
@@ -117,6 +118,9 @@ export async function removePin(
   userId: string,
   pinId: string,
 ): Promise<void> {
+  if (await isDeletedId(context.db, pinId)) {
+    return;
+  }
   await context.db.transaction(async tx => {
     await lockOwnPin(tx, userId, pinId);
     await deletePin(tx, pinId);
