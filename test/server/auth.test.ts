@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { DAY_MS } from '@evenway/core';
+import { calls, DAY_MS, type CallName, type CallSpec } from '@evenway/core';
 import { formatRefusal, runConcurrently } from '../support/builders.ts';
 import { createTestClient } from '../support/testClient.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -261,4 +261,13 @@ test('a server started after a sign-out rejects the access token', async () => {
   await anonymous.call('signOut', { refreshToken: user.refreshToken });
   const peer = await server.startPeer();
   assert.equal((await peer.as(user).refusal('me')).status, 401);
+});
+
+test('every call that is not anonymous requires an access token', async () => {
+  for (const [callName, spec] of Object.entries<CallSpec>(calls)) {
+    if (!spec.anonymous) {
+      const { status } = await anonymous.refusal(callName as CallName);
+      assert.equal(status, 401, callName);
+    }
+  }
 });

@@ -212,3 +212,10 @@ test('a user with 1000 friends cannot add another', async () => {
   const refusal = await user.refusal('requestFriend', { userId: other.id });
   assert.equal(formatRefusal(refusal), '409 tooManyFriends');
 });
+
+test('a request to a user without a nickname names the cause', async () => {
+  const requester = await server.signUp();
+  const { id: userId } = await server.signUp({ nickname: null });
+  const { code } = await requester.refusal('requestFriend', { userId });
+  assert.equal(code, 'friendNicknameNeeded');
+});

@@ -22,7 +22,9 @@ export const tokensSchema = z.object({
 });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-const refreshInput = z.object({ refreshToken: z.string().min(1).max(500) });
+const refreshInput = z.object({
+  refreshToken: z.string().trim().min(1).max(500),
+});
 
 export const authCalls = {
   requestCode: {

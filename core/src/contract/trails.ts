@@ -26,12 +26,16 @@ import {
 } from './trailShapes.ts';
 import { TRAIL_TAGS, VERDICTS, VISIBILITIES } from './vocabulary.ts';
 
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}]/u;
+
 const tags = stopAtFirstInvalidItem(
   z.array(z.enum(TRAIL_TAGS)).overwrite(list => [...new Set(list)]),
 );
 
 export const trailFormSchema = z.object({
-  name: textField('trailName'),
+  name: textField('trailName')
+    .overwrite(name => name.replace(/\s+/g, ' '))
+    .refine(name => VISIBLE_CHARACTER.test(name), problem('characters')),
   description: textField('description'),
   tags,
   visibility: z.enum(VISIBILITIES),

@@ -27,10 +27,10 @@ export function toNicknameKey(nickname: string): string {
 
 /** A block in either direction makes `account` indistinguishable from a deleted one. */
 function canFindAccount(account: string, viewer: string): string {
-  return `${account}.nickname IS NOT NULL AND NOT ${account}.hidden
-    AND ${account}.id <> ${viewer} AND ${notBlocked(`${account}.id`, viewer)}`;
+  return `NOT ${account}.hidden AND ${account}.id <> ${viewer} AND ${notBlocked(`${account}.id`, viewer)}`;
 }
 
+/** `nickname` is null if the user has not chosen one yet. */
 export function findPerson(
   db: Queryable,
   viewerId: string,

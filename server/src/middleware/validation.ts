@@ -8,7 +8,7 @@ function hasWrongTypeOrChoice(issue: z.core.$ZodIssue): boolean {
     return false;
   }
   return issue.code === 'invalid_type'
-    ? ['string', 'number'].includes(issue.expected) &&
+    ? ['string', 'number', 'int'].includes(issue.expected) &&
         typeof issue.input !== issue.expected
     : issue.code === 'invalid_value';
 }

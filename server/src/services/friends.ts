@@ -42,6 +42,9 @@ export async function sendFriendRequest(
     await lockUserPair(tx, pair);
     const person = found(await findPerson(tx, fromUserId, toUserId));
     const { nickname } = person;
+    if (!nickname) {
+      throw new Refusal('friendNicknameNeeded');
+    }
     const friendship = await findFriendship(tx, pair);
     if (friendship?.status === 'accepted') {
       throw new Refusal('alreadyFriends', { nickname });

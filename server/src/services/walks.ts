@@ -54,16 +54,6 @@ function correctClockSkew(
   };
 }
 
-/** True if `timeMs` is in another unit, or `startedAt` has a wrong offset. A few cached fixes do not count. */
-function hasOnlyStaleFixes({ startedAt, segments }: Upload): boolean {
-  const startMs = Date.parse(startedAt);
-  const fixes = segments.flat();
-  return (
-    fixes.length >= MIN_RECORDING_POINTS &&
-    fixes.every(({ timeMs }) => timeMs < startMs)
-  );
-}
-
 async function storeWalk(
   { db, now }: AppContext,
   userId: string,
@@ -71,8 +61,9 @@ async function storeWalk(
 ): Promise<void> {
   const { id, kind, status, trailId, startedAt, segments } = upload;
   const { lines, ...totals } = measureWalk(segments, Date.parse(startedAt));
-  if (totals.pointCount === 0 && hasOnlyStaleFixes(upload)) {
-    // Stored as 0 m, a finished walk could not be corrected by a second upload.
+  const hasTrack = segments.some(fixes => fixes.length >= MIN_RECORDING_POINTS);
+  if (hasTrack && totals.durationS === 0) {
+    // Its fixes were dropped as stale. Stored as 0 m, a finished walk could not be corrected.
     throw new FieldRefusal('segments', 'staleFixes');
   }
   if (totals.distanceM > MAX_TRAIL_LENGTH_M) {

@@ -9,7 +9,7 @@ const en = {
   badValue: 'This is not in the expected form.',
   future: "This time is in the future. Check the phone's date and time.",
   staleFixes:
-    'Every GPS point is older than the start of the walk. Give timeMs in milliseconds since 1970, and startedAt with its UTC offset.',
+    'The GPS points must be in time order and no older than startedAt. Give timeMs in milliseconds since 1970, and check the UTC offset of startedAt.',
 };
 
 export type FieldText = keyof typeof en;
@@ -23,7 +23,7 @@ const ko: Record<FieldText, string> = {
   badValue: '형식이 올바르지 않아요.',
   future: '미래의 시각이에요. 휴대전화의 날짜와 시간을 확인해 주세요.',
   staleFixes:
-    '모든 GPS 지점의 시각이 산책 시작보다 앞서요. timeMs는 1970년 기준 밀리초로, startedAt은 UTC 시차와 함께 보내 주세요.',
+    'GPS 지점은 시간순이어야 하고 startedAt보다 이를 수 없어요. timeMs는 1970년 기준 밀리초로 보내고, startedAt의 UTC 시차를 확인해 주세요.',
 };
 
 export const fieldTexts = { en, ko };

@@ -6,6 +6,11 @@ export const socialRefusals = {
     en: 'Choose a nickname first.',
     ko: '먼저 닉네임을 정해 주세요.',
   },
+  friendNicknameNeeded: {
+    status: 409,
+    en: 'This person has not chosen a nickname yet, so they cannot be added.',
+    ko: '아직 닉네임을 정하지 않은 사용자라 친구로 추가할 수 없어요.',
+  },
   accountHidden: {
     status: 403,
     en: 'This account was restricted after a report, so it cannot do this.',
