@@ -1,6 +1,6 @@
 import type { CallReply } from '@evenway/core';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNotice } from '../components/common/EmptyNotice.tsx';
 import { FoldingSection } from '../components/common/FoldingSection.tsx';
@@ -17,6 +17,7 @@ import { useRefetchOnTabReturn } from '../hooks/useRefetchOnTabReturn.ts';
 import { useSearchText } from '../hooks/useSearchText.ts';
 import { useUserId } from '../hooks/useUserId.ts';
 import type { Read } from '../utils/read.ts';
+import type { TabParams } from '../utils/routes.ts';
 import { PeopleList } from './parts/PeopleList.tsx';
 import { PeopleSearchResults } from './parts/PeopleSearchResults.tsx';
 
@@ -74,7 +75,9 @@ function Overview({ lists, rankingRead }: OverviewProps): ReactNode {
   );
 }
 
-export function FriendsScreen(): ReactNode {
+export function FriendsScreen({
+  route,
+}: BottomTabScreenProps<TabParams, 'Friends'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useSearchText(searchText);
@@ -87,8 +90,8 @@ export function FriendsScreen(): ReactNode {
     refetchRanking();
   }, [refetchLists, refetchRanking]);
   useRefetchOnTabReturn(refetch);
-  // Cleared on blur, or old results would hide the request that a notification points to.
-  useFocusEffect(useCallback(() => () => setSearchText(''), []));
+  // Search results would hide the request that a notification points to.
+  useEffect(() => setSearchText(''), [route.params?.noticeId]);
   const combinedRead = {
     ...listsRead,
     keptAtMs: rankingRead.keptAtMs ?? listsRead.keptAtMs,

@@ -11,7 +11,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParams = {
   Map: undefined;
   Feed: undefined;
-  Friends: undefined;
+  /** `noticeId` is set when a notification opens the tab. */
+  Friends: { noticeId: number } | undefined;
   Me: undefined;
 };
 

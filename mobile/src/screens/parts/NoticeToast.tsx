@@ -62,10 +62,12 @@ export function NoticeToast(): ReactNode {
     dismiss();
     if (notice.kind === 'pinComment' && notice.pinId) {
       navigation.navigate('PinDetail', { pinId: notice.pinId });
+    } else if (notice.kind === 'badge') {
+      navigation.navigate('Tabs', { screen: 'Me' }, { pop: true });
     } else {
       navigation.navigate(
         'Tabs',
-        { screen: notice.kind === 'badge' ? 'Me' : 'Friends' },
+        { screen: 'Friends', params: { noticeId: notice.id } },
         { pop: true },
       );
     }

@@ -1,0 +1,33 @@
+import type { Phone } from './phone.ts';
+
+export async function openTrail(phone: Phone, trailId: string) {
+  await phone.page.getByRole('tablist').waitFor();
+  await phone.openLink(`evenway://trails/${trailId}`);
+}
+
+function pressDialogButton(phone: Phone, name: string) {
+  return phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name, exact: true })
+    .click();
+}
+
+export async function selectMenuItem(
+  phone: Phone,
+  subject: string,
+  label: string,
+) {
+  await phone.pressButton(`More for ${subject}`);
+  await pressDialogButton(phone, label);
+}
+
+/** Selects a destructive item, then confirms it. */
+export async function confirmMenuItem(
+  phone: Phone,
+  subject: string,
+  label: string,
+) {
+  await selectMenuItem(phone, subject, label);
+  await pressDialogButton(phone, label);
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+}
