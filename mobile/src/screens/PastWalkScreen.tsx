@@ -148,7 +148,7 @@ export function PastWalkScreen({ route }: ScreenProps<'PastWalk'>): ReactNode {
     <Page
       title={t('me.pastWalk.title')}
       actions={<WalkMenu walk={walk} />}
-      footer={<ExportButton walk={walk} />}
+      footer={lines.length > 0 && <ExportButton walk={walk} />}
     >
       <OfflineBanner read={read} />
       <WalkHeading walk={walk} />

@@ -62,7 +62,7 @@ export const me = {
       description: 'Confirm that ten pinned obstacles are still there.',
     },
   },
-  pending: 'Pending: it will be sent when you’re connected',
+  pending: 'Pending: waiting to be sent',
   refused: 'Not accepted: open it to see why',
   openMap: 'Open the map',
   trails: {

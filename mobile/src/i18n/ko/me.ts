@@ -56,7 +56,7 @@ export const me = {
       description: '핀 10곳의 장애물이 아직 있는지 확인하기',
     },
   },
-  pending: '전송 대기: 인터넷에 연결되면 보낼게요',
+  pending: '전송 대기: 아직 보내지 않았어요',
   refused: '전송 실패: 눌러서 이유를 확인하세요',
   openMap: '지도 열기',
   trails: {

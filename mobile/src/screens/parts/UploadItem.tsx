@@ -26,7 +26,9 @@ function useUploadDescription(entry: OutboxEntry): UploadDescription {
     case 'walk':
       return {
         icon: 'history',
-        name: `${kind}: ${getWalkTitle(t, entry.walk)}`,
+        name: entry.walk.trailName
+          ? `${kind}: ${entry.walk.trailName}`
+          : getWalkTitle(t, entry.walk),
         detail: formatWalkTotals(format, entry.walk),
       };
     case 'trail':
