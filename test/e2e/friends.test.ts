@@ -68,7 +68,7 @@ const waitForRanking = (phone: Phone, expected: string[]) =>
   );
 
 const searchPeople = ({ page }: Phone, query: string) =>
-  page.getByRole('searchbox', { name: 'Find by nickname' }).fill(query);
+  page.getByRole('searchbox', { name: 'Find a friend' }).fill(query);
 
 async function openNotification({ page }: Phone, text: string) {
   await page

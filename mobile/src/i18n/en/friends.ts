@@ -1,7 +1,7 @@
 export const friends = {
   refresh: 'Refresh friends and ranking',
   search: {
-    label: 'Find by nickname',
+    label: 'Find a friend',
     resultCount_one: '1 person found',
     resultCount_other: '{{count}} people found',
     empty: 'Nobody found for “{{query}}”',

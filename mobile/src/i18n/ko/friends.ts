@@ -1,7 +1,7 @@
 export const friends = {
   refresh: '친구와 순위 새로고침',
   search: {
-    label: '닉네임으로 찾기',
+    label: '친구 찾기',
     resultCount_one: '1명을 찾았어요',
     resultCount_other: '{{count}}명을 찾았어요',
     empty: '‘{{query}}’ 검색 결과가 없어요',
