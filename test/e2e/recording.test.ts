@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { ApiUser } from '../../dev/apiUser.ts';
 import { buildEastwardLine } from '../support/builders.ts';
+import { makeFriends } from '../support/socialBuilders.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone, PhoneOptions } from './support/phone.ts';
 import { getCard } from './support/trailCards.ts';
@@ -77,8 +78,7 @@ test('check 6: a 50 m recording is refused with the "at least 100 m" message', a
 test('check 7: a public 300 m recording appears in My trails and on a friend’s map', async () => {
   const { user, phone } = await openRecordScreen();
   const friend = await evenway.signUp();
-  const { request } = await user.call('requestFriend', { userId: friend.id });
-  await friend.call('acceptFriend', { requestId: request.id });
+  await makeFriends(user, friend);
 
   await walkEast(phone, 300);
   await stopAndEnterName(phone, 'Level way east');

@@ -1,0 +1,27 @@
+import { THEMES } from '@evenway/core';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setUpEvenway } from './support/evenway.ts';
+import type { Phone } from './support/phone.ts';
+import { findAxeViolations, findSmallTargets } from './support/screenAudit.ts';
+import { createTourRunner, TOUR_NAMES } from './support/tourRunner.ts';
+
+const runTour = await createTourRunner(await setUpEvenway());
+
+async function auditScreen({ page }: Phone) {
+  const findings = await findSmallTargets(page);
+  for (const colorScheme of THEMES) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    const violations = await findAxeViolations(page);
+    findings.push(...violations.map(text => `${colorScheme}: ${text}`));
+  }
+  return findings;
+}
+
+for (const tourName of TOUR_NAMES) {
+  test(`${tourName} screens pass the accessibility audit in light and dark`, async () => {
+    const findings = await runTour(tourName, { language: 'en' }, auditScreen);
+    assert.deepEqual(findings, []);
+  });
+}
