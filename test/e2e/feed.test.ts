@@ -7,7 +7,8 @@ import { buildEastwardLine, buildTrailInput } from '../support/builders.ts';
 import { createPost, makeFriends } from '../support/socialBuilders.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone } from './support/phone.ts';
-import { confirmMenuItem, openTrail } from './support/social.ts';
+import { confirmMenuItem } from './support/dialogs.ts';
+import { openTrailLink } from './support/walkActions.ts';
 import { waitUntil } from './support/waitUntil.ts';
 
 const evenway = await setUpEvenway();
@@ -38,7 +39,7 @@ async function setUpFriendPost() {
 
 async function openShareForm(user: ApiUser, sharedTrailId = trailId) {
   const phone = await evenway.openPhone({ user });
-  await openTrail(phone, sharedTrailId);
+  await openTrailLink(phone, sharedTrailId);
   await phone.pressButton('Share to feed');
   return phone;
 }
@@ -216,7 +217,7 @@ test('the rating prefilled from a review can be removed', async () => {
 
 test('a post shared from the walk summary shows the walk distance', async () => {
   const phone = await evenway.openPhone({ user: await evenway.signUp() });
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Start walk');
   await phone.walker.walkTrail(trail);
   await phone.pressButton('Finish');

@@ -11,11 +11,8 @@ import {
 import { makeFriends } from '../support/socialBuilders.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone } from './support/phone.ts';
-import {
-  confirmMenuItem,
-  openTrail,
-  selectMenuItem,
-} from './support/social.ts';
+import { confirmMenuItem, selectMenuItem } from './support/dialogs.ts';
+import { openTrailLink } from './support/walkActions.ts';
 import { waitUntil } from './support/waitUntil.ts';
 
 const evenway = await setUpEvenway();
@@ -258,7 +255,7 @@ test('a badge notification opens the Me tab', async () => {
     }),
   );
   const phone = await evenway.openPhone({ user });
-  await openTrail(phone, trail.id);
+  await openTrailLink(phone, trail.id);
   await selectMenuItem(phone, trail.name, 'Edit');
   await phone.page.getByRole('radio', { name: /^Public/ }).click();
   await phone.page.getByRole('radio', { name: 'Keep the whole line' }).click();

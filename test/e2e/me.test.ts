@@ -11,8 +11,8 @@ import {
   assertFigure,
   downloadFile,
   openFromMe,
-  pressDialogButton,
 } from './support/accountActions.ts';
+import { pressDialogButton } from './support/dialogs.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import { waitUntil } from './support/waitUntil.ts';
 

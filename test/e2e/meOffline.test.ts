@@ -2,11 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SAMPLE_TRAILS } from '../../dev/sampleTown/walkways.ts';
 import { buildEastwardLine } from '../support/builders.ts';
-import {
-  dropStepPin,
-  openFromMe,
-  pressDialogButton,
-} from './support/accountActions.ts';
+import { dropStepPin, openFromMe } from './support/accountActions.ts';
+import { pressDialogButton } from './support/dialogs.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import {
   chooseFile,

@@ -12,11 +12,8 @@ import {
 import { createPost, makeFriends } from '../support/socialBuilders.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone } from './support/phone.ts';
-import {
-  confirmMenuItem,
-  openTrail,
-  selectMenuItem,
-} from './support/social.ts';
+import { confirmMenuItem, selectMenuItem } from './support/dialogs.ts';
+import { openTrailLink } from './support/walkActions.ts';
 
 const evenway = await setUpEvenway();
 const REPORT_FIELDS = { reason: 'spam', note: 'An advertisement' };
@@ -41,7 +38,7 @@ async function setUpPinDetail() {
     action: 'none',
     body: 'Buy now',
   });
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone
     .getButton(/^Step\b/)
     .first()
@@ -85,7 +82,7 @@ async function assertReported(
 test('a new review appears on Trail Detail with the new average', async () => {
   const { phone, author, trailId } = await setUpTrail();
   await author.call('reviewTrail', { trailId, rating: 5 });
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Write review');
   await getStar(phone, 4).click();
   await getReviewField(phone).fill('Wide and level');
@@ -100,7 +97,7 @@ test('a new review appears on Trail Detail with the new average', async () => {
 test('a second submission edits the first review', async () => {
   const { phone, user, trailId } = await setUpTrail();
   await user.call('reviewTrail', { trailId, rating: 5, body: 'Level' });
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Edit review');
   await getStar(phone, 2).click();
   await phone.pressButton('Save review');
@@ -112,7 +109,7 @@ test('a second submission edits the first review', async () => {
 
 test('a review without a rating is refused', async () => {
   const { phone, trailId } = await setUpTrail();
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Write review');
   await phone.pressButton('Save review');
   await phone.page
@@ -124,7 +121,7 @@ test('a review without a rating is refused', async () => {
 test('a review over the length limit is refused without truncation', async () => {
   const { phone, trailId } = await setUpTrail();
   const body = '가'.repeat(TEXT_LIMITS.review.max + 1);
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Write review');
   await getStar(phone, 3).click();
   await getReviewField(phone).fill(body);
@@ -135,7 +132,7 @@ test('a review over the length limit is refused without truncation', async () =>
 
 test('the rating can be set with the keyboard', async () => {
   const { phone, trailId } = await setUpTrail();
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Write review');
   await getStar(phone, 1).press('Tab');
   await phone.page.keyboard.press('Space');
@@ -146,7 +143,7 @@ test('the rating can be set with the keyboard', async () => {
 
 test('leaving an edited review asks for confirmation', async () => {
   const { phone, trailId } = await setUpTrail();
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Write review');
   await getReviewField(phone).fill('Draft');
   await phone.pressButton('Back');
@@ -157,7 +154,7 @@ test('leaving an edited review asks for confirmation', async () => {
 test('leaving an unchanged review needs no confirmation', async () => {
   const { phone, user, trailId } = await setUpTrail();
   await user.call('reviewTrail', { trailId, rating: 5, body: 'Level' });
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('Edit review');
   await getReviewField(phone).click();
   await phone.pressButton('Back');
@@ -167,7 +164,7 @@ test('leaving an unchanged review needs no confirmation', async () => {
 test('the author can delete a review', async () => {
   const { phone, user, trailId } = await setUpTrail();
   await user.call('reviewTrail', { trailId, rating: 5 });
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await confirmMenuItem(phone, 'Your review', 'Delete');
   await phone.getText('No reviews yet').waitFor();
 });
@@ -182,14 +179,14 @@ test('the Reviews screen lists reviews that Trail Detail omits', async () => {
       body: `Review ${index}`,
     });
   }
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await phone.pressButton('See all reviews');
   await phone.getText('Review 0').waitFor();
 });
 
 test('a report without a reason is refused', async () => {
   const { phone, trail } = await setUpTrail();
-  await openTrail(phone, trail.id);
+  await openTrailLink(phone, trail.id);
   await selectMenuItem(phone, trail.name, 'Report');
   await phone.pressButton('Send report');
   await phone.page
@@ -200,7 +197,7 @@ test('a report without a reason is refused', async () => {
 
 test('a trail can be reported', async () => {
   const { phone, user, trail } = await setUpTrail();
-  await openTrail(phone, trail.id);
+  await openTrailLink(phone, trail.id);
   await submitReport(phone, trail.name);
   await assertReported(user, 'trail', trail.id);
 });
@@ -208,7 +205,7 @@ test('a trail can be reported', async () => {
 test('a review can be reported', async () => {
   const { phone, user, author, trailId } = await setUpTrail();
   const { review } = await author.call('reviewTrail', { trailId, rating: 1 });
-  await openTrail(phone, trailId);
+  await openTrailLink(phone, trailId);
   await submitReport(phone, `${author.nickname}’s review`);
   await assertReported(user, 'review', review.id);
 });

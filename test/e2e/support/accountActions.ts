@@ -8,12 +8,6 @@ export async function openFromMe(phone: Phone, buttonName: string | RegExp) {
   await phone.pressButton(buttonName);
 }
 
-export const pressDialogButton = (phone: Phone, name: string) =>
-  phone.page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-
 /** Treats a no-break space as a space. */
 export const assertFigure = (phone: Phone, testId: string, expected: string) =>
   waitUntil(async () => {

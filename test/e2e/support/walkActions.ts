@@ -28,6 +28,11 @@ export const walkTrailSection = (
 export const openTrail = (phone: Phone, { name }: { name: string }) =>
   phone.pressButton(new RegExp(`^${name}`));
 
+export async function openTrailLink(phone: Phone, trailId: string) {
+  await phone.page.getByRole('tablist').waitFor();
+  await phone.openLink(`evenway://trails/${trailId}`);
+}
+
 export const selectRadio = (phone: Phone, name: string | RegExp) =>
   phone.page.getByRole('radio', { name, exact: true }).click();
 

@@ -1,11 +1,6 @@
 import type { Phone } from './phone.ts';
 
-export async function openTrail(phone: Phone, trailId: string) {
-  await phone.page.getByRole('tablist').waitFor();
-  await phone.openLink(`evenway://trails/${trailId}`);
-}
-
-function pressDialogButton(phone: Phone, name: string) {
+export function pressDialogButton(phone: Phone, name: string) {
   return phone.page
     .getByRole('dialog')
     .getByRole('button', { name, exact: true })
