@@ -12,6 +12,7 @@ import {
   selectWithPendingPins,
 } from '../../mobile/src/store/outbox/selectors.ts';
 import { selectUser } from '../../mobile/src/store/session/slice.ts';
+import { finishWalk } from '../../mobile/src/store/walk/commands.ts';
 import { buildPhotoFile } from '../support/samples.ts';
 import {
   advanceSeconds,
@@ -19,6 +20,7 @@ import {
   flushPromises,
   installTestHooks,
   resolveAfterSeconds,
+  startRecordingApp,
   startSignedInApp,
   toPoint,
   type TestApp,
@@ -187,7 +189,7 @@ for (const status of [415, 507]) {
   test(`a photo that fails with ${status} keeps its file until a retry succeeds`, async () => {
     const { app, pinId } = await failPhotoUpload();
     const [photo] = app.select(selectUnsentPhotosOf, pinId);
-    assert.equal(photo.status, 'failed');
+    assert.equal(photo.failure.status, status);
     assert.deepEqual(app.phone.discardedPhotoNames, []);
 
     app.setFaults({});
@@ -247,4 +249,23 @@ test('a queued pin is stored without its trailId if the trail was deleted', asyn
   app.phone.setOnline(true);
   await flushPromises();
   assert.equal(app.backend.db.pins[0].trailId, null);
+});
+
+test('a photo discarded during its upload is not attached to the pin', async () => {
+  const app = await startSignedInApp();
+  app.setFaults({ uploadPhoto: resolveAfterSeconds(5) });
+  const pinId = await app.dropPin(POINT, { photos: PHOTOS });
+  const [photo] = app.select(selectUnsentPhotosOf, pinId);
+  await app.dispatch(discardUnsent(photo.id));
+  await advanceSeconds(6);
+  assert.deepEqual(app.backend.db.pins[0].photoUrls, []);
+});
+
+test('a walk whose upload keeps timing out delays no later pin', async () => {
+  const app = await startRecordingApp();
+  await app.walkEast(0, 20);
+  app.setFaults({ uploadWalk: { kind: 'unreachable' } });
+  await app.dispatch(finishWalk());
+  await app.dropPin(POINT, { note: 'first' });
+  assert.deepEqual(getServerNotes(app), ['first']);
 });

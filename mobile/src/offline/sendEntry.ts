@@ -47,15 +47,23 @@ async function sendPinRemoval({ client }: Account, pinId: string): SendResult {
 async function sendPhoto(
   { client }: Account,
   { id, pinId, file }: OutboxEntry<'photo'>,
+  isQueued: () => boolean,
 ): SendResult {
   const uploaded = await client.call('uploadPhoto', { id }, file);
-  return uploaded.ok
+  return uploaded.ok && isQueued()
     ? client.call('attachPinPhoto', { pinId, url: uploaded.reply.url })
     : uploaded;
 }
 
-/** Safe to repeat from the start, since every call carries an id made on the phone. */
-export function sendEntry(account: Account, entry: OutboxEntry): SendResult {
+/**
+ * Safe to repeat from the start, since every call carries an id made on the phone.
+ * `isQueued` returns false once the user has discarded `entry`.
+ */
+export function sendEntry(
+  account: Account,
+  entry: OutboxEntry,
+  isQueued: () => boolean,
+): SendResult {
   switch (entry.kind) {
     case 'walk':
       return sendWalk(account, entry);
@@ -68,6 +76,6 @@ export function sendEntry(account: Account, entry: OutboxEntry): SendResult {
     case 'pinRemoval':
       return sendPinRemoval(account, entry.id);
     case 'photo':
-      return sendPhoto(account, entry);
+      return sendPhoto(account, entry, isQueued);
   }
 }

@@ -9,7 +9,5 @@ export interface UnsentPhoto {
   id: string;
   pinId: string;
   file: LocalFile;
-  /** It waits for a connection, or for its pin to go first. */
-  status: 'waiting' | 'sending' | 'failed';
   failure: CallFailure | undefined;
 }

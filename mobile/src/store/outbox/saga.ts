@@ -1,4 +1,4 @@
-import { all, call, put, race, select, take } from 'typed-redux-saga';
+import { all, call, getContext, put, race, take } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import { isPassing } from '../../offline/failures.ts';
 import {
@@ -20,15 +20,23 @@ import type { RootState } from '../rootReducer.ts';
 import { keepEntries, removeEntries } from './queue.ts';
 import { entriesKept, outboxLoaded, sendFailed } from './slice.ts';
 
-/** Photos go apart, so that a slow or failing one never holds up a hazard. */
-const LANES = ['main', 'photos'] as const;
+/** Lanes upload independently, so a slow or failing walk or photo never delays a hazard pin. */
+const LANES = ['pins', 'walks', 'photos'] as const;
 type Lane = (typeof LANES)[number];
+
+const LANE_BY_KIND: Record<OutboxEntry['kind'], Lane> = {
+  pin: 'pins',
+  pinRemoval: 'pins',
+  walk: 'walks',
+  trail: 'walks',
+  photo: 'photos',
+};
 
 function selectNext(state: RootState, lane: Lane): OutboxEntry | undefined {
   const { entries, setbacks } = state.outbox;
   const ready = entries.filter(
     entry =>
-      (entry.kind === 'photo') === (lane === 'photos') &&
+      LANE_BY_KIND[entry.kind] === lane &&
       !entry.refusal &&
       !entries.some(({ id }) => id === parentIdOf(entry)),
   );
@@ -47,15 +55,16 @@ function refusalIn(failure: CallFailure): OutboxEntry['refusal'] {
 }
 
 function* drainLane(account: Account, lane: Lane): Saga {
+  const getState = yield* getContext<() => RootState>('getState');
   let failureCount = 0;
   while (true) {
     const entry = yield* waitUntil(
       state => selectOnline(state) && selectNext(state, lane),
     );
-    const result = yield* call(sendEntry, account, entry);
-    const isUnchanged = yield* select((state: RootState) =>
-      state.outbox.entries.includes(entry),
-    );
+    const isQueued = (): boolean =>
+      getState().outbox.entries.some(({ id }) => id === entry.id);
+    const result = yield* call(sendEntry, account, entry, isQueued);
+    const isUnchanged = getState().outbox.entries.includes(entry);
     if (!isUnchanged) {
       continue;
     }

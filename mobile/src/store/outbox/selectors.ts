@@ -1,9 +1,8 @@
-import type { CallReply, Pin } from '@evenway/core';
+import type { Pin } from '@evenway/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { OutboxEntry } from '../../offline/outboxEntry.ts';
 import type { CallFailure } from '../../ports/backend.ts';
 import type { ShownPin, UnsentPhoto } from '../../utils/unsent.ts';
-import { selectOnline } from '../phone/slice.ts';
 import type { RootState } from '../rootReducer.ts';
 
 const selectEntries = (state: RootState): OutboxEntry[] => state.outbox.entries;
@@ -55,42 +54,17 @@ export const selectWithPendingPins = createSelector(
 );
 
 export const selectUnsentPhotos = createSelector(
-  [
-    selectPhotoEntries,
-    selectPinEntries,
-    (state: RootState) => state.outbox.setbacks,
-    selectOnline,
-  ],
-  (photos, pins, setbacks, online) =>
-    photos.map(({ id, pinId, file, refusal }): UnsentPhoto => {
-      const failure = refusal ?? setbacks[id];
-      const canGo = online && !pins.some(pin => pin.id === pinId);
-      const progress = canGo ? 'sending' : 'waiting';
-      return {
-        id,
-        pinId,
-        file,
-        failure,
-        status: failure ? 'failed' : progress,
-      };
-    }),
+  [selectPhotoEntries, (state: RootState) => state.outbox.setbacks],
+  (photos, setbacks) =>
+    photos.map(({ id, pinId, file, refusal }): UnsentPhoto => ({
+      id,
+      pinId,
+      file,
+      failure: refusal ?? setbacks[id],
+    })),
 );
 
 export const selectUnsentPhotosOf = createSelector(
   [selectUnsentPhotos, (_: RootState, pinId: string) => pinId],
   (photos, pinId) => photos.filter(photo => photo.pinId === pinId),
 );
-
-export function selectSentWalk(
-  state: RootState,
-  walkId: string,
-): CallReply<'uploadWalk'> | undefined {
-  return state.outbox.sentWalks[walkId];
-}
-
-export function selectSentTrail(
-  state: RootState,
-  trailId: string,
-): CallReply<'createTrail'> | undefined {
-  return state.outbox.sentTrails[trailId];
-}
