@@ -115,6 +115,12 @@ test('a long period without fixes raises one alert', async () => {
   assert.deepEqual(phone.vibrations, ['warning']);
 });
 
+test('a walk that never receives a fix raises one alert', async () => {
+  const { phone } = await startFollowingApp();
+  await advanceSeconds(120);
+  assert.deepEqual(phone.vibrations, ['warning']);
+});
+
 test('a displayed alert expires while timers are suspended', async () => {
   const { app } = await startFollowingApp([80]);
   app.lockScreen();

@@ -8,7 +8,6 @@ import {
   select,
   take,
   takeEvery,
-  takeLatest,
 } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import {
@@ -93,9 +92,18 @@ function* takeFixes(walk: OpenWalk): Saga {
   yield* takeEvery(fixReceived, ({ payload }) => takeFix(payload));
 }
 
-function* noticeSilence(): Saga {
-  yield* delay(LOST_AFTER_MS);
-  yield* put(progressed({ signal: 'lost' }));
+/** Also covers a segment that never receives its first fix. */
+function* detectSignalLoss(): Saga {
+  while (true) {
+    const { timedOut } = yield* race({
+      timedOut: delay(LOST_AFTER_MS),
+      fix: take(fixReceived),
+    });
+    if (timedOut) {
+      yield* put(progressed({ signal: 'lost' }));
+      yield* take(fixReceived);
+    }
+  }
 }
 
 /** Hazard alerts stop without accurate fixes, so the user is alerted to that. */
@@ -125,7 +133,7 @@ export function* trackSegment(walk: OpenWalk): Saga {
   }
   yield* writeJournal(walk);
   yield* takeFixes(walk);
-  yield* takeLatest(fixReceived, noticeSilence);
+  yield* fork(detectSignalLoss);
   yield* fork(warnOfPoorSignal);
   try {
     while (true) {
