@@ -164,6 +164,22 @@ describe('cues', () => {
       AccessibilityInfo.announceForAccessibilityWithOptions,
     ).toHaveBeenCalledWith('Saved', { queue: true });
   });
+
+  test.each([
+    ['sends a focus event after the screen transition', false, 1],
+    ['sends no focus event once cancelled', true, 0],
+  ])('focusView %s', (_, isCancelled, expectedCount) => {
+    jest.useFakeTimers();
+    const cancelFocus = device.screenReader.focusView({});
+    if (isCancelled) {
+      cancelFocus();
+    }
+    jest.runOnlyPendingTimers();
+    jest.useRealTimers();
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledTimes(
+      expectedCount,
+    );
+  });
 });
 
 describe('system', () => {

@@ -2,7 +2,10 @@ module.exports = {
   preset: '@react-native/jest-preset',
   rootDir: '../..',
   roots: ['<rootDir>/test/device'],
-  setupFiles: ['<rootDir>/test/device/nativeModules.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/device/nativeModules.ts',
+  ],
   transform: {
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
@@ -10,7 +13,7 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@[^/]+/[^/]*react-native|uuid/))',
+    'node_modules/(?!(@?react-native|@[^/]+/[^/]*react-native|@react-navigation|@reduxjs|@?redux-saga|react-redux|immer|uuid/))',
   ],
   clearMocks: true,
   maxWorkers: 2,

@@ -204,6 +204,7 @@ export function createFakeDevice(
     screenReader: {
       isOn: async () => phone.screenReaderEnabled,
       announce: text => void phone.screenReaderTexts.push(text),
+      focusView: () => () => {},
     },
     speech: {
       speak(text, language) {

@@ -34,4 +34,8 @@ export const screenReader: ScreenReader = {
     logCue('announced', text);
     liveRegion.replaceChildren(text);
   },
+  focusView(view) {
+    view.focus();
+    return () => {};
+  },
 };

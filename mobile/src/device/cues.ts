@@ -12,6 +12,9 @@ const PATTERNS_MS = {
   arrival: { android: [0, 150, 200, 900], ios: [0, 1400] },
 };
 
+/** Outlasts a screen transition or a closing dialog, after which the system sets the focus itself. */
+const FOCUS_DELAY_MS = 600;
+
 // Some phones have no voice installed. Every alert is also shown and felt.
 const carryOnUnspoken = (): void => {};
 
@@ -41,5 +44,13 @@ export const screenReader: ScreenReader = {
     AccessibilityInfo.announceForAccessibilityWithOptions(text, {
       queue: true,
     });
+  },
+  // `view.focus()` does nothing unless `view` is a TextInput.
+  focusView(view) {
+    const timer = setTimeout(
+      () => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+      FOCUS_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
   },
 };

@@ -1,5 +1,7 @@
 import type { CallReply } from '@evenway/core';
 import { useState } from 'react';
+import { isDenied } from '../offline/failures.ts';
+import { selectListedPin } from '../store/calls/listedPins.ts';
 import {
   selectPendingPins,
   selectUnsentPhotosOf,
@@ -10,8 +12,9 @@ import { useRead } from './useRead.ts';
 import { useAppSelector } from './useStore.ts';
 
 interface PinState {
-  /** From the outbox while the pin is pending, otherwise from `read`. */
+  /** From the outbox while the pin is pending, otherwise the newest copy that the phone has. */
   pin: ShownPin | undefined;
+  /** Without a connection, `keptAtMs` is the age of `pin`, even if `data` is undefined. */
   read: Read<CallReply<'pin'>>;
   unsentPhotos: UnsentPhoto[];
   /** Uploaded photos, then those still in the outbox. */
@@ -26,14 +29,30 @@ export function usePin(pinId: string): PinState {
     selectUnsentPhotosOf(state, pinId),
   );
   const read = useRead('pin', pendingPin ? null : { pinId });
+  const listed = useAppSelector(state => selectListedPin(state, pinId));
   // Covers the interval between the upload and the first read, so that an open form stays mounted.
   const [initialPendingPin] = useState(pendingPin);
-  const isAwaitingRead = !read.data && read.failure?.kind !== 'refused';
-  const pin =
-    pendingPin ?? (isAwaitingRead ? initialPendingPin : read.data?.pin);
+
+  function chooseCopy(): { pin?: ShownPin; keptAtMs?: number } {
+    const { data, failure, keptAtMs } = read;
+    if (pendingPin || (failure && isDenied(failure))) {
+      return { pin: pendingPin };
+    }
+    const readAtMs = data ? (keptAtMs ?? Infinity) : 0;
+    if (listed && listed.fetchedAtMs > readAtMs) {
+      const isLoading = !data && !failure;
+      return {
+        pin: listed.pin,
+        keptAtMs: isLoading ? undefined : listed.fetchedAtMs,
+      };
+    }
+    return { pin: data?.pin ?? initialPendingPin, keptAtMs };
+  }
+
+  const { pin, keptAtMs } = chooseCopy();
   const photoUris = [
     ...(pin?.photoUrls ?? []),
     ...unsentPhotos.map(({ file }) => file.uri),
   ];
-  return { pin, read, unsentPhotos, photoUris };
+  return { pin, read: { ...read, keptAtMs }, unsentPhotos, photoUris };
 }

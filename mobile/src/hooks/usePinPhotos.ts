@@ -10,8 +10,10 @@ interface PinPhotos {
   hasChanges: boolean;
   addedFiles: LocalFile[];
   removedUris: string[];
-  /** Call once the outbox owns `addedFiles`. Otherwise they are deleted on unmount. */
+  /** Call before passing `addedFiles` to the outbox. Otherwise they are deleted on unmount. */
   retainFiles(): void;
+  /** Undoes `retainFiles` after a failed save. */
+  releaseFiles(): void;
 }
 
 /** The photo state of a pin form. `existingUris` are the photos that the pin already has. */
@@ -52,5 +54,6 @@ export function usePinPhotos(existingUris: string[] = []): PinPhotos {
     addedFiles,
     removedUris,
     retainFiles: () => addedFiles.forEach(file => temporaryFiles.delete(file)),
+    releaseFiles: () => addedFiles.forEach(file => temporaryFiles.add(file)),
   };
 }

@@ -60,9 +60,9 @@ export function useRead<Name extends ReadName>(
   );
   const { refetch: refetchQuery } = query;
   const skipped = input === null;
-  const refetch = useCallback(() => {
+  const refetch = useCallback(async () => {
     if (!skipped) {
-      void refetchQuery();
+      await refetchQuery();
     }
   }, [skipped, refetchQuery]);
 
@@ -89,9 +89,9 @@ export function usePagedRead<Name extends PagedName>(
     () => pages?.map(({ reply }) => reply as CallReply<Name>),
     [pages],
   );
-  const refetch = useCallback(() => {
+  const refetch = useCallback(async () => {
     if (!skipped) {
-      void refetchQuery();
+      await refetchQuery();
     }
   }, [skipped, refetchQuery]);
   const fetchMore = useCallback(() => {

@@ -23,11 +23,12 @@ import type { DrawnTrack } from '../utils/walkTypes.ts';
 import { useLiveArea } from './useLiveArea.ts';
 import { useAppSelector } from './useStore.ts';
 import { useThingsInView } from './useThingsInView.ts';
+import { useVisibleSelector } from './useVisibleSelector.ts';
 import { useWalkArea } from './useWalkArea.ts';
 
 function useTrackOverlay(part: keyof DrawnTrack): MapOverlay {
   const palette = usePalette();
-  const lines = useAppSelector(state => selectTrack(state)[part]);
+  const lines = useVisibleSelector(state => selectTrack(state)[part]);
   const isFollowing = useAppSelector(selectFollowed) !== null;
   const color = isFollowing ? palette.lineCovered : palette.lineActive;
   const width = isFollowing ? 2 : 6;
@@ -47,8 +48,8 @@ export function useWalkOverlays(): MapOverlay[] {
   const palette = usePalette();
   const { nowMs } = useSurroundings();
   const followed = useAppSelector(selectFollowed);
-  const covered = useAppSelector(state => selectGuidance(state)?.covered);
-  const fix = useAppSelector(selectFix);
+  const covered = useVisibleSelector(state => selectGuidance(state)?.covered);
+  const fix = useVisibleSelector(selectFix);
   const area = useWalkArea();
   const { pins: areaPins, landmarksRead } = useThingsInView(area);
   useLiveArea(area);

@@ -43,7 +43,8 @@ export function Environment({ children }: { children: ReactNode }): ReactNode {
   const abilities = useMemo(
     () => ({
       nowMs: () => system.nowMs(),
-      announce: (text: string) => screenReader.announce(text),
+      announce: screenReader.announce,
+      focusView: screenReader.focusView,
     }),
     [system, screenReader],
   );

@@ -1,4 +1,5 @@
 import type { Language } from '@evenway/core';
+import type { HostInstance } from 'react-native';
 
 export interface Speech {
   /** Waits its turn behind whatever is being said. */
@@ -14,4 +15,6 @@ export interface Vibration {
 export interface ScreenReader {
   isOn(): Promise<boolean>;
   announce(text: string): void;
+  /** Moves the focus to `view`. Returns a function that cancels a pending move. */
+  focusView(view: HostInstance): () => void;
 }

@@ -10,12 +10,11 @@ import type { CallFailure } from '../ports/backend.ts';
 import { editPin } from '../store/outbox/pins.ts';
 import { discardUnsent } from '../store/outbox/queue.ts';
 import type { ScreenProps } from '../utils/routes.ts';
+import { useCloseScreen } from '../utils/useCloseScreen.ts';
 
-export function EditPinScreen({
-  route,
-  navigation,
-}: ScreenProps<'EditPin'>): ReactNode {
+export function EditPinScreen({ route }: ScreenProps<'EditPin'>): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const dispatch = useAppDispatch();
   const { pinId } = route.params;
   const { pin, read, unsentPhotos, photoUris } = usePin(pinId);
@@ -37,16 +36,17 @@ export function EditPinScreen({
         await dispatch(discardUnsent(id));
       }
     }
+    photos.retainFiles();
     const result = await dispatch(
       editPin({ pinId, ...form, photoUrls, photos: addedFiles }),
     );
     if (!result.ok) {
+      photos.releaseFiles();
       setFailure(result.failure);
       return;
     }
-    photos.retainFiles();
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   if (!pin) {

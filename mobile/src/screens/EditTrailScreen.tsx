@@ -8,12 +8,13 @@ import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import type { ScreenProps } from '../utils/routes.ts';
+import { useCloseScreen } from '../utils/useCloseScreen.ts';
 
 export function EditTrailScreen({
   route,
-  navigation,
 }: ScreenProps<'EditTrail'>): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { trailId } = route.params;
   const surface = useMapSurface();
   const read = useRead('trailOriginal', { trailId });
@@ -39,7 +40,7 @@ export function EditTrailScreen({
         const { ok } = await update.send({ trailId, ...form });
         if (ok) {
           allowLeaving();
-          navigation.goBack();
+          closeScreen();
         }
       }}
     />

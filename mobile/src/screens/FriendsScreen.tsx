@@ -85,9 +85,8 @@ export function FriendsScreen({
   const rankingRead = useRead('ranking', {});
   const { data: lists, refetch: refetchLists } = listsRead;
   const { refetch: refetchRanking } = rankingRead;
-  const refetch = useCallback(() => {
-    refetchLists();
-    refetchRanking();
+  const refetch = useCallback(async () => {
+    await Promise.all([refetchLists(), refetchRanking()]);
   }, [refetchLists, refetchRanking]);
   useRefetchOnTabReturn(refetch);
   // Search results would hide the request that a notification points to.

@@ -27,6 +27,7 @@ export function ImportGpxScreen({
   const surface = useMapSurface();
   const upload = useWrite('readGpx');
   const [fileName, setFileName] = useState<string>();
+  const [isPicking, setPicking] = useState(false);
   const [hasPickFailed, setPickFailed] = useState(false);
   const [lines, setLines] = useState<GpxLine[]>();
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -34,7 +35,9 @@ export function ImportGpxScreen({
 
   async function importFile(): Promise<void> {
     setPickFailed(false);
+    setPicking(true);
     const file = await documents.pick().catch(() => setPickFailed(true));
+    setPicking(false);
     if (!file) {
       return;
     }
@@ -83,7 +86,7 @@ export function ImportGpxScreen({
           fileName ??
           t('trailForm.gpx.sizeLimit', { megabytes: MAX_GPX_MEGABYTES })
         }
-        busy={upload.busy}
+        busy={isPicking || upload.busy}
         onPress={importFile}
       />
       {hasPickFailed && <FieldError message={t('trailForm.gpx.pickFailed')} />}

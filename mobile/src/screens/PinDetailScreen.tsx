@@ -3,11 +3,11 @@ import {
   commentFormSchema,
   padBounds,
   RESOLVES_TO_CLOSE,
-  type CallReply,
+  type Pin,
   type PinAction,
 } from '@evenway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
@@ -27,15 +27,22 @@ import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { usePin } from '../hooks/usePin.ts';
 import { usePinComment } from '../hooks/usePinComment.ts';
 import type { ScreenProps } from '../utils/routes.ts';
+import { useCloseScreen } from '../utils/useCloseScreen.ts';
 import { PinMenu } from './parts/PinMenu.tsx';
 import { PinThread } from './parts/PinThread.tsx';
 import { PinUploadBanners } from './parts/PinUploadBanners.tsx';
 
 const LIVE_AREA_RADIUS_M = 10;
 
-function ResolveProgress({ reply }: { reply: CallReply<'pin'> }): ReactNode {
+function ResolveProgress({
+  pin,
+  resolvedByMe,
+}: {
+  pin: Pin;
+  resolvedByMe: boolean | undefined;
+}): ReactNode {
   const { t } = useTranslation();
-  const { status, resolveCount } = reply.pin;
+  const { status, resolveCount } = pin;
   if (status !== 'open' || resolveCount === 0) {
     return null;
   }
@@ -47,9 +54,7 @@ function ResolveProgress({ reply }: { reply: CallReply<'pin'> }): ReactNode {
     <Banner
       tone="brand"
       icon="account-check-outline"
-      text={
-        reply.resolvedByMe ? `${progress} ${t('pins.vote.mine')}` : progress
-      }
+      text={resolvedByMe ? `${progress} ${t('pins.vote.mine')}` : progress}
     />
   );
 }
@@ -66,17 +71,25 @@ export function PinDetailScreen({
     resolver: zodResolver(commentFormSchema),
     defaultValues: { body: '' },
   });
-  const { question } = useLeaveGuard(formState.isDirty && pin !== undefined);
+  const [editedCommentIds, setEditedCommentIds] = useState<string[]>([]);
+  const reply = read.data;
+  const { question, allowLeaving } = useLeaveGuard(
+    reply !== undefined && (formState.isDirty || editedCommentIds.length > 0),
+  );
+  const closeScreen = useCloseScreen();
   useLiveArea(pin ? padBounds(boundsOf([pin]), LIVE_AREA_RADIUS_M) : null);
 
   /** A vote carries the text typed so far, if there is any. */
   async function submitAction(action: PinAction): Promise<void> {
-    if (action !== 'none' && getValues('body').trim() === '') {
+    const typedText = getValues('body');
+    if (action !== 'none' && typedText.trim() === '') {
       await sendComment(action);
       return;
     }
     await handleSubmit(async ({ body }) => {
-      if (await sendComment(action, body)) {
+      const isSent = await sendComment(action, body);
+      // Text typed while the call was in flight stays in the field.
+      if (isSent && getValues('body') === typedText) {
         reset();
       }
     })();
@@ -89,13 +102,23 @@ export function PinDetailScreen({
       </Page>
     );
   }
-  const reply = read.data;
   const waitingPhotoCount = unsentPhotos.filter(photo => !photo.failure).length;
   return (
     <Page
       title={t('pins.title')}
       refresh={read}
-      actions={<PinMenu pin={pin} isAuthor={reply?.mine ?? true} />}
+      actions={
+        (reply || pin.pending) && (
+          <PinMenu
+            pin={pin}
+            isAuthor={reply?.mine ?? true}
+            onDeleted={() => {
+              allowLeaving();
+              closeScreen();
+            }}
+          />
+        )
+      }
       footer={
         reply && (
           <VoteButtons
@@ -109,7 +132,7 @@ export function PinDetailScreen({
     >
       <OfflineBanner read={read} />
       <PinHeading pin={pin} />
-      {reply && <ResolveProgress reply={reply} />}
+      <ResolveProgress pin={pin} resolvedByMe={reply?.resolvedByMe} />
       <PhotoGallery uris={photoUris} />
       {waitingPhotoCount > 0 && (
         <AppText variant="small">
@@ -136,8 +159,15 @@ export function PinDetailScreen({
             busyLabel={sendingAction === 'none' && t('common.saving')}
             onPress={() => submitAction('none')}
           />
-          <PinThread comments={reply.comments} />
+          <PinThread
+            comments={reply.comments}
+            editedIds={editedCommentIds}
+            setEditedIds={setEditedCommentIds}
+          />
         </>
+      )}
+      {!reply && read.failure && (
+        <AppText colour="inkSoft">{t('pins.thread.unavailable')}</AppText>
       )}
       {question}
     </Page>

@@ -27,7 +27,8 @@ export function SaveImportScreen({
       failure={creation.failure}
       onSubmit={async (form, allowLeaving) => {
         const { ok } = await creation.send({ id, path, ...form });
-        if (ok) {
+        // The user may have left while the call was in flight.
+        if (ok && navigation.isFocused()) {
           allowLeaving();
           navigation.popTo('MyTrails');
         }

@@ -55,16 +55,16 @@ export function WalkScreen({
       headerButtons={<WalkHeaderButtons trailId={walk.trailId} />}
       messages={
         <>
-          <WalkGuidance />
+          <WalkGuidance trailId={walk.trailId} />
           <WalkBanners savedPinId={route.params?.savedPinId} />
         </>
       }
-      renderMap={padding => (
+      renderMap={placement => (
         <WalkMap
           surface={surface}
           camera={camera}
           trackingZoom={trackingZoom}
-          padding={padding}
+          {...placement}
           onPan={() => setTrackingZoom(null)}
         />
       )}

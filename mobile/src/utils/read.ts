@@ -7,7 +7,8 @@ export interface Read<Data> {
   /** When the data was fetched, if the server cannot be reached and this is a kept copy. */
   keptAtMs: number | undefined;
   fetching: boolean;
-  refetch(): void;
+  /** Resolves when the fetch has ended. Never rejects. */
+  refetch(): Promise<void>;
 }
 
 export interface PagedRead<Page> extends Read<Page[]> {

@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect } from 'react';
+import type { ScreenReader } from '../ports/cues.ts';
 import type { Units } from './format.ts';
 
 /** The few facts about the device that any component may need. */
@@ -6,7 +7,8 @@ export interface Surroundings {
   online: boolean;
   units: Units;
   nowMs(): number;
-  announce(text: string): void;
+  announce: ScreenReader['announce'];
+  focusView: ScreenReader['focusView'];
 }
 
 export const SurroundingsContext = createContext<Surroundings | null>(null);

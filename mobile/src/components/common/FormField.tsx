@@ -69,6 +69,8 @@ export function FormField<Values extends FieldValues, Output>({
         onBlur={field.onBlur}
         placeholderTextColor={palette.inkHint}
         keyboardAppearance={useLook().theme}
+        // iOS moves a multiline field above the keyboard only if the field itself does not scroll.
+        scrollEnabled={!input.multiline}
         style={[
           styles.input,
           input.multiline && styles.multiline,

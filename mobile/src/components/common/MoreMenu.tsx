@@ -31,16 +31,17 @@ function MenuSheet({
 }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const [asking, setAsking] = useState<MenuItem>();
-  const [busy, setBusy] = useState(false);
+  const [runningLabel, setRunningLabel] = useState<string>();
   const [failure, setFailure] = useState<CallFailure>();
   useAnnouncement(
     asking?.confirm && `${asking.confirm.title} ${asking.confirm.message}`,
   );
 
-  async function run(item: MenuItem): Promise<void> {
-    setBusy(true);
+  async function runItem(item: MenuItem): Promise<void> {
+    setFailure(undefined);
+    setRunningLabel(item.label);
     const result = await item.onPress();
-    setBusy(false);
+    setRunningLabel(undefined);
     if (result && !result.ok) {
       setFailure(result.failure);
     } else {
@@ -48,10 +49,15 @@ function MenuSheet({
     }
   }
 
+  const cancelButton = (
+    <Button large kind="outline" label={t('common.cancel')} onPress={onClose} />
+  );
   return (
     <Sheet title={asking?.confirm?.title ?? subject} onClose={onClose}>
       {asking && <AppText>{asking.confirm?.message}</AppText>}
       <FailureBanner failure={failure} />
+      {/* Takes the position of the last menu item, so that a double tap on that item does not confirm it. */}
+      {asking && cancelButton}
       {(asking ? [asking] : items).map(
         item =>
           item && (
@@ -63,19 +69,14 @@ function MenuSheet({
               }
               icon={item.icon}
               label={item.label}
-              busyLabel={asking && busy && t('common.working')}
+              busyLabel={item.label === runningLabel && t('common.working')}
               onPress={() =>
-                item.confirm && !asking ? setAsking(item) : run(item)
+                item.confirm && !asking ? setAsking(item) : runItem(item)
               }
             />
           ),
       )}
-      <Button
-        large
-        kind="outline"
-        label={t('common.cancel')}
-        onPress={onClose}
-      />
+      {!asking && cancelButton}
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LARGE_TARGET_SIZE, space } from '../../styles/theme.ts';
-import { useInView } from '../../utils/surroundings.ts';
+import { useInView, useSurroundings } from '../../utils/surroundings.ts';
+import { useCloseScreen } from '../../utils/useCloseScreen.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Row } from './Layout.tsx';
@@ -12,7 +12,6 @@ export interface PageHeaderProps {
   title: string;
   /** A tab or a first screen, with nothing to go back to. */
   root?: boolean;
-  onBack?(): void;
   /** Icon buttons at the end of the bar. */
   actions?: ReactNode;
   /** Leaves the focus to a field of the page that asks for it. */
@@ -22,21 +21,21 @@ export interface PageHeaderProps {
 export function PageHeader({
   title,
   root,
-  onBack,
   actions,
   fieldFocused,
 }: PageHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const { focusView } = useSurroundings();
   const heading = useRef<View>(null);
   const inView = useInView();
 
-  // A keyboard or switch user starts each page from its top.
+  // A screen reader or switch user starts each page from its top.
   useEffect(() => {
-    if (inView && !fieldFocused) {
-      heading.current?.focus();
+    if (inView && !fieldFocused && heading.current) {
+      return focusView(heading.current);
     }
-  }, [inView, fieldFocused]);
+  }, [focusView, inView, fieldFocused]);
 
   return (
     <Row gap="xs" style={[styles.bar, root && styles.root]}>
@@ -44,11 +43,23 @@ export function PageHeader({
         <IconButton
           icon="arrow-left"
           label={t('common.back')}
-          onPress={onBack ?? navigation.goBack}
+          onPress={closeScreen}
         />
       )}
-      <View ref={heading} tabIndex={-1} style={styles.heading}>
-        <AppText variant="title" style={!root && styles.besideBack}>
+      <View
+        ref={heading}
+        accessible
+        role="heading"
+        aria-level={1}
+        tabIndex={-1}
+        style={styles.heading}
+      >
+        <AppText
+          role={undefined}
+          aria-level={undefined}
+          variant="title"
+          style={!root && styles.besideBack}
+        >
           {title}
         </AppText>
       </View>

@@ -4,14 +4,23 @@ import { Banner } from './Banner.tsx';
 import { Button } from './Button.tsx';
 import { Column, Row } from './Layout.tsx';
 
+type PhotoSource = 'camera' | 'library';
+
 export interface PhotoPicker {
+  /** Set until the picked files are resized and copied, which ends after the picker closes. */
+  pendingSource: PhotoSource | undefined;
   error: 'denied' | 'failed' | undefined;
-  pickPhotos(source: 'camera' | 'library'): Promise<void>;
+  pickPhotos(source: PhotoSource): Promise<void>;
   openSettings(): void;
 }
 
+const SOURCES = [
+  { source: 'camera', icon: 'camera-outline' },
+  { source: 'library', icon: 'image-outline' },
+] as const;
+
 export function PhotoSourceButtons({
-  picker: { error, pickPhotos, openSettings },
+  picker: { pendingSource, error, pickPhotos, openSettings },
 }: {
   picker: PhotoPicker;
 }): ReactNode {
@@ -19,20 +28,17 @@ export function PhotoSourceButtons({
   return (
     <Column gap="s">
       <Row wrap>
-        <Button
-          grow
-          kind="outline"
-          icon="camera-outline"
-          label={t('common.photo.camera')}
-          onPress={() => pickPhotos('camera')}
-        />
-        <Button
-          grow
-          kind="outline"
-          icon="image-outline"
-          label={t('common.photo.library')}
-          onPress={() => pickPhotos('library')}
-        />
+        {SOURCES.map(({ source, icon }) => (
+          <Button
+            key={source}
+            grow
+            kind="outline"
+            icon={icon}
+            label={t(`common.photo.${source}`)}
+            busyLabel={source === pendingSource && t('common.working')}
+            onPress={() => pickPhotos(source)}
+          />
+        ))}
       </Row>
       {error && (
         <Banner

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, space, useLook } from '../../styles/theme.ts';
 import { AppText } from './AppText.tsx';
@@ -15,6 +15,12 @@ interface Props {
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // An open keyboard would cover the sheet.
+  useEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
   return (
     <Modal
       transparent
@@ -25,7 +31,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       animationType={useLook().reducedMotion ? 'none' : 'fade'}
       onRequestClose={() => onClose?.()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={styles.scrim}>
         <View
           style={[styles.outside, { minHeight: insets.top + space.l }]}
           onStartShouldSetResponder={() => true}
@@ -47,7 +53,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
@@ -55,7 +61,6 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 const useStyles = createStyles(palette => ({
   scrim: { flex: 1, backgroundColor: palette.scrim },
   outside: { flexGrow: 1 },
-
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -8,6 +8,7 @@ interface Props {
   work: { busy: boolean; failure?: CallFailure };
   label: string;
   busyLabel?: string;
+  disabled?: boolean;
   onPress(): void;
 }
 
@@ -16,6 +17,7 @@ export function SubmitFooter({
   work,
   label,
   busyLabel,
+  disabled,
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +28,7 @@ export function SubmitFooter({
         large
         label={label}
         busyLabel={work.busy && (busyLabel ?? t('common.saving'))}
+        disabled={disabled}
         onPress={onPress}
       />
     </>

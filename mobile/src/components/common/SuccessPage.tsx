@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../utils/surroundings.ts';
+import { useCloseScreen } from '../../utils/useCloseScreen.ts';
 import type { Action } from './Banner.tsx';
 import { Button } from './Button.tsx';
 import { EmptyNotice } from './EmptyNotice.tsx';
@@ -22,7 +22,7 @@ export function SuccessPage({
   secondaryAction,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   useAnnouncement(message);
   return (
     <Page
@@ -32,7 +32,7 @@ export function SuccessPage({
           {secondaryAction && (
             <Button large kind="outline" {...secondaryAction} />
           )}
-          <Button large label={t('common.done')} onPress={navigation.goBack} />
+          <Button large label={t('common.done')} onPress={closeScreen} />
         </>
       }
     >

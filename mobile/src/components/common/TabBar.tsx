@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createStyles, radius, space } from '../../styles/theme.ts';
 import type { TabParams } from '../../utils/routes.ts';
 import { AppText } from './AppText.tsx';
@@ -17,6 +17,9 @@ const TAB_ICONS: Record<
   Friends: { idle: 'account-group-outline', selected: 'account-group' },
   Me: { idle: 'account-circle-outline', selected: 'account-circle' },
 };
+
+// iOS has no trait for 'tab', so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Grows with the text size, which the navigator's own bar of fixed height does not. */
 export function TabBar({
@@ -48,7 +51,7 @@ export function TabBar({
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={
                 waiting ? t('common.tabWaiting', { title, waiting }) : title
               }

@@ -1,6 +1,8 @@
 import {
+  StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
@@ -18,14 +20,25 @@ interface LeaveGuard {
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const allowed = useRef(false);
   const [attempt, setAttempt] = useState<NavigationAction>();
 
-  usePreventRemove(hasChanges, ({ data }) =>
-    allowed.current
-      ? navigation.dispatch(data.action)
-      : setAttempt(data.action),
-  );
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (allowed.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    setAttempt(data.action);
+    // iOS does not present a modal from a screen that another one covers.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(({ index, routes }) =>
+        StackActions.pop(
+          index - routes.findIndex(({ key }) => key === route.key),
+        ),
+      );
+    }
+  });
 
   return {
     allowLeaving: () => {

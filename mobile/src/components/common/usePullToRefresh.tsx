@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { usePalette } from '../../styles/theme.ts';
 import type { Read } from '../../utils/read.ts';
@@ -11,19 +11,14 @@ export function usePullToRefresh(
 ): ReactElement<RefreshControlProps> | undefined {
   const palette = usePalette();
   const [pulled, setPulled] = useState(false);
-  const fetching = read?.fetching;
-  useEffect(() => {
-    if (pulled && !fetching) {
-      setPulled(false);
-    }
-  }, [pulled, fetching]);
   return (
     read && (
       <RefreshControl
         refreshing={pulled}
-        onRefresh={() => {
-          read.refetch();
+        onRefresh={async () => {
           setPulled(true);
+          await read.refetch();
+          setPulled(false);
         }}
         tintColor={palette.brandDeep}
         colors={[palette.brandDeep]}

@@ -31,6 +31,7 @@ export function PhotoGallery({ uris }: { uris: string[] }): ReactNode {
       {enlargedIndex !== null && (
         <Sheet title={title} onClose={closeViewer}>
           <Image
+            accessible
             aria-label={title}
             source={{ uri: uris[enlargedIndex] }}
             resizeMode="contain"

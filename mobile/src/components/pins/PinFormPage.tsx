@@ -57,6 +57,7 @@ export function PinFormPage({
           <SubmitFooter
             work={{ busy: formState.isSubmitting, failure }}
             label={t('pins.form.save')}
+            disabled={photoField.picker.pendingSource !== undefined}
             onPress={handleSubmit(form => onSubmit(form, allowLeaving))}
           />
         </>

@@ -9,12 +9,17 @@ import { Page } from '../common/Page.tsx';
 import { PageHeader } from '../common/PageHeader.tsx';
 import { useMapRoom } from '../map/useMapRoom.ts';
 
+export interface MapPlacement {
+  /** The edges of the map that other views cover. */
+  padding: EdgePadding;
+  interactive: boolean;
+}
+
 interface Props {
   title: string;
   headerButtons: ReactNode;
   messages: ReactNode;
-  /** `padding` gives the edges of the map that the layout covers. */
-  renderMap(padding: EdgePadding): ReactNode;
+  renderMap(placement: MapPlacement): ReactNode;
   mapControls: ReactNode;
   question: ReactNode;
   figures: ReactNode;
@@ -37,7 +42,7 @@ function OverlayLayout(props: Props): ReactNode {
   return (
     <Column fill style={styles.screen}>
       <View style={styles.fullScreenMap}>
-        {props.renderMap(OVERLAY_PADDING)}
+        {props.renderMap({ padding: OVERLAY_PADDING, interactive: true })}
       </View>
       <SafeAreaView style={styles.safeArea}>
         <Column fill gap="s" style={styles.overlay}>
@@ -78,7 +83,8 @@ function ScrollingLayout(props: Props): ReactNode {
       {props.figures}
       {props.walkButtons}
       <View style={styles.mapInset}>
-        {props.renderMap(INSET_PADDING)}
+        {/* An interactive map would take the drags that scroll the page. */}
+        {props.renderMap({ padding: INSET_PADDING, interactive: false })}
         {props.mapControls}
       </View>
     </Page>

@@ -13,7 +13,6 @@ export const common = {
   saving: 'Saving…',
   working: 'One moment…',
   loading: 'Loading…',
-  pending: 'Pending',
   notKnown: 'Not known',
   tryAgain: 'Try again',
   showMore: 'Show more',

@@ -73,6 +73,7 @@ export const pins = {
     send: 'Send comment',
     edit: 'Edit your comment',
     empty: 'No comments yet. Tell others how you got past it.',
+    unavailable: 'Comments and answers need a connection.',
     you: 'You',
     someone: 'Someone',
     commentBy: 'Comment by {{author}}',

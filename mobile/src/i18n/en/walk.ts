@@ -17,6 +17,8 @@ export const walk = {
   turnBack: 'Turn back',
   followLine: 'Keep to the path until its end.',
   noHazards: 'No known hazards ahead',
+  pinsAge: 'Pins last updated {{age}}',
+  pinsNotUpdating: 'Pins aren’t being updated',
   pinSaved: 'Pin saved. Thank you.',
   viewPin: 'View pin',
   locationDenied:
@@ -26,7 +28,7 @@ export const walk = {
   offline: 'You’re offline. Your walk is safe, but new pins won’t arrive.',
   signal: {
     searching: 'Looking for GPS…',
-    weak: 'Weak GPS signal. Distance isn’t being counted.',
+    weak: 'Weak GPS signal. Distance and warnings are on hold.',
     lost: 'No GPS signal. Distance and warnings are on hold.',
     tooFast: 'You’re moving too fast for this to count as walking.',
   },

@@ -13,7 +13,6 @@ export const common = {
   saving: '저장 중…',
   working: '잠시만요…',
   loading: '불러오는 중…',
-  pending: '전송 대기',
   notKnown: '정보 없음',
   tryAgain: '다시 시도',
   showMore: '더 보기',

@@ -72,6 +72,7 @@ export const pins = {
     send: '댓글 보내기',
     edit: '댓글 수정',
     empty: '아직 댓글이 없어요. 어떻게 지나갔는지 알려 주세요.',
+    unavailable: '댓글을 보거나 답하려면 인터넷 연결이 필요해요.',
     you: '나',
     someone: '익명',
     commentBy: '{{author}}의 댓글',

@@ -17,6 +17,8 @@ export const walk = {
   turnBack: '되돌아가기',
   followLine: '끝까지 길을 따라가세요.',
   noHazards: '앞쪽에 알려진 장애물이 없어요',
+  pinsAge: '핀 업데이트: {{age}}',
+  pinsNotUpdating: '핀이 업데이트되지 않고 있어요',
   pinSaved: '핀을 저장했어요. 고마워요.',
   viewPin: '핀 보기',
   locationDenied: '위치가 꺼져 있어 거리를 잴 수 없고 경고도 받을 수 없어요.',
@@ -26,7 +28,7 @@ export const walk = {
     '오프라인 상태예요. 산책은 휴대전화에 저장되지만 다른 사람의 새 핀은 받을 수 없어요.',
   signal: {
     searching: 'GPS를 찾는 중…',
-    weak: 'GPS 신호가 약해 거리를 재지 못하고 있어요.',
+    weak: 'GPS 신호가 약해요. 거리 측정과 경고가 멈췄어요.',
     lost: 'GPS 신호가 없어요. 거리 측정과 경고가 멈췄어요.',
     tooFast: '속도가 너무 빨라 산책 거리로 세지 않아요.',
   },

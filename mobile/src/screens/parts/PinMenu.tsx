@@ -9,9 +9,10 @@ import { removePin } from '../../store/outbox/pins.ts';
 interface Props {
   pin: Pin;
   isAuthor: boolean;
+  onDeleted(): void;
 }
 
-export function PinMenu({ pin, isAuthor }: Props): ReactNode {
+export function PinMenu({ pin, isAuthor, onDeleted }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -30,7 +31,7 @@ export function PinMenu({ pin, isAuthor }: Props): ReactNode {
     onPress: async () => {
       const result = await dispatch(removePin(pin.id));
       if (result.ok) {
-        navigation.goBack();
+        onDeleted();
       }
       return result;
     },

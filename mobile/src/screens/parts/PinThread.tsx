@@ -1,7 +1,12 @@
 import { commentFormSchema, PAGE_SIZE, type PinComment } from '@evenway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import {
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText.tsx';
@@ -54,11 +59,20 @@ function CommentEditor({ comment, onClose }: EditorProps): ReactNode {
   );
 }
 
-function ThreadEntry({ comment }: { comment: PinComment }): ReactNode {
+interface EntryProps {
+  comment: PinComment;
+  isEditing: boolean;
+  setEditing(isEditing: boolean): void;
+}
+
+function ThreadEntry({
+  comment,
+  isEditing,
+  setEditing,
+}: EntryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deletion = useWrite('deleteComment');
-  const [isEditing, setEditing] = useState(false);
   const { id: commentId, pinId } = comment;
   if (isEditing) {
     return (
@@ -95,7 +109,18 @@ function ThreadEntry({ comment }: { comment: PinComment }): ReactNode {
   );
 }
 
-export function PinThread({ comments }: { comments: PinComment[] }): ReactNode {
+interface Props {
+  comments: PinComment[];
+  /** The comments whose editor is open. The screen holds them for its leave guard. */
+  editedIds: string[];
+  setEditedIds: Dispatch<SetStateAction<string[]>>;
+}
+
+export function PinThread({
+  comments,
+  editedIds,
+  setEditedIds,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   if (comments.length === 0) {
@@ -104,7 +129,18 @@ export function PinThread({ comments }: { comments: PinComment[] }): ReactNode {
   return (
     <Column gap="s">
       {comments.slice(0, shownCount).map(comment => (
-        <ThreadEntry key={comment.id} comment={comment} />
+        <ThreadEntry
+          key={comment.id}
+          comment={comment}
+          isEditing={editedIds.includes(comment.id)}
+          setEditing={isEditing =>
+            setEditedIds(ids =>
+              isEditing
+                ? [...ids, comment.id]
+                : ids.filter(id => id !== comment.id),
+            )
+          }
+        />
       ))}
       {shownCount < comments.length && (
         <Button

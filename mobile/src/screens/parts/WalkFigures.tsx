@@ -7,6 +7,7 @@ import { Column } from '../../components/common/Layout.tsx';
 import { ProgressBar } from '../../components/common/ProgressBar.tsx';
 import { useElapsedSeconds } from '../../hooks/useElapsedSeconds.ts';
 import { useAppSelector } from '../../hooks/useStore.ts';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector.ts';
 import { selectUser } from '../../store/session/slice.ts';
 import { selectGuidance, selectTotals } from '../../store/walk/selectors.ts';
 import type { CurrentWalk } from '../../store/walk/slice.ts';
@@ -38,8 +39,8 @@ function TrailProgress({ guidance }: { guidance: GuidanceView }): ReactNode {
 export function WalkFigures({ walk }: { walk: CurrentWalk }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const distanceM = useAppSelector(state => selectTotals(state).distanceM);
-  const guidance = useAppSelector(selectGuidance);
+  const distanceM = useVisibleSelector(state => selectTotals(state).distanceM);
+  const guidance = useVisibleSelector(selectGuidance);
   const elapsedSeconds = useElapsedSeconds(walk);
   const figures = [
     {

@@ -3,12 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.tsx';
-import type { Emblem } from '../../components/common/icons.ts';
 import { emblemOf } from '../../components/trails/wayEntries.ts';
 import { DirectionCard } from '../../components/walk/DirectionCard.tsx';
 import { HazardCard } from '../../components/walk/HazardCard.tsx';
+import { StalePinsTag } from '../../components/walk/StalePinsTag.tsx';
+import { useRead } from '../../hooks/useRead.ts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore.ts';
-import { selectAlerts, selectGuidance } from '../../store/walk/selectors.ts';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector.ts';
+import {
+  selectAlerts,
+  selectGuidance,
+  selectIsGuidanceLive,
+} from '../../store/walk/selectors.ts';
 import { alertDismissed, type ShownAlert } from '../../store/walk/slice.ts';
 import { describeHazard } from '../../utils/describeAlert.ts';
 import { useSurroundings } from '../../utils/surroundings.ts';
@@ -33,7 +39,7 @@ function AlertBanner({ alert }: { alert: ShownAlert }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { units } = useSurroundings();
-  const guidance = useAppSelector(selectGuidance);
+  const guidance = useVisibleSelector(selectGuidance);
   const dismissAlert = (): void => void dispatch(alertDismissed(alert.id));
 
   if (alert.kind === 'backOnRoute' || alert.kind === 'signalBack') {
@@ -64,21 +70,30 @@ function AlertBanner({ alert }: { alert: ShownAlert }): ReactNode {
   );
 }
 
-export function WalkGuidance(): ReactNode {
+export function WalkGuidance({
+  trailId,
+}: {
+  trailId: string | null;
+}): ReactNode {
   const navigation = useNavigation();
-  const guidance = useAppSelector(selectGuidance);
-  const alerts = useAppSelector(selectAlerts);
+  const guidance = useVisibleSelector(selectGuidance);
+  const alerts = useVisibleSelector(selectAlerts);
+  const isLive = useAppSelector(selectIsGuidanceLive);
+  const trailRead = useRead('trail', trailId ? { trailId } : null);
+  // An outdated turn or "no known hazards" would mislead; an outdated hazard is still a warning.
+  const showsDirection = isLive || guidance?.phase === 'arrived';
   const showsHazardCard =
-    guidance?.phase === 'onRoute' || Boolean(guidance?.nextHazard);
+    (isLive && guidance?.phase === 'onRoute') || Boolean(guidance?.nextHazard);
   return (
     <>
-      {guidance && <DirectionCard guidance={guidance} />}
+      {guidance && showsDirection && <DirectionCard guidance={guidance} />}
       {guidance && showsHazardCard && (
         <HazardCard
           nextHazard={guidance.nextHazard}
           onOpenPin={pinId => navigation.navigate('PinDetail', { pinId })}
         />
       )}
+      <StalePinsTag trailRead={trailRead} />
       {alerts.map(alert => (
         <AlertBanner key={alert.id} alert={alert} />
       ))}

@@ -10,20 +10,20 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapCanvas, type MapSurface } from '../../components/map/MapCanvas.tsx';
 import type { Camera } from '../../components/map/useCamera.ts';
+import type { MapPlacement } from '../../components/walk/WalkLayout.tsx';
 import { useRead } from '../../hooks/useRead.ts';
 import { useAppSelector } from '../../hooks/useStore.ts';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector.ts';
 import { useWalkOverlays } from '../../hooks/useWalkOverlays.ts';
 import type { CameraTarget, EdgePadding } from '../../ports/mapView.ts';
 import { selectFix } from '../../store/position/slice.ts';
 import { selectFollowed, selectGuidance } from '../../store/walk/selectors.ts';
 
-interface Props {
+interface Props extends MapPlacement {
   surface: MapSurface;
   camera: Camera;
   /** Null while the user has panned away from their position. */
   trackingZoom: number | null;
-  /** The edges of the map that other views cover. */
-  padding: EdgePadding;
   onPan(): void;
 }
 
@@ -49,13 +49,16 @@ export function WalkMap({
   camera,
   trackingZoom,
   padding,
+  interactive,
   onPan,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const overlays = useWalkOverlays();
-  const fix = useAppSelector(selectFix);
-  const wayToLine = useAppSelector(state => selectGuidance(state)?.wayToLine);
+  const fix = useVisibleSelector(selectFix);
+  const wayToLine = useVisibleSelector(
+    state => selectGuidance(state)?.wayToLine,
+  );
   const trailStart = useAppSelector(selectFollowed)?.trail.path.coordinates[0];
   const cityHall = useRead('city', {}).data?.cityHall;
   const lastMove = useRef<{ position: LatLng; zoom: number }>(null);
@@ -76,7 +79,7 @@ export function WalkMap({
 
   return (
     <MapCanvas
-      interactive
+      interactive={interactive}
       surface={surface}
       camera={camera}
       label={t('walk.mapLabel')}

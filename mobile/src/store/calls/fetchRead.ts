@@ -15,7 +15,7 @@ export interface Fetched {
 
 export type FetchOutcome = { data: Fetched } | { error: CallFailure };
 
-export async function findKept(
+async function findKept(
   { cache, trails }: Account,
   request: ReadRequest,
 ): Promise<Kept | undefined> {

@@ -33,6 +33,13 @@ export function selectIsWalking(state: RootState): boolean {
   return selectWalk(state)?.status === 'walking';
 }
 
+/** False while the guidance is frozen at the last accurate fix. */
+export function selectIsGuidanceLive(state: RootState): boolean {
+  return (
+    selectIsWalking(state) && ['good', 'tooFast'].includes(selectSignal(state))
+  );
+}
+
 export function selectIsUnderWay(state: RootState): boolean {
   return selectIsWalking(state) || selectWalk(state)?.status === 'paused';
 }
