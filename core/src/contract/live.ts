@@ -7,7 +7,7 @@ export const LIVE_PATH = '/live';
 /** The close code for a missing, lapsed or revoked token. */
 export const LIVE_SIGNED_OUT = 4401;
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   kind: z.enum(['friendRequest', 'friendAccepted', 'pinComment']),
   nickname: z.string(),
   pinId: idField.optional(),

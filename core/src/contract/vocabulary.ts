@@ -51,7 +51,7 @@ export type PinCategory = (typeof PIN_CATEGORIES)[number];
 export const PIN_ACTIONS = ['none', 'confirm', 'resolve'] as const;
 export type PinAction = (typeof PIN_ACTIONS)[number];
 
-export const MAPPED_KINDS = ['steps', 'toilet', 'bench'] as const;
+const MAPPED_KINDS = ['steps', 'toilet', 'bench'] as const;
 export const CITY_WARNING_KINDS = [
   'poorPath',
   'fairPath',
@@ -102,4 +102,3 @@ export const REPORT_REASONS = [
   'personal',
   'spam',
 ] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];

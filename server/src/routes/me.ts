@@ -3,11 +3,8 @@ import type { AppContext } from '../context.ts';
 import { toUser } from '../db/accounts.ts';
 import { streamAccountExport } from '../db/dataExport.ts';
 import { attachPhotos } from '../db/photos.ts';
-import {
-  requireUnhiddenAccount,
-  savePushToken,
-  updateProfile,
-} from '../db/profiles.ts';
+import { requireUnhiddenAccount, updateProfile } from '../db/profiles.ts';
+import { savePushToken } from '../db/pushTokens.ts';
 import { photoNameIn } from '../lib/media.ts';
 import { found } from '../lib/refusal.ts';
 import { deleteAccount } from '../services/accountDeletion.ts';

@@ -1,7 +1,6 @@
 import type { FriendRequest } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import type { Database, Queryable } from '../db/database.ts';
-import { sendNotice } from '../db/events.ts';
 import {
   countFriendsAndSentRequests,
   findFriendship,
@@ -12,6 +11,7 @@ import {
   setRequestStatus,
   type UserPair,
 } from '../db/friendships.ts';
+import { sendNotice } from '../db/notices.ts';
 import { findPerson, toPerson } from '../db/people.ts';
 import { requirePublicProfile } from '../db/profiles.ts';
 import { found, Refusal } from '../lib/refusal.ts';

@@ -6,7 +6,8 @@ import {
 } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
-import { sendNotice, type CommentJson } from '../db/events.ts';
+import type { CommentJson } from '../db/events.ts';
+import { sendNotice } from '../db/notices.ts';
 import {
   findComment,
   insertComment,

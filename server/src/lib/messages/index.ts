@@ -4,7 +4,6 @@ import { authRefusals, codeMailTexts } from './auth.ts';
 import { fieldTexts, type FieldText } from './fields.ts';
 import { generalRefusals } from './general.ts';
 import { gpxRefusals } from './gpx.ts';
-import { mapRefusals } from './map.ts';
 import { photoRefusals } from './photos.ts';
 import { socialRefusals } from './social.ts';
 import { trailRefusals } from './trails.ts';
@@ -15,7 +14,6 @@ export const refusals = {
   ...trailRefusals,
   ...photoRefusals,
   ...gpxRefusals,
-  ...mapRefusals,
   ...socialRefusals,
 };
 

@@ -1,3 +1,0 @@
-import type { RefusalTable } from './refusalTable.ts';
-
-export const mapRefusals = {} satisfies RefusalTable;
