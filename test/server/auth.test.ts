@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { calls, DAY_MS, type CallName, type CallSpec } from '@evenway/core';
 import { formatRefusal, runConcurrently } from '../support/builders.ts';
+import { signUpUsers } from '../support/socialBuilders.ts';
 import { createTestClient } from '../support/testClient.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -160,7 +161,7 @@ test('an access token expires after 15 minutes', async () => {
 });
 
 test('an access token with a changed payload or no signature is rejected', async () => {
-  const [user, otherUser] = await runConcurrently(2, () => server.signUp());
+  const [user, otherUser] = await signUpUsers(server, 2);
   const [header, , signature] = user.accessToken.split('.');
   const [, otherPayload] = otherUser.accessToken.split('.');
   const unsignedHeader = Buffer.from('{"alg":"none"}').toString('base64url');

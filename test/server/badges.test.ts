@@ -7,10 +7,11 @@ import {
   buildEastwardLine,
   buildPinInput,
   buildTrailInput,
-  CITY_HALL,
   createPin,
   postComment,
+  runConcurrently,
 } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
 import {
   buildWalkEndingAt,
   createTrail,
@@ -45,9 +46,7 @@ async function findStreakAwards(user: TestUser, endTimes: string[]) {
 const toSeoulNoon = (day: number) => `2026-11-${day}T12:00+09:00`;
 
 const createPins = (author: TestUser, count: number) =>
-  Promise.all(
-    Array.from({ length: count }, () => createPin(author, CITY_HALL)),
-  );
+  runConcurrently(count, () => createPin(author, CITY_HALL));
 
 test('a new account has all eight badges locked', async () => {
   const { badges } = await (await server.signUp()).call('me');
@@ -75,16 +74,14 @@ test('concurrent and later retries of an upload all return its badges', async ()
   const user = await server.signUp();
   const input = buildWalkEndingAt(NOW);
   const upload = async () => (await user.call('uploadWalk', input)).newBadges;
-  const results = await Promise.all(Array.from({ length: 8 }, upload));
+  const results = await runConcurrently(8, upload);
   await uploadWalkEndingAt(user, NOW);
   assert.deepEqual([...results, await upload()], Array(9).fill(['firstWalk']));
 });
 
 test('of several concurrent walks, exactly one earns firstWalk', async () => {
   const user = await server.signUp();
-  const replies = await Promise.all(
-    Array.from({ length: 8 }, () => uploadWalkEndingAt(user, NOW)),
-  );
+  const replies = await runConcurrently(8, () => uploadWalkEndingAt(user, NOW));
   assert.deepEqual(
     replies.flatMap(reply => reply.newBadges),
     ['firstWalk'],

@@ -4,7 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 import { DAY_MS } from '@evenway/core';
 import { eastward, seoulRow } from '../support/cityData.ts';
 import { asSeoul } from '../support/cityService.ts';
-import { deferHandler, pollUntil, startCity } from '../support/testCity.ts';
+import { pollUntil } from '../support/pollUntil.ts';
+import { deferHandler, startCity } from '../support/testCity.ts';
 
 // These two rows join into one trail.
 const ROWS = [

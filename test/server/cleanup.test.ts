@@ -5,11 +5,11 @@ import { after, test } from 'node:test';
 import { DAY_MS } from '@evenway/core';
 import { deleteExpiredData } from '../../server/src/services/cleanup.ts';
 import {
-  CITY_HALL,
   createPin,
   runConcurrently,
   uploadPhoto,
 } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 let nowMs = Date.now();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { formatRefusal } from '../support/builders.ts';
+import { formatRefusal, runConcurrently } from '../support/builders.ts';
 import {
   createPost,
   createTrail,
@@ -106,8 +106,8 @@ test("a post takes the author's review rating only if `rating` is omitted", asyn
 
 test('concurrent retries of a post return the same stored post', async () => {
   const id = randomUUID();
-  const posts = await Promise.all(
-    Array.from({ length: 8 }, () => createPost(author, trailId, { id })),
+  const posts = await runConcurrently(8, () =>
+    createPost(author, trailId, { id }),
   );
   assert.deepEqual(posts, Array(8).fill(posts[0]));
 });

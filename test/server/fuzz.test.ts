@@ -14,9 +14,9 @@ import {
   createPin,
   importTrail,
   postComment,
-  runConcurrently,
   uploadPhoto,
 } from '../support/builders.ts';
+import { signUpUsers } from '../support/socialBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
@@ -127,9 +127,7 @@ after(server.close);
 
 /** Creates a user with one of each resource, and a valid input of `callName` that refers to them. */
 async function createFixture(callName: CallName) {
-  const [user, requester, stranger] = await runConcurrently(3, () =>
-    server.signUp(),
-  );
+  const [user, requester, stranger] = await signUpUsers(server, 3);
   const position = allocatePosition();
   const line = buildEastwardLine(position, 150);
   const { walk } = await user.call('uploadWalk', buildWalkInput(line));

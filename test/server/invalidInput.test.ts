@@ -7,10 +7,10 @@ import {
   buildPinInput,
   buildTrailInput,
   buildWalkInput,
-  CITY_HALL,
   formatRefusal,
   importTrail,
 } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();

@@ -7,11 +7,9 @@ import {
   buildEastwardLine,
   createPin,
   importTrail,
-  insertBlock,
-  insertFriendship,
   postComment,
-  runConcurrently,
 } from '../support/builders.ts';
+import { makeFriends, signUpUsers } from '../support/socialBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { openTestSocket, type TestSocket } from '../support/testSocket.ts';
 
@@ -21,11 +19,9 @@ const MESSAGE_TOO_BIG = 1009;
 
 const server = await startTestServer();
 after(server.close);
-const [author, viewer, friend, blockedUser] = await runConcurrently(4, () =>
-  server.signUp(),
-);
-await insertFriendship(server, author, friend);
-await insertBlock(server, author, blockedUser);
+const [author, viewer, friend, blockedUser] = await signUpUsers(server, 4);
+await makeFriends(author, friend);
+await author.call('block', { userId: blockedUser.id });
 
 /** Events arrive in commit order, so all earlier ones precede this `pinRemoved`. */
 async function deletePinAndGetMessages(socket: TestSocket, pinId: string) {

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { after, test, type TestContext } from 'node:test';
 import { LIVE_SIGNED_OUT } from '@evenway/core';
 import { ACCESS_TOKEN_LIFETIME_MS } from '../../server/src/lib/tokens.ts';
-import { buildBbox, CITY_HALL, createPin } from '../support/builders.ts';
+import { buildBbox, createPin } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { openTestSocket, type TestSocket } from '../support/testSocket.ts';
 

@@ -7,9 +7,9 @@ import {
   buildBbox,
   buildEastwardLine,
   buildPinInput,
-  CITY_HALL,
   recordTrail,
 } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
 import { SEOUL_KEY } from '../support/cityService.ts';
 import { startCity } from '../support/testCity.ts';
 import { startTestServer, type TestServer } from '../support/testServer.ts';

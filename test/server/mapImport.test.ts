@@ -26,7 +26,7 @@ import {
   offsetFromHall,
   writeTestArchive,
 } from '../support/mapArchive.ts';
-import { pollUntil } from '../support/testCity.ts';
+import { pollUntil } from '../support/pollUntil.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const getArchivePath = await createArchiveDirectory();

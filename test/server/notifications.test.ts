@@ -3,10 +3,10 @@ import { after, test } from 'node:test';
 import {
   allocatePosition,
   buildBbox,
-  CITY_HALL,
   createPin,
   postComment,
 } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
 import {
   makeFriends,
   sendRequest,

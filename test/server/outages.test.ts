@@ -9,11 +9,11 @@ import {
   buildEastwardLine,
   buildPinInput,
   buildTrailInput,
-  CITY_HALL,
   createPin,
   formatRefusal,
 } from '../support/builders.ts';
-import { pollUntil } from '../support/testCity.ts';
+import { CITY_HALL } from '../support/cityData.ts';
+import { pollUntil } from '../support/pollUntil.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 /** Terminates and refuses connections to the test database, except `survivingClient`, until `endOutage`. */

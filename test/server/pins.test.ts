@@ -10,17 +10,17 @@ import {
   formatRefusal,
   getIds,
   importTrail,
-  insertBlock,
   insertCityTrail,
   postComment,
   runConcurrently,
   uploadPhoto,
 } from '../support/builders.ts';
+import { signUpUsers } from '../support/socialBuilders.ts';
 import { startTestServer, type TestUser } from '../support/testServer.ts';
 
 const server = await startTestServer();
 after(server.close);
-const [author, voter, viewer] = await runConcurrently(3, () => server.signUp());
+const [author, voter, viewer] = await signUpUsers(server, 3);
 const position = allocatePosition();
 
 async function getThread(user: TestUser, pinId: string) {
@@ -200,7 +200,7 @@ test('a deleted comment cannot be edited', async () => {
 
 test("a blocked user's text is redacted for the blocker only", async () => {
   const blockedUser = await server.signUp();
-  await insertBlock(server, viewer, blockedUser);
+  await viewer.call('block', { userId: blockedUser.id });
   const { id: pinId } = await createPin(author, position);
   await postComment(blockedUser, pinId, 'none', 'Rude');
   await postComment(blockedUser, pinId, 'confirm', 'Ruder');

@@ -13,16 +13,15 @@ import {
   buildEastwardLine,
   buildTrailInput,
   buildWalkInput,
-  CITY_HALL,
   createImage,
   createPin,
   formatRefusal,
   runConcurrently,
   uploadPhoto,
 } from '../support/builders.ts';
-import { eastward, seoulRow } from '../support/cityData.ts';
+import { CITY_HALL, eastward, seoulRow } from '../support/cityData.ts';
 import { asSeoul, startCityService } from '../support/cityService.ts';
-import { pollUntil } from '../support/testCity.ts';
+import { pollUntil } from '../support/pollUntil.ts';
 import { buildServer, createDeployment } from '../support/testProcessServer.ts';
 import { openTestSocket } from '../support/testSocket.ts';
 

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import {
   buildPinInput,
-  CITY_HALL,
   createPin,
   runConcurrently,
 } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
+import { signUpUsers } from '../support/socialBuilders.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 async function startLimitedServer(t: TestContext, factor: number, env = {}) {
@@ -69,7 +70,7 @@ test('sign-in attempts are limited per IP address', async t => {
 
 test("one user's reads do not count against another's", async t => {
   const server = await startLimitedServer(t, 0.01);
-  for (const user of await runConcurrently(2, () => server.signUp())) {
+  for (const user of await signUpUsers(server, 2)) {
     assert.equal(await countAdmitted(() => user.send('myPins')), 12);
   }
 });

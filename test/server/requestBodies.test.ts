@@ -3,11 +3,8 @@ import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { after, test } from 'node:test';
 import { MAX_BODY_BYTES } from '@evenway/core';
-import {
-  buildPinInput,
-  CITY_HALL,
-  formatRefusal,
-} from '../support/builders.ts';
+import { buildPinInput, formatRefusal } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();

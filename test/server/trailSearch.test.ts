@@ -17,14 +17,13 @@ import { seededRandom } from '../../dev/walker/index.ts';
 import {
   buildBbox,
   buildEastwardLine,
-  CITY_HALL,
   createPin,
   getIds,
   importTrail,
-  insertBlock,
   insertCityTrail,
-  insertFriendship,
 } from '../support/builders.ts';
+import { CITY_HALL } from '../support/cityData.ts';
+import { makeFriends } from '../support/socialBuilders.ts';
 import { startTestServer, type TestUser } from '../support/testServer.ts';
 
 const TRAIL_COUNT = 200;
@@ -68,8 +67,8 @@ after(server.close);
 const wheelchairUser = await server.signUp({ mobilityProfile: 'wheelchair' });
 const generalUser = await server.signUp();
 const friend = await server.signUp();
-await insertFriendship(server, wheelchairUser, friend);
-await insertBlock(server, friend, generalUser);
+await makeFriends(wheelchairUser, friend);
+await friend.call('block', { userId: generalUser.id });
 
 async function createRandomTrail(points: LatLng[], isCityTrail: boolean) {
   const tags = TRAIL_TAGS.filter(() => getRandom() < 0.25);

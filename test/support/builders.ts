@@ -17,10 +17,9 @@ import sharp from 'sharp';
 import { simulateWalk } from '../../dev/walker/index.ts';
 import { lockTrailLinks } from '../../server/src/db/trailLines.ts';
 import { storeTrailLines } from '../../server/src/services/trailLines.ts';
+import { CITY_HALL } from './cityData.ts';
 import type { TestClient } from './testClient.ts';
 import type { TestServer } from './testServer.ts';
-
-export const CITY_HALL = { lat: 37.566501, lng: 126.978462 };
 
 let allocatedCount = 0;
 
@@ -155,26 +154,6 @@ export function insertCityTrail(
     return trailId;
   });
 }
-
-export const insertFriendship = (
-  server: TestServer,
-  requester: { id: string },
-  addressee: { id: string },
-) =>
-  server.sql(
-    `INSERT INTO friendship (requester_id, addressee_id, status) VALUES ($1, $2, 'accepted')`,
-    [requester.id, addressee.id],
-  );
-
-export const insertBlock = (
-  server: TestServer,
-  blocker: { id: string },
-  blocked: { id: string },
-) =>
-  server.sql('INSERT INTO block (blocker_id, blocked_id) VALUES ($1, $2)', [
-    blocker.id,
-    blocked.id,
-  ]);
 
 export const getIds = (items: readonly { id: string }[]) =>
   items.map(({ id }) => id);

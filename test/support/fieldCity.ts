@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after } from 'node:test';
 import { asSeoul, startCityService } from './cityService.ts';
-import { pollUntil } from './testCity.ts';
+import { pollUntil } from './pollUntil.ts';
 import { startTestServer } from './testServer.ts';
 
 export function resolveFieldPath(...segments) {

@@ -4,18 +4,19 @@ import {
   allocatePosition,
   buildEastwardLine,
   buildWalkInput,
-  CITY_HALL,
   createPin,
   importTrail,
   postComment,
   recordTrail,
+  runConcurrently,
   uploadPhoto,
 } from './builders.ts';
+import { CITY_HALL } from './cityData.ts';
 import type { TestClient } from './testClient.ts';
 import type { TestServer, TestUser } from './testServer.ts';
 
 export const signUpUsers = (server: TestServer, count: number) =>
-  Promise.all(Array.from({ length: count }, () => server.signUp()));
+  runConcurrently(count, () => server.signUp());
 
 /** Returns the request id. */
 export async function sendRequest(requester: TestUser, addressee: TestUser) {

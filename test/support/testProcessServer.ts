@@ -12,7 +12,7 @@ import type { TestContext } from 'node:test';
 import pg from 'pg';
 import { createDatabase } from '../../dev/database.ts';
 import { startInbox } from '../../dev/inbox.ts';
-import { pollUntil } from './testCity.ts';
+import { pollUntil } from './pollUntil.ts';
 import { createTestClient } from './testClient.ts';
 import { createMigratedDatabase } from './testDatabase.ts';
 
