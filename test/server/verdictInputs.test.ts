@@ -144,6 +144,13 @@ test('mapped steps along a recorded stepFree trail block wheelchairs only', asyn
   assert.equal(await getVerdict(trail.id, generalUser), 'caution');
 });
 
+test('mapped steps along an unchecked gap block wheelchairs', async () => {
+  const line = buildEastwardLine(allocatePosition());
+  await insertMappedSteps(line.slice(10, 13));
+  const trail = await importTrail(generalUser, [line[0], line[30]]);
+  assert.equal(await getVerdict(trail.id), 'blocked');
+});
+
 test('mapped steps along a trail that the city graded good give caution', async () => {
   const line = buildEastwardLine(allocatePosition());
   const trailId = await insertCityTrail(server, line);
@@ -208,6 +215,15 @@ test('a second walk by the same user is not another completion', async () => {
 test('a walk over half the line is not a completion', async () => {
   const { trailId, line } = await createCompletedTrail(2);
   await followTrail(viewer, trailId, line.slice(0, 15));
+  assert.equal(await getVerdict(trailId), 'unknown');
+});
+
+test('a finished walk without fixes is not a completion', async () => {
+  const { trailId, line } = await createCompletedTrail(2);
+  await viewer.call(
+    'uploadWalk',
+    buildWalkInput(line, { trailId, segments: [] }),
+  );
   assert.equal(await getVerdict(trailId), 'unknown');
 });
 
