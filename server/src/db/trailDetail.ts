@@ -10,6 +10,7 @@ import {
   type TrailDetail,
 } from '@evenway/core';
 import type { AppContext } from '../context.ts';
+import { SerializedJson, serializeWithField } from '../lib/serializedJson.ts';
 import { canSeeTrail, notBlocked } from './access.ts';
 import { selectPinColumns, toPin, type PinRow } from './pins.ts';
 import {
@@ -38,15 +39,21 @@ type DetailFields = Pick<
 
 interface DetailRow extends TrailSummaryRow {
   fields: DetailFields;
-  path: Trail['path'];
+  pathJson: string;
   detailsPending: boolean;
   pins: (PinRow & { blocking: boolean })[] | null;
   landmarks: Landmark[] | null;
   reviews: Review[] | null;
 }
 
+interface StoredTrailDetail extends Omit<TrailDetail, 'trail'> {
+  /** Serialized, because the stored path is most of it and needs no parsing. */
+  trail: SerializedJson<Trail>;
+  detailsPending: boolean;
+}
+
 const TRAIL_DETAIL = `
-  SELECT ${trailSummaryColumns('t', '$1')}, t.details_pending AS "detailsPending", path,
+  SELECT ${trailSummaryColumns('t', '$1')}, t.details_pending AS "detailsPending", path::text AS "pathJson",
     json_build_object(
       'visibility', t.visibility, 'externalId', t.external_id, 'ownerId', t.owner_id,
       'ownerNickname', (SELECT nickname FROM account WHERE id = t.owner_id),
@@ -82,7 +89,7 @@ export async function findTrailDetail(
   { db, media, settings }: AppContext,
   viewerId: string,
   trailId: string,
-): Promise<{ detail: TrailDetail; detailsPending: boolean } | undefined> {
+): Promise<StoredTrailDetail | undefined> {
   const row = await db.row<DetailRow>(TRAIL_DETAIL, [viewerId, trailId]);
   if (!row) {
     return undefined;
@@ -94,30 +101,32 @@ export async function findTrailDetail(
   const landmarks = row.landmarks ?? [];
   const evidence = toTrailEvidence(row);
   const completions = getViewerCompletions(row);
-  const trail: Trail = Object.assign(toTrailSummary(row), row.fields, {
-    origin: evidence.origin,
-    cityGrade: evidence.cityGrade,
-    slope: evidence.slope,
-    path: row.path,
-    shareUrl: `${settings.publicUrl}/share/${trailId}`,
-    fit: explainFit(viewerProfile(row), evidence, {
-      pins,
-      surveyedAt: row.fields.surveyedAt,
-      warningsSurveyedAt: findLatestSurveyTime(landmarks, CITY_WARNING_KINDS),
-      mappedAt: findLatestSurveyTime(landmarks, ['steps']),
-      madeAt: row.fields.createdAt,
-      lastCompletedAt: completions
-        ? dateInZone(Date.parse(completions.lastAt), settings.cityTimeZone)
-        : null,
-    }),
-  });
-  return {
-    detail: {
-      trail,
-      pins: pins.map(({ pin }) => pin),
-      landmarks,
-      reviews: row.reviews ?? [],
+  const trail: Omit<Trail, 'path'> = Object.assign(
+    toTrailSummary(row),
+    row.fields,
+    {
+      origin: evidence.origin,
+      cityGrade: evidence.cityGrade,
+      slope: evidence.slope,
+      shareUrl: `${settings.publicUrl}/share/${trailId}`,
+      fit: explainFit(viewerProfile(row), evidence, {
+        pins,
+        surveyedAt: row.fields.surveyedAt,
+        warningsSurveyedAt: findLatestSurveyTime(landmarks, CITY_WARNING_KINDS),
+        mappedAt: findLatestSurveyTime(landmarks, ['steps']),
+        madeAt: row.fields.createdAt,
+        lastCompletedAt: completions
+          ? dateInZone(Date.parse(completions.lastAt), settings.cityTimeZone)
+          : null,
+      }),
     },
+  );
+  const path = new SerializedJson<Trail['path']>(row.pathJson);
+  return {
+    trail: serializeWithField(trail, 'path', path),
+    pins: pins.map(({ pin }) => pin),
+    landmarks,
+    reviews: row.reviews ?? [],
     detailsPending: row.detailsPending,
   };
 }

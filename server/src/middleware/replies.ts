@@ -1,4 +1,5 @@
 import type { ServerResponse } from 'node:http';
+import { SerializedJson } from '../lib/serializedJson.ts';
 
 /** For replies that are data for one person, and never a page. */
 export const PRIVATE_HEADERS = {
@@ -12,7 +13,8 @@ export function sendJson(
   status: number,
   reply: unknown,
 ): void {
-  const body = JSON.stringify(reply);
+  const body =
+    reply instanceof SerializedJson ? reply.text : JSON.stringify(reply);
   response
     .writeHead(status, {
       'Content-Type': 'application/json; charset=utf-8',

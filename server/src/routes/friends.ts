@@ -1,6 +1,7 @@
 import {
   rankWalkers,
   weekAt,
+  type CalendarWeek,
   type FriendRequest,
   type Person,
 } from '@evenway/core';
@@ -23,6 +24,16 @@ import type { TopicHandlers } from './handlers.ts';
 
 export function friendHandlers(context: AppContext): TopicHandlers<'friends'> {
   const { db, media, now, settings } = context;
+  let cachedWeek = weekAt(now(), settings.cityTimeZone);
+
+  function getCurrentWeek(): CalendarWeek {
+    const nowMs = now();
+    if (nowMs < cachedWeek.startMs || nowMs >= cachedWeek.endMs) {
+      cachedWeek = weekAt(nowMs, settings.cityTimeZone);
+    }
+    return cachedWeek;
+  }
+
   return {
     async people({ q }, { userId }) {
       const rows = await searchPeople(db, userId, q);
@@ -50,7 +61,7 @@ export function friendHandlers(context: AppContext): TopicHandlers<'friends'> {
     },
 
     async ranking(_input, { userId }) {
-      const week = weekAt(now(), settings.cityTimeZone);
+      const week = getCurrentWeek();
       const rows = await listWeeklyTotals(db, userId, week);
       const totals = rows.map(row =>
         Object.assign(toPerson(row, media), {

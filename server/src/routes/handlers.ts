@@ -6,6 +6,7 @@ import type {
   CheckedInput,
   Language,
 } from '@evenway/core';
+import type { SerializedJson } from '../lib/serializedJson.ts';
 
 /** The reply of a call that returns a file's text. */
 export interface Download {
@@ -33,7 +34,9 @@ type CallerOf<Name extends CallName> = Omit<
 >;
 
 type ReplyOf<Name extends CallName> =
-  CallReply<Name> extends string ? Download : CallReply<Name>;
+  CallReply<Name> extends string
+    ? Download
+    : CallReply<Name> | SerializedJson<CallReply<Name>>;
 
 export type Handlers = {
   [Name in CallName]: (

@@ -13,6 +13,10 @@ import {
 import { findTrailDetail } from '../db/trailDetail.ts';
 import { findNearbyTrails, findTrailsInView } from '../db/trailSearch.ts';
 import { found, Refusal } from '../lib/refusal.ts';
+import {
+  serializeWithField,
+  type SerializedJson,
+} from '../lib/serializedJson.ts';
 import { awardBadges } from '../services/badges.ts';
 import { createTrail, updateTrail, removeTrail } from '../services/trails.ts';
 import type { TopicHandlers } from './handlers.ts';
@@ -25,17 +29,15 @@ export function trailHandlers(context: AppContext): TopicHandlers<'trails'> {
     userId: string,
     trailId: string,
     causeId: string,
-  ): Promise<CallReply<'createTrail'>> {
-    const { detail } = found(await findTrailDetail(context, userId, trailId));
-    return {
-      trail: detail.trail,
-      newBadges: await awardBadges(
-        context,
-        userId,
-        ['publishedTrails'],
-        causeId,
-      ),
-    };
+  ): Promise<SerializedJson<CallReply<'createTrail'>>> {
+    const { trail } = found(await findTrailDetail(context, userId, trailId));
+    const newBadges = await awardBadges(
+      context,
+      userId,
+      ['publishedTrails'],
+      causeId,
+    );
+    return serializeWithField({ newBadges }, 'trail', trail);
   }
 
   return {
@@ -56,14 +58,13 @@ export function trailHandlers(context: AppContext): TopicHandlers<'trails'> {
     },
 
     async trail({ trailId }, { userId }) {
-      const { detail, detailsPending } = found(
-        await findTrailDetail(context, userId, trailId),
-      );
-      if (!detailsPending) {
-        return detail;
+      let detail = found(await findTrailDetail(context, userId, trailId));
+      if (detail.detailsPending) {
+        await cityTrails.completeDetails(trailId);
+        detail = found(await findTrailDetail(context, userId, trailId));
       }
-      await cityTrails.completeDetails(trailId);
-      return found(await findTrailDetail(context, userId, trailId)).detail;
+      const { trail, pins, landmarks, reviews } = detail;
+      return serializeWithField({ pins, landmarks, reviews }, 'trail', trail);
     },
 
     async createTrail(input, { userId }) {
