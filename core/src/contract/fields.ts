@@ -47,22 +47,38 @@ export const timeField = z.iso
   .datetime({ offset: true, ...problem('time') })
   .regex(/^2\d{3}-/, problem('time'));
 
+function isValidItem(schema: z.core.$ZodType, value: unknown): boolean {
+  return Array.isArray(value) && schema instanceof z.ZodArray
+    ? value.every(item => isValidItem(schema.element, item))
+    : z.validate(schema, value);
+}
+
+function truncateAfterInvalidItem(
+  schema: z.core.$ZodType,
+  value: unknown,
+): unknown {
+  if (!Array.isArray(value) || !(schema instanceof z.ZodArray)) {
+    return value;
+  }
+  const index = value.findIndex(item => !isValidItem(schema.element, item));
+  if (index === -1) {
+    return value;
+  }
+  const invalidItem = truncateAfterInvalidItem(schema.element, value[index]);
+  return [...value.slice(0, index), invalidItem];
+}
+
 /**
- * Makes `schema` stop at its first invalid item. zod otherwise builds an issue
- * for each one, which takes seconds and a gigabyte for a body of 1 MB.
+ * Makes `schema`, and the arrays nested directly in it, stop at the first invalid item. zod
+ * otherwise builds an issue for each one, which takes seconds and a gigabyte for a body of 1 MB.
  */
 export function stopAtFirstInvalidItem<Schema extends z.ZodArray<z.ZodType>>(
   schema: Schema,
 ): z.ZodType<z.output<Schema>, z.input<Schema>> {
-  return z.preprocess(value => {
-    if (!Array.isArray(value)) {
-      return value;
-    }
-    const invalidIndex = value.findIndex(
-      item => !z.validate(schema.element, item),
-    );
-    return invalidIndex === -1 ? value : value.slice(0, invalidIndex + 1);
-  }, schema) as z.ZodType<z.output<Schema>, z.input<Schema>>;
+  return z.preprocess(
+    value => truncateAfterInvalidItem(schema, value),
+    schema,
+  ) as z.ZodType<z.output<Schema>, z.input<Schema>>;
 }
 
 /** Longitude and latitude, then an optional elevation and measure. */

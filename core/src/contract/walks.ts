@@ -25,8 +25,6 @@ export const fixSchema = z.object({
 });
 export type Fix = z.infer<typeof fixSchema>;
 
-const segmentSchema = stopAtFirstInvalidItem(z.array(fixSchema));
-
 const walkSchema = z.object({
   id: idField,
   kind: z.enum(['follow', 'record']),
@@ -54,7 +52,7 @@ export const walkCalls = {
       .extend({
         trailId: idField.nullish(),
         endedAt: timeField.nullish(),
-        segments: stopAtFirstInvalidItem(z.array(segmentSchema))
+        segments: stopAtFirstInvalidItem(z.array(z.array(fixSchema)))
           .refine(
             segments =>
               segments.reduce((sum, fixes) => sum + fixes.length, 0) <=

@@ -54,6 +54,7 @@ function serveCall(
 ): RequestHandler {
   const hasBody = spec.method !== 'GET' && spec.method !== 'DELETE';
   const readBody = hasBody ? bodyReader(spec) : null;
+  const inputSchema = z.compile(spec.input);
   const isDownload = spec.reply instanceof z.ZodString;
   const usualLimit =
     spec.method === 'GET' ? 'requestsPerUser' : 'writesPerUser';
@@ -77,7 +78,7 @@ function serveCall(
     if (request.file) {
       caller.file = request.file.buffer;
     }
-    const input = checkInput(spec.input, { ...fields, ...request.params });
+    const input = checkInput(inputSchema, { ...fields, ...request.params });
     const reply = await handler(input, caller);
     if (isDownload) {
       await sendDownload(response, reply as Download);
