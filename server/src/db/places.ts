@@ -47,17 +47,23 @@ export async function* readPlaces(db: Queryable): AsyncGenerator<PlaceRow[]> {
 const MATCHES_WEIGHED = 50;
 const LAST_CHARACTER = '\u{10FFFF}';
 
+const buildMatchQuery = (isStart: boolean): string => `
+  SELECT t.* FROM trail_name_part n, LATERAL (
+    SELECT id, name, search_key, start_lat, start_lng FROM trail t
+    WHERE t.id = n.trail_id AND strpos(t.search_key, $2) > 0 AND ${canSeeTrail('t', '$1')}
+    OFFSET 0) t
+  WHERE n.is_start = ${isStart}
+    AND n.part >= name_part($2, 1) AND n.part < name_part($2, 1) || '${LAST_CHARACTER}'
+  ORDER BY n.part LIMIT ${MATCHES_WEIGHED}`;
+
+/** Prefix matches rank first, so the substring scan runs only if they do not fill the limit. */
 const TRAILS_NAMED = `
+  WITH prefix_match AS (${buildMatchQuery(true)})
   SELECT name, 'trail' AS kind, start_lat AS lat, start_lng AS lng, id AS "trailId"
   FROM (
-    SELECT DISTINCT matched.* FROM (VALUES (true), (false)) wanted (is_start), LATERAL (
-      SELECT t.* FROM trail_name_part n, LATERAL (
-        SELECT id, name, search_key, start_lat, start_lng FROM trail t
-        WHERE t.id = n.trail_id AND strpos(t.search_key, $2) > 0 AND ${canSeeTrail('t', '$1')}
-        OFFSET 0) t
-      WHERE n.is_start = wanted.is_start
-        AND n.part >= name_part($2, 1) AND n.part < name_part($2, 1) || '${LAST_CHARACTER}'
-      ORDER BY n.part LIMIT ${MATCHES_WEIGHED}) matched
+    TABLE prefix_match UNION
+    SELECT * FROM (${buildMatchQuery(false)}) substring_match
+    WHERE (SELECT count(*) FROM prefix_match) < $5
   ) found
   ORDER BY search_key <> $2, NOT starts_with(search_key, $2),
     (start_lat - $3) ^ 2 + ((start_lng - $4) * cosd($3)) ^ 2

@@ -44,6 +44,9 @@ interface Match {
 }
 
 const RANK = { whole: 0, start: 10, inside: 20 };
+const NGRAM_LENGTHS = [1, 2, 3];
+/** Folded names contain no whitespace, so n-grams that start with this match only prefixes. */
+const START_MARKER = ' ';
 
 /** Romanised names are hyphenated at will: Sejong-daero, Sejong daero. */
 function fold(text: string): string {
@@ -109,12 +112,46 @@ function bestMatches(entries: Entry[], key: string, near: LatLng): Match[] {
   return best;
 }
 
+/** Returns every substring of `text` that has `length` code units. */
+function listNgrams(text: string, length: number): string[] {
+  return Array.from({ length: text.length - length + 1 }, (_, start) =>
+    text.slice(start, start + length),
+  );
+}
+
+function listIndexedNgrams(key: string): string[] {
+  return NGRAM_LENGTHS.flatMap(length =>
+    listNgrams(START_MARKER + key, length),
+  );
+}
+
 /**
- * The map's names, held in memory and listed by character. A Korean query is
+ * The map's names, held in memory and indexed by n-gram. A Korean query is
  * often one or two syllables, too short for the database's trigram index.
  */
 export function createPlaceIndex(): PlaceIndex {
-  const byCharacter = new Map<string, Entry[]>();
+  const entriesByNgram = new Map<string, Entry[]>();
+
+  /** Returns the entries that have the rarest n-gram of `text`. */
+  function findCandidates(text: string): Entry[] {
+    const length = Math.min(text.length, Math.max(...NGRAM_LENGTHS));
+    const [candidates] = listNgrams(text, length)
+      .map(ngram => entriesByNgram.get(ngram) ?? [])
+      .sort((first, second) => first.length - second.length);
+    return candidates;
+  }
+
+  function findPlaceMatches(key: string, near: LatLng): Match[] {
+    const prefixMatches = bestMatches(
+      findCandidates(START_MARKER + key),
+      key,
+      near,
+    ).filter(({ rank }) => rank < RANK.inside);
+    return prefixMatches.length === RESULTS_OF_EACH_SORT
+      ? prefixMatches
+      : bestMatches(findCandidates(key), key, near);
+  }
+
   return {
     add(rows) {
       for (const row of rows) {
@@ -130,18 +167,16 @@ export function createPlaceIndex(): PlaceIndex {
           names,
           keys,
         };
-        for (const character of new Set(keys.join(''))) {
-          const entries = byCharacter.get(character) ?? [];
+        for (const ngram of new Set(keys.flatMap(listIndexedNgrams))) {
+          const entries = entriesByNgram.get(ngram) ?? [];
           entries.push(entry);
-          byCharacter.set(character, entries);
+          entriesByNgram.set(ngram, entries);
         }
       }
     },
     search(query, near, trails) {
       const key = fold(query);
-      const [withRarestCharacter = []] = [...key]
-        .map(character => byCharacter.get(character) ?? [])
-        .sort((first, second) => first.length - second.length);
+      const placeMatches = key ? findPlaceMatches(key, near) : [];
       const trailEntries = trails.map(({ kind, trailId, lat, lng, name }) => ({
         kind,
         trailId,
@@ -151,8 +186,7 @@ export function createPlaceIndex(): PlaceIndex {
         names: [name],
         keys: [fold(name)],
       }));
-      return [withRarestCharacter, trailEntries]
-        .flatMap(entries => bestMatches(entries, key, near))
+      return [...placeMatches, ...bestMatches(trailEntries, key, near)]
         .sort(bestFirst)
         .map(({ name, entry: { kind, lat, lng, trailId } }) => ({
           name,
