@@ -192,6 +192,22 @@ CREATE TABLE user_badge (
   PRIMARY KEY (user_id, badge_code)
 );
 
+-- Lets the statement that inserts a pin report whether a badge is due, which saves a round
+-- trip on every other pin. The lock makes each of an author's concurrent pins count the earlier ones.
+CREATE FUNCTION is_pin_badge_due(pin_author_id uuid) RETURNS boolean LANGUAGE plpgsql AS $$
+DECLARE
+  next_threshold int := (
+    SELECT min((rule->'threshold')::int) FROM badge
+    WHERE rule->>'metric' = 'pins'
+      AND NOT EXISTS (SELECT FROM user_badge WHERE user_id = pin_author_id AND badge_code = code));
+BEGIN
+  IF next_threshold IS NULL THEN
+    RETURN false;
+  END IF;
+  PERFORM pg_advisory_xact_lock(hashtext('pin_badge'), hashtext(pin_author_id::text));
+  RETURN (SELECT count(*) FROM pin WHERE author_id = pin_author_id) >= next_threshold;
+END $$;
+
 CREATE TABLE push_token (
   token text PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES account ON DELETE CASCADE,

@@ -235,6 +235,19 @@ test('the tenth pin earns pins10, also on a retry', async () => {
   ]);
 });
 
+test('of ten concurrent pins, exactly one earns pins10', async () => {
+  const user = await server.signUp();
+  const replies = await Promise.all(
+    Array.from({ length: 10 }, () =>
+      user.call('createPin', buildPinInput(CITY_HALL)),
+    ),
+  );
+  assert.deepEqual(
+    replies.flatMap(reply => reply.newBadges),
+    ['pins10'],
+  );
+});
+
 test('confirming a tenth pin earns confirmations10, also on a retry', async () => {
   const [author, user] = await signUpUsers(server, 2);
   const [lastPin, ...otherPins] = await createPins(author, 10);

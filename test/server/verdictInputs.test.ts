@@ -82,6 +82,20 @@ for (const [category, offsetM, accuracyM, expected] of [
   });
 }
 
+test('a line of many sections is linked to the pin beside each of its segments', async () => {
+  const start = allocatePosition();
+  const line = Array.from({ length: 71 }, (_, index) =>
+    offsetBy(start, index * 60, 0),
+  );
+  await Promise.all(
+    line
+      .slice(1)
+      .map(point => createPin(generalUser, offsetBy(point, -30, 20))),
+  );
+  const trail = await importTrail(generalUser, line);
+  assert.equal(trail.openPinCount, 70);
+});
+
 test('a pin and a trail created concurrently are linked', async () => {
   const verdicts = await runConcurrently(20, async () => {
     const line = buildEastwardLine(allocatePosition());

@@ -135,7 +135,7 @@ const INSERT_PIN = `
     photos, trail_reach_m, blocking_reach_m, created_at, last_confirmed_at)
   VALUES ($1, $2, ${selectVisibleTrailId('$3', '$1')}, $4, $5, $6::geometry, $7, $8, $9, $10, $11, $12, $13, $13)
   ON CONFLICT (id) DO NOTHING
-  RETURNING pin_json(p) AS pin, trail_id AS "trailId"`;
+  RETURNING pin_json(p) AS pin, trail_id AS "trailId", is_pin_badge_due($1) AS "isBadgeDue"`;
 
 /**
  * Returns undefined if `pin.id` already exists. A `trailId` not visible to the author is stored as null.
@@ -145,7 +145,7 @@ export function insertPin(
   db: Queryable,
   authorId: string,
   pin: NewPin,
-): Promise<PinRow | undefined> {
+): Promise<(PinRow & { isBadgeDue: boolean }) | undefined> {
   return db.row(INSERT_PIN, [
     authorId,
     pin.id,

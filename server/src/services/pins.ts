@@ -70,9 +70,13 @@ export async function createPin(
           }
           return row;
         });
+  // A retry must report the badges that the first attempt earned.
+  const mayEarnBadge = !inserted || inserted.isBadgeDue;
   return {
     pin: toPin(inserted ?? (await findPinForRetry(db, userId, id)), media),
-    newBadges: await awardBadges(context, userId, ['pins'], id),
+    newBadges: mayEarnBadge
+      ? await awardBadges(context, userId, ['pins'], id)
+      : [],
   };
 }
 
