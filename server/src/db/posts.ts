@@ -71,13 +71,14 @@ const POST_BY_ID = buildPostQuery('$2');
 
 export function toPost(row: PostRow, media: Media): Post {
   const { userId, nickname, avatarUrl } = toPerson(row, media);
+  const trail = toTrailSummary(row);
   return {
     id: row.id,
     userId,
     nickname,
     avatarUrl,
-    trailId: row.t_id,
-    trail: toTrailSummary(row),
+    trailId: trail.id,
+    trail,
     walk: row.walk,
     caption: row.caption,
     rating: row.rating,

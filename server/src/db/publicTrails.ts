@@ -7,7 +7,7 @@ import {
 import { canSeeTrail } from './access.ts';
 import type { Queryable } from './database.ts';
 import {
-  toTrailEvidence,
+  parseTrailRow,
   toTrailSummary,
   trailSummaryColumns,
   type TrailSummaryRow,
@@ -34,7 +34,7 @@ export async function findPublicTrail(
     row && {
       ...toTrailSummary(row),
       description: row.description,
-      getVerdict: profile => verdictFor(profile, toTrailEvidence(row)),
+      getVerdict: profile => verdictFor(profile, parseTrailRow(row).evidence),
     }
   );
 }

@@ -14,11 +14,8 @@ import { SerializedJson, serializeWithField } from '../lib/serializedJson.ts';
 import { canSeeTrail, notBlocked } from './access.ts';
 import { selectPinColumns, toPin, type PinRow } from './pins.ts';
 import {
-  toTrailEvidence,
-  toTrailSummary,
+  parseTrailRow,
   trailSummaryColumns,
-  getViewerCompletions,
-  viewerProfile,
   type TrailSummaryRow,
 } from './trailSummaries.ts';
 
@@ -99,28 +96,23 @@ export async function findTrailDetail(
     blocking: link.blocking,
   }));
   const landmarks = row.landmarks ?? [];
-  const evidence = toTrailEvidence(row);
-  const completions = getViewerCompletions(row);
-  const trail: Omit<Trail, 'path'> = Object.assign(
-    toTrailSummary(row),
-    row.fields,
-    {
-      origin: evidence.origin,
-      cityGrade: evidence.cityGrade,
-      slope: evidence.slope,
-      shareUrl: `${settings.publicUrl}/share/${trailId}`,
-      fit: explainFit(viewerProfile(row), evidence, {
-        pins,
-        surveyedAt: row.fields.surveyedAt,
-        warningsSurveyedAt: findLatestSurveyTime(landmarks, CITY_WARNING_KINDS),
-        mappedAt: findLatestSurveyTime(landmarks, ['steps']),
-        madeAt: row.fields.createdAt,
-        lastCompletedAt: completions
-          ? dateInZone(Date.parse(completions.lastAt), settings.cityTimeZone)
-          : null,
-      }),
-    },
-  );
+  const { summary, profile, evidence, completions } = parseTrailRow(row);
+  const trail: Omit<Trail, 'path'> = Object.assign(summary, row.fields, {
+    origin: evidence.origin,
+    cityGrade: evidence.cityGrade,
+    slope: evidence.slope,
+    shareUrl: `${settings.publicUrl}/share/${trailId}`,
+    fit: explainFit(profile, evidence, {
+      pins,
+      surveyedAt: row.fields.surveyedAt,
+      warningsSurveyedAt: findLatestSurveyTime(landmarks, CITY_WARNING_KINDS),
+      mappedAt: findLatestSurveyTime(landmarks, ['steps']),
+      madeAt: row.fields.createdAt,
+      lastCompletedAt: completions
+        ? dateInZone(Date.parse(completions.lastAt), settings.cityTimeZone)
+        : null,
+    }),
+  });
   const path = new SerializedJson<Trail['path']>(row.pathJson);
   return {
     trail: serializeWithField(trail, 'path', path),

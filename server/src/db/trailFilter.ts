@@ -5,11 +5,7 @@ import {
   type TrailFilter,
 } from '@evenway/core';
 import type { Queryable } from './database.ts';
-import {
-  toTrailEvidence,
-  viewerProfile,
-  type TrailSummaryRow,
-} from './trailSummaries.ts';
+import { toTrailSummary, type TrailSummaryRow } from './trailSummaries.ts';
 
 const HAZARD_COLUMNS = {
   openPinCount: 'open_pin_count',
@@ -96,9 +92,7 @@ export function createFilteredSearch<Row extends TrailSummaryRow>({
     let matches: Row[] = [];
     for (const { limit, sql } of verdictAttempts) {
       const rows = await db.rows<Row>(sql, valuesWithFilter);
-      matches = rows.filter(
-        row => verdictFor(viewerProfile(row), toTrailEvidence(row)) === verdict,
-      );
+      matches = rows.filter(row => toTrailSummary(row).verdict === verdict);
       if (matches.length >= resultCount || rows.length < limit) {
         break;
       }

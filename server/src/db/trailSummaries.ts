@@ -17,24 +17,34 @@ interface Completions {
 
 /** Read it only through the functions below. */
 export interface TrailSummaryRow {
-  t_profile: MobilityProfile | null;
-  t_id: string;
   t_name: string;
-  t_origin: TrailOrigin;
-  t_tags: string;
-  t_length: number;
-  t_gaps: number;
-  t_outline: string;
-  t_pins: number;
-  t_blocking: number;
-  t_steps: number;
-  t_warnings: number;
-  t_rating_sum: number;
-  t_ratings: number;
   t_completions: Partial<Record<MobilityProfile, Completions>> | null;
-  t_grade: CityGrade | null;
-  t_slope: Slope | null;
+  /** The other values, joined: pg decodes each column separately, which dominates a list of 100 trails. */
+  t_fields: string;
 }
+
+type TrailFields = [
+  profile: MobilityProfile,
+  id: string,
+  origin: TrailOrigin,
+  tags: string,
+  outline: string,
+  cityGrade: CityGrade | '',
+  slope: Slope | '',
+  ...numbers: string[],
+];
+
+interface ParsedTrailRow {
+  summary: TrailSummary;
+  /** The viewer's. */
+  profile: MobilityProfile;
+  evidence: TrailEvidence;
+  /** By users with the viewer's profile. */
+  completions: Completions | undefined;
+}
+
+/** Occurs in no id, number, enum value or encoded polyline. */
+const FIELD_SEPARATOR = ';';
 
 /** The viewer's mobility profile, in SQL. */
 export function profileOf(viewer: string): string {
@@ -43,57 +53,57 @@ export function profileOf(viewer: string): string {
 
 /** The columns of a `TrailSummaryRow`. Their prefix keeps them apart from a query's own. */
 export function trailSummaryColumns(t: string, viewer: string): string {
-  return `${profileOf(viewer)} AS t_profile,
-    ${t}.id AS t_id, ${t}.name AS t_name, ${t}.origin AS t_origin, ${t}.shown_tags::text AS t_tags,
-    ${t}.length_m AS t_length, ${t}.gap_count AS t_gaps, ${t}.outline AS t_outline,
-    ${t}.open_pin_count AS t_pins, ${t}.blocking_pin_count AS t_blocking,
-    ${t}.steps_count AS t_steps, ${t}.warning_count AS t_warnings,
-    ${t}.rating_sum AS t_rating_sum, ${t}.rating_count AS t_ratings,
-    nullif(${t}.completions, '{}') AS t_completions,
-    ${t}.city_grade AS t_grade, ${t}.slope AS t_slope`;
+  // The account may be deleted while its request runs; the strictest profile is then the safe one.
+  return `${t}.name AS t_name, nullif(${t}.completions, '{}') AS t_completions,
+    concat_ws('${FIELD_SEPARATOR}',
+      coalesce(${profileOf(viewer)}, 'wheelchair'), ${t}.id, ${t}.origin, ${t}.shown_tags, ${t}.outline,
+      coalesce(${t}.city_grade, ''), coalesce(${t}.slope, ''),
+      ${t}.length_m, ${t}.rating_sum, ${t}.rating_count, ${t}.gap_count,
+      ${t}.open_pin_count, ${t}.blocking_pin_count, ${t}.steps_count, ${t}.warning_count) AS t_fields`;
 }
 
-/** The account may be deleted while its request runs; the strictest profile is then the safe one. */
-export function viewerProfile(row: TrailSummaryRow): MobilityProfile {
-  return row.t_profile ?? 'wheelchair';
-}
-
-/** Returns the completions by users with the viewer's mobility profile. */
-export function getViewerCompletions(
-  row: TrailSummaryRow,
-): Completions | undefined {
-  return row.t_completions?.[viewerProfile(row)];
-}
-
-export function toTrailEvidence(row: TrailSummaryRow): TrailEvidence {
-  return {
-    origin: row.t_origin,
-    cityGrade: row.t_grade,
-    slope: row.t_slope,
-    taggedStepFree: row.t_tags.includes('stepFree'),
-    gapCount: row.t_gaps,
-    openPinCount: row.t_pins,
-    blockingPinCount: row.t_blocking,
-    stepsCount: row.t_steps,
-    cityWarningCount: row.t_warnings,
-    completionCount: getViewerCompletions(row)?.people ?? 0,
+export function parseTrailRow(row: TrailSummaryRow): ParsedTrailRow {
+  const [profile, id, origin, tags, outline, cityGrade, slope, ...numbers] =
+    row.t_fields.split(FIELD_SEPARATOR) as TrailFields;
+  const [
+    lengthM,
+    ratingSum,
+    ratingCount,
+    gapCount,
+    openPinCount,
+    blockingPinCount,
+    stepsCount,
+    cityWarningCount,
+  ] = numbers.map(Number);
+  const completions = row.t_completions?.[profile];
+  const evidence: TrailEvidence = {
+    origin,
+    cityGrade: cityGrade || null,
+    slope: slope || null,
+    taggedStepFree: tags.includes('stepFree'),
+    gapCount,
+    openPinCount,
+    blockingPinCount,
+    stepsCount,
+    cityWarningCount,
+    completionCount: completions?.people ?? 0,
   };
+  const summary: TrailSummary = {
+    id,
+    name: row.t_name,
+    source: origin === 'city' ? 'public' : 'user',
+    tags: TRAIL_TAGS.filter(tag => tags.includes(tag)),
+    lengthM,
+    estMinutes: estimateMinutes(lengthM, profile),
+    openPinCount,
+    ratingAvg: Math.round((ratingSum / (ratingCount || 1)) * 100) / 100,
+    ratingCount,
+    verdict: verdictFor(profile, evidence),
+    outline: outline.split(' '),
+  };
+  return { summary, profile, evidence, completions };
 }
 
 export function toTrailSummary(row: TrailSummaryRow): TrailSummary {
-  const profile = viewerProfile(row);
-  return {
-    id: row.t_id,
-    name: row.t_name,
-    source: row.t_origin === 'city' ? 'public' : 'user',
-    tags: TRAIL_TAGS.filter(tag => row.t_tags.includes(tag)),
-    lengthM: row.t_length,
-    estMinutes: estimateMinutes(row.t_length, profile),
-    openPinCount: row.t_pins,
-    ratingAvg:
-      Math.round((row.t_rating_sum / (row.t_ratings || 1)) * 100) / 100,
-    ratingCount: row.t_ratings,
-    verdict: verdictFor(profile, toTrailEvidence(row)),
-    outline: row.t_outline.split(' '),
-  };
+  return parseTrailRow(row).summary;
 }
