@@ -179,6 +179,12 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         ...missingIntl.map(property => ({ object: 'Intl', property })),
+        {
+          object: 'navigation',
+          property: 'goBack',
+          message:
+            'It pops the top screen, which may be another. Use useCloseScreen.',
+        },
       ],
       'no-restricted-syntax': ['error', noColourLiterals],
     },

@@ -1,4 +1,4 @@
 @font-face {
   font-family: Comfortaa-Bold;
-  src: url('@expo-google-fonts/comfortaa/700Bold/Comfortaa_700Bold.ttf');
+  src: url('../../mobile/src/assets/native/fonts/Comfortaa-Bold.ttf');
 }

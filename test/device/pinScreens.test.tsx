@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPhotoFile } from '../support/samples.ts';
-import { toPoint } from '../support/testApp.ts';
+import { buildHttpFailure, toPoint } from '../support/testApp.ts';
 import {
   emitFix,
   getButton,
@@ -168,4 +168,16 @@ describe('while a picked photo is being copied', () => {
     await pressButton('Choose photo');
     expect(pick).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a refused pin is not described as pending', async () => {
+  const app = await signInUser('mina');
+  app.setFaults({ createPin: buildHttpFailure(400) });
+  await app.dropPin(toPoint(0), { note: NOTE });
+  await renderApp(app);
+  for (const name of ['Me', 'My pins', new RegExp(NOTE)]) {
+    await pressButton(name);
+  }
+  expect(screen.getByTestId('pin-heading')).toHaveTextContent(/Not accepted/);
+  expect(screen.queryByText(/Pending/)).toBeNull();
 });

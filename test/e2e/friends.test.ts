@@ -56,7 +56,7 @@ function getRankingLabels({ page }: Phone) {
   return page
     .getByRole('list', { name: 'This week’s ranking' })
     .getByRole('listitem')
-    .evaluateAll(rows => rows.map(row => row.ariaLabel));
+    .evaluateAll(rows => rows.map(row => row.ariaLabel?.replace(/\s/g, ' ')));
 }
 
 const waitForRanking = (phone: Phone, expected: string[]) =>

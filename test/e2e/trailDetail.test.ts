@@ -70,7 +70,7 @@ test('the estimated time uses the wheelchair speed of 40 m a minute', async () =
 test('"Along the way" lists toilets and benches by distance from the start', async () => {
   const phone = await openTrail(gardenWalk.name);
   const rows = [
-    ...(await getScreenText(phone)).matchAll(/(Toilet|Bench) · at (\d+) m/g),
+    ...(await getScreenText(phone)).matchAll(/(Toilet|Bench) · at (\d+)\sm/g),
   ];
   const distancesM = rows.map(([, , metres]) => Number(metres));
   assert.deepEqual(

@@ -12,7 +12,10 @@ const RANK_CASES: [distancesM: Record<string, number>, expected: string][] = [
   [{ self: 300 }, 'Add a friend to see how your weeks compare.'],
   [{ self: 300, Ara: 0 }, 'You’re in the lead this week.'],
   [{ Ara: 300, self: 300 }, 'You’re level with Ara. Any walk moves you up.'],
-  [{ Ara: 900, Bomi: 500, self: 300 }, '200 m more to catch up with Bomi.'],
+  [
+    { Ara: 900, Bomi: 500, self: 300 },
+    '200\u00A0m more to catch up with Bomi.',
+  ],
 ];
 
 for (const [distancesM, expected] of RANK_CASES) {

@@ -5,7 +5,7 @@ import type { CallFailure } from '../ports/backend.ts';
 import { useDevice } from './useDevice.ts';
 import { useWrite } from './useWrite.ts';
 
-export interface PinCommentSender {
+interface PinCommentSender {
   /** Resolves with whether the server stored the comment. */
   sendComment(action: PinAction, body?: string): Promise<boolean>;
   sendingAction: PinAction | null;

@@ -1,5 +1,11 @@
-import type { TrailForm } from '@evenway/core';
+import {
+  canSaveRecording,
+  type TrackTotals,
+  type TrailForm,
+} from '@evenway/core';
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../components/common/Banner.tsx';
 import {
   discardWalk,
   finishWalk,
@@ -11,12 +17,19 @@ import { useAppDispatch } from './useStore.ts';
 interface WalkEnding {
   /** Finishes a followed walk; stops a recording and opens the trail form. */
   saveWalk(kind: CurrentWalk['kind']): void;
+  /** A dialog's save button. Undefined for a recording that is too short. */
+  createSaveAction(
+    kind: CurrentWalk['kind'],
+    totals: TrackTotals,
+    closeDialog: () => void,
+  ): Action | undefined;
   /** Queues the walk, with a trail if `form` is given. */
   finishAndOpenSummary(form?: TrailForm): void;
   discardAndOpenMap(): void;
 }
 
 export function useWalkEnding(): WalkEnding {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
 
@@ -40,10 +53,32 @@ export function useWalkEnding(): WalkEnding {
     }
   }
 
+  const createSaveAction: WalkEnding['createSaveAction'] = (
+    kind,
+    totals,
+    closeDialog,
+  ) => {
+    if (kind === 'record' && !canSaveRecording(totals)) {
+      return undefined;
+    }
+    return {
+      label: t(`walk.end.${kind}.save`),
+      onPress: () => {
+        closeDialog();
+        saveWalk(kind);
+      },
+    };
+  };
+
   function discardAndOpenMap(): void {
     dispatch(discardWalk());
     navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
   }
 
-  return { saveWalk, finishAndOpenSummary, discardAndOpenMap };
+  return {
+    saveWalk,
+    createSaveAction,
+    finishAndOpenSummary,
+    discardAndOpenMap,
+  };
 }

@@ -54,6 +54,7 @@ export function useWalkOverlays(): MapOverlay[] {
   const { pins: areaPins, landmarksRead } = useThingsInView(area);
   useLiveArea(area);
 
+  const isFollowing = followed !== null;
   const path = followed?.trail.path;
   const gaps = followed?.trail.gaps;
   const trailPins = followed?.pins;
@@ -68,11 +69,11 @@ export function useWalkOverlays(): MapOverlay[] {
       return trailOverlay('trail', [{ kind: 'active', parts }], palette);
     }, [points, gaps, palette]),
     ...useCoveredOverlays(points, covered ?? null),
-    useMemo(
-      () => landmarkOverlay(landmarks ?? [], palette),
-      [landmarks, palette],
-    ),
     useMemo(() => endsOverlay(t, points, palette), [t, points, palette]),
+    useMemo(
+      () => landmarkOverlay(landmarks ?? [], palette, isFollowing),
+      [landmarks, palette, isFollowing],
+    ),
     useMemo(
       () => pinOverlay(mergePins(trailPins ?? [], areaPins), nowMs(), palette),
       [trailPins, areaPins, nowMs, palette],

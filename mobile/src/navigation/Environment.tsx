@@ -4,6 +4,7 @@ import { useDevice } from '../hooks/useDevice.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
 import { selectOnline } from '../store/phone/slice.ts';
 import {
+  selectDateLocale,
   selectLanguage,
   selectPreferences,
 } from '../store/preferences/slice.ts';
@@ -34,6 +35,7 @@ export function Environment({ children }: { children: ReactNode }): ReactNode {
   const theme = chosenTheme === 'system' ? phoneTheme : chosenTheme;
   const roundHeadings = useAppSelector(selectLanguage) === 'en';
   const reducedMotion = useReducedMotion();
+  const dateLocale = useAppSelector(selectDateLocale);
   const online = useAppSelector(selectOnline);
 
   const look = useMemo(
@@ -49,8 +51,8 @@ export function Environment({ children }: { children: ReactNode }): ReactNode {
     [system, screenReader],
   );
   const surroundings = useMemo(
-    (): Surroundings => ({ ...abilities, online, units }),
-    [abilities, online, units],
+    (): Surroundings => ({ ...abilities, online, units, dateLocale }),
+    [abilities, online, units, dateLocale],
   );
 
   return (

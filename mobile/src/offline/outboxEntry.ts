@@ -95,3 +95,15 @@ export function parentIdOf(item: OutboxItem): string | undefined {
   }
   return item.kind === 'trail' ? item.walkId : undefined;
 }
+
+/** Lanes upload independently, so a slow or failing walk or photo never delays a hazard pin. */
+export const LANES = ['pins', 'walks', 'photos'] as const;
+export type Lane = (typeof LANES)[number];
+
+export const LANE_BY_KIND: Record<OutboxEntry['kind'], Lane> = {
+  pin: 'pins',
+  pinRemoval: 'pins',
+  walk: 'walks',
+  trail: 'walks',
+  photo: 'photos',
+};

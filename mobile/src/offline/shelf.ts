@@ -23,7 +23,7 @@ export interface Shelf {
   removeAll(prefix: string): Promise<void>;
 }
 
-export interface Shelves {
+interface Shelves {
   open(topic: string): Shelf;
   /** Removes all that the owner stored, and ignores writes still on their way. */
   wipe(): Promise<void>;

@@ -34,7 +34,11 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
     }
   });
 
-  async function resend(): Promise<void> {
+  async function resendCode(): Promise<void> {
+    // A second request would invalidate the code that the first one sends.
+    if (request.busy) {
+      return;
+    }
     setResent(false);
     signIn.reset();
     reset();
@@ -74,7 +78,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>): ReactNode {
         />
       )}
       <FailureBanner failure={request.failure} />
-      <TextButton label={t('signIn.code.resend')} onPress={resend} />
+      <TextButton label={t('signIn.code.resend')} onPress={resendCode} />
     </Page>
   );
 }

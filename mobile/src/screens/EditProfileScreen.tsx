@@ -15,21 +15,15 @@ import { useLeaveGuard } from '../components/common/useLeaveGuard.tsx';
 import { useAvatarDraft } from '../hooks/useAvatarDraft.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
 import { useWrite } from '../hooks/useWrite.ts';
-import type { CallFailure } from '../ports/backend.ts';
 import { selectUser } from '../store/session/slice.ts';
-import { describeFailure } from '../utils/describeFailure.ts';
-import type { ScreenProps } from '../utils/routes.ts';
+import { getRefusalMessage } from '../utils/getRefusalMessage.ts';
+import { useCloseScreen } from '../utils/useCloseScreen.ts';
 
 const nicknameFormSchema = profileFormSchema.pick({ nickname: true });
 
-function isNicknameTaken(failure: CallFailure | undefined): boolean {
-  return failure?.kind === 'refused' && failure.code === 'nicknameTaken';
-}
-
-export function EditProfileScreen({
-  navigation,
-}: ScreenProps<'EditProfile'>): ReactNode {
+export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const user = useAppSelector(selectUser);
   const update = useWrite('updateMe');
   const avatar = useAvatarDraft(user?.avatarUrl ?? null);
@@ -49,18 +43,17 @@ export function EditProfileScreen({
       nickname,
       avatarUrl: avatar.isDirty ? photo.reply.url : undefined,
     });
+    const message = getRefusalMessage(result, 'nicknameTaken');
     if (result.ok) {
       guard.allowLeaving();
-      navigation.goBack();
-    } else if (isNicknameTaken(result.failure)) {
-      const message = describeFailure(t, result.failure);
+      closeScreen();
+    } else if (message) {
+      update.reset();
       setError('nickname', { message }, { shouldFocus: true });
     }
   });
 
-  const failure =
-    avatar.failure ??
-    (isNicknameTaken(update.failure) ? undefined : update.failure);
+  const failure = avatar.failure ?? update.failure;
   return (
     <Page
       title={t('me.editProfile')}
@@ -68,6 +61,7 @@ export function EditProfileScreen({
         <SubmitFooter
           work={{ busy: formState.isSubmitting, failure }}
           label={t('common.save')}
+          disabled={avatar.picker.pendingSource !== undefined}
           onPress={saveProfile}
         />
       }

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppText } from '../components/common/AppText.tsx';
 import { FormField } from '../components/common/FormField.tsx';
 import { Page } from '../components/common/Page.tsx';
@@ -18,6 +19,8 @@ export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactNode {
     defaultValues: { email: '' },
   });
   const submit = handleSubmit(async ({ email }) => {
+    // The next page avoids only a keyboard that opens after its mount.
+    Keyboard.dismiss();
     if ((await request.send({ email })).ok) {
       navigation.navigate('Code', { email });
     }

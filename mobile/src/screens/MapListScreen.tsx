@@ -83,8 +83,20 @@ function MarkerList({
     position
       ? t('map.away', { distance: format.distance(distanceM(position, point)) })
       : undefined;
-  const header = (topic === 'pins' ? pinsRead : landmarksRead).data
-    ?.truncated && <AppText variant="heading">{t('map.strip.zoomIn')}</AppText>;
+  const read = topic === 'pins' ? pinsRead : landmarksRead;
+  const header = read.data?.truncated && (
+    <AppText variant="heading">{t('map.strip.zoomIn')}</AppText>
+  );
+
+  // A stored reply may cover only a corner of `bounds`, so its lack of items shows nothing.
+  const unknownNotice = read.keptAtMs !== undefined && (
+    <EmptyNotice
+      icon="cloud-off-outline"
+      tone="caution"
+      title={t('common.notKnown')}
+      hint={t('common.nothingKept')}
+    />
+  );
 
   return topic === 'pins' ? (
     <ReadList
@@ -104,11 +116,13 @@ function MarkerList({
         />
       )}
       empty={
-        <EmptyNotice
-          icon="map-marker-outline"
-          title={t('map.list.noPins')}
-          hint={t('map.list.noPinsHint')}
-        />
+        unknownNotice || (
+          <EmptyNotice
+            icon="map-marker-outline"
+            title={t('map.list.noPins')}
+            hint={t('map.list.noPinsHint')}
+          />
+        )
       }
     />
   ) : (
@@ -125,11 +139,13 @@ function MarkerList({
         <LandmarkRow landmark={landmark} origin={position} />
       )}
       empty={
-        <EmptyNotice
-          icon="map-outline"
-          title={t('map.list.noLandmarks')}
-          hint={t('map.list.noLandmarksHint')}
-        />
+        unknownNotice || (
+          <EmptyNotice
+            icon="map-outline"
+            title={t('map.list.noLandmarks')}
+            hint={t('map.list.noLandmarksHint')}
+          />
+        )
       }
     />
   );

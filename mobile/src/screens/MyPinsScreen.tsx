@@ -5,7 +5,7 @@ import { ReadList } from '../components/common/ReadList.tsx';
 import { OwnedPinRow } from '../components/me/OwnedPinRow.tsx';
 import { usePagedRead } from '../hooks/useRead.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
-import { selectPendingPins, selectRefused } from '../store/outbox/selectors.ts';
+import { selectPendingPins } from '../store/outbox/selectors.ts';
 import { prependPending } from '../utils/prependPending.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { EmptyListNotice } from './parts/EmptyListNotice.tsx';
@@ -14,7 +14,6 @@ export function MyPinsScreen({ navigation }: ScreenProps<'MyPins'>): ReactNode {
   const { t } = useTranslation();
   const read = usePagedRead('myPins', {});
   const pending = useAppSelector(selectPendingPins);
-  const refused = useAppSelector(selectRefused);
   const pins = read.data?.flatMap(page => page.pins) ?? [];
   return (
     <Page ownScroll title={t('me.pins.title')}>
@@ -25,7 +24,6 @@ export function MyPinsScreen({ navigation }: ScreenProps<'MyPins'>): ReactNode {
         renderItem={pin => (
           <OwnedPinRow
             pin={pin}
-            refused={refused.some(({ id }) => id === pin.id)}
             onOpen={() => navigation.navigate('PinDetail', { pinId: pin.id })}
           />
         )}

@@ -13,13 +13,14 @@ import { OfflineBanner } from '../components/common/OfflineBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { getWalkTime, getWalkTitle } from '../components/me/describeWalk.ts';
-import { WalkFigures } from '../components/me/WalkFigures.tsx';
+import { FinishedWalkFigures } from '../components/walk/FinishedWalkFigures.tsx';
 import { WalkedMap } from '../components/walk/WalkedMap.tsx';
 import { useFileExport } from '../hooks/useFileExport.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import type { ScreenProps } from '../utils/routes.ts';
+import { useCloseScreen } from '../utils/useCloseScreen.ts';
 import { useFormat } from '../utils/useFormat.ts';
 
 function WalkHeading({ walk }: { walk: Walk }): ReactNode {
@@ -94,7 +95,7 @@ function TrailButtons({ walk }: { walk: Walk }): ReactNode {
 
 function WalkMenu({ walk }: { walk: Walk }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const deletion = useWrite('deleteWalk');
   const deleteItem: MenuItem = {
     icon: 'delete-outline',
@@ -106,7 +107,7 @@ function WalkMenu({ walk }: { walk: Walk }): ReactNode {
     onPress: async () => {
       const result = await deletion.send({ walkId: walk.id });
       if (result.ok) {
-        navigation.goBack();
+        closeScreen();
       }
       return result;
     },
@@ -153,7 +154,7 @@ export function PastWalkScreen({ route }: ScreenProps<'PastWalk'>): ReactNode {
       <OfflineBanner read={read} />
       <WalkHeading walk={walk} />
       <WalkTrack lines={lines} />
-      <WalkFigures walk={walk} />
+      <FinishedWalkFigures walk={walk} />
       <TrailButtons walk={walk} />
     </Page>
   );

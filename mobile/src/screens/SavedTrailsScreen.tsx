@@ -13,10 +13,9 @@ import {
   savingRetried,
   selectSavedTrails,
 } from '../store/savedTrails/slice.ts';
+import { formatMegabytes } from '../utils/format.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { EmptyListNotice } from './parts/EmptyListNotice.tsx';
-
-const BYTES_PER_MEGABYTE = 1e6;
 
 function RemovalSheet({
   trail,
@@ -59,7 +58,7 @@ export function SavedTrailsScreen({
   const savedTrails = useAppSelector(selectSavedTrails);
   const [trailToRemove, setTrailToRemove] = useState<TrailSummary>();
   const totalBytes = savedTrails.reduce((sum, { bytes }) => sum + bytes, 0);
-  const megabytes = Math.max(0.1, totalBytes / BYTES_PER_MEGABYTE).toFixed(1);
+  const megabytes = formatMegabytes(totalBytes);
 
   return (
     <Page ownScroll title={t('me.saved.title')}>

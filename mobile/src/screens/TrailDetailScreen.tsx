@@ -36,6 +36,7 @@ import { useWalkLauncher } from '../hooks/useWalkLauncher.ts';
 import { savingRetried, selectSavedTrail } from '../store/savedTrails/slice.ts';
 import { selectUser } from '../store/session/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
+import { useCloseScreen } from '../utils/useCloseScreen.ts';
 import { useFormat } from '../utils/useFormat.ts';
 import { TrailMenu } from './parts/TrailMenu.tsx';
 import { TrailReviews } from './parts/TrailReviews.tsx';
@@ -158,10 +159,10 @@ function StartButton({
 
 export function TrailDetailScreen({
   route,
-  navigation,
 }: ScreenProps<'TrailDetail'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
   const { trailId } = route.params;
   const read = useRead('trail', { trailId });
   const saved = useAppSelector(state => selectSavedTrail(state, trailId));
@@ -190,7 +191,7 @@ export function TrailDetailScreen({
           <TrailMenu
             trail={detail.trail}
             mine={detail.trail.ownerId === userId}
-            onDeleted={navigation.goBack}
+            onDeleted={closeScreen}
           />
         </>
       }

@@ -5,11 +5,10 @@ import { Button } from '../components/common/Button.tsx';
 import { Column, Row } from '../components/common/Layout.tsx';
 import { MapControls } from '../components/map/MapControls.tsx';
 import { MapCredit } from '../components/map/MapCredit.tsx';
-import { useCamera } from '../components/map/useCamera.ts';
+import { clampZoom, useCamera } from '../components/map/useCamera.ts';
 import { WalkLayout } from '../components/walk/WalkLayout.tsx';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
-import { MAP_ZOOM } from '../ports/mapView.ts';
 import { selectAskedPin, selectWalk } from '../store/walk/selectors.ts';
 import { questionPutOff } from '../store/walk/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
@@ -43,9 +42,7 @@ export function WalkScreen({
     if (trackingZoom === null) {
       camera.zoomBy(levels);
     } else {
-      setTrackingZoom(
-        Math.max(MAP_ZOOM.min, Math.min(MAP_ZOOM.max, trackingZoom + levels)),
-      );
+      setTrackingZoom(clampZoom(trackingZoom + levels));
     }
   }
 

@@ -4,10 +4,9 @@ import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
 import { Button } from '../components/common/Button.tsx';
 import { FailureBanner } from '../components/common/FailureBanner.tsx';
-import { Figures } from '../components/common/Figures.tsx';
 import { Column, Row } from '../components/common/Layout.tsx';
 import { Page } from '../components/common/Page.tsx';
-import { Panel } from '../components/common/Panel.tsx';
+import { FinishedWalkFigures } from '../components/walk/FinishedWalkFigures.tsx';
 import { NewBadgeCard } from '../components/walk/NewBadgeCard.tsx';
 import { WalkedMap } from '../components/walk/WalkedMap.tsx';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
@@ -20,10 +19,8 @@ import {
   type WalkSummary,
 } from '../store/walk/selectors.ts';
 import { summaryClosed } from '../store/walk/slice.ts';
-import { formatClock } from '../utils/format.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useSurroundings } from '../utils/surroundings.ts';
-import { useFormat } from '../utils/useFormat.ts';
 import { PinQuestion } from './parts/PinQuestion.tsx';
 import { PinUploadBanners } from './parts/PinUploadBanners.tsx';
 
@@ -63,7 +60,6 @@ export function WalkSummaryScreen({
   navigation,
 }: ScreenProps<'WalkSummary'>): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const dispatch = useAppDispatch();
   const surface = useMapSurface();
   const summary = useAppSelector(selectSummary);
@@ -77,7 +73,7 @@ export function WalkSummaryScreen({
   if (!summary) {
     return null;
   }
-  const { walkId, trailId, trailName, distanceM, durationS, synced } = summary;
+  const { walkId, trailId, trailName, synced } = summary;
 
   return (
     <Page
@@ -93,26 +89,7 @@ export function WalkSummaryScreen({
       }
     >
       {trailName !== null && <AppText variant="lead">{trailName}</AppText>}
-      <Panel>
-        <Figures
-          columns={3}
-          figures={[
-            {
-              label: t('walk.distance'),
-              value: format.distance(distanceM),
-              testID: 'summary-distance',
-            },
-            {
-              label: t('walk.summary.duration'),
-              value: formatClock(durationS),
-            },
-            {
-              label: t('walk.summary.averageSpeed'),
-              value: format.speed(distanceM, durationS),
-            },
-          ]}
-        />
-      </Panel>
+      <FinishedWalkFigures walk={summary} />
       <SyncStatus summary={summary} />
       <PinUploadBanners />
       {summary.newBadges.map(code => (

@@ -1,6 +1,5 @@
 import { reviewFormSchema, type TrailDetail } from '@evenway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,10 +18,11 @@ import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useSurroundings } from '../utils/surroundings.ts';
+import { useCloseScreen } from '../utils/useCloseScreen.ts';
 
 function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { announce } = useSurroundings();
   const submission = useWrite('reviewTrail');
   const ownReview = useOwnReview(detail.reviews);
@@ -43,11 +43,10 @@ function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
       ...values,
       trailId: detail.trail.id,
     });
-    // The user may have left while the call was in flight.
-    if (result.ok && navigation.isFocused()) {
+    if (result.ok) {
       announce(t('reviews.form.saved'));
       leaveGuard.allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }
   });
 

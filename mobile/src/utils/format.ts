@@ -89,3 +89,10 @@ export function formatAge(t: TFunction, ageMs: number): string {
     ? t(`units.ago.${step.unit}`, { count: Math.floor(ageMs / step.ms) })
     : t('units.ago.now');
 }
+
+const BYTES_PER_MEGABYTE = 1e6;
+
+/** The number without its unit, and never 0.0. */
+export function formatMegabytes(bytes: number): string {
+  return Math.max(0.1, bytes / BYTES_PER_MEGABYTE).toFixed(1);
+}

@@ -6,6 +6,7 @@ import type { Units } from './format.ts';
 export interface Surroundings {
   online: boolean;
   units: Units;
+  dateLocale: string;
   nowMs(): number;
   announce: ScreenReader['announce'];
   focusView: ScreenReader['focusView'];

@@ -2,8 +2,8 @@ import type { Pin } from '@evenway/core';
 import type { CallFailure } from '../ports/backend.ts';
 import type { LocalFile } from '../ports/files.ts';
 
-/** A pending pin is still in the outbox. */
-export type ShownPin = Pin & { pending?: boolean };
+/** A `pending` pin is still in the outbox. If also `refused`, it waits for the user to retry. */
+export type ShownPin = Pin & { pending?: boolean; refused?: boolean };
 
 export interface UnsentPhoto {
   id: string;

@@ -17,8 +17,8 @@ export interface Format {
 }
 
 export function useFormat(): Format {
-  const { t, i18n } = useTranslation();
-  const { units, nowMs } = useSurroundings();
+  const { t } = useTranslation();
+  const { units, dateLocale, nowMs } = useSurroundings();
   return useMemo(
     () => ({
       distance: metres => formatDistance(t, metres, units),
@@ -26,8 +26,8 @@ export function useFormat(): Format {
       minutes: total => formatMinutes(t, total),
       age: time => formatAge(t, nowMs() - new Date(time).getTime()),
       date: (time, options) =>
-        new Intl.DateTimeFormat(i18n.language, options).format(new Date(time)),
+        new Intl.DateTimeFormat(dateLocale, options).format(new Date(time)),
     }),
-    [t, i18n.language, units, nowMs],
+    [t, dateLocale, units, nowMs],
   );
 }

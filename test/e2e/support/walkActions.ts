@@ -82,7 +82,7 @@ export async function startRecording(phone: Phone) {
 /** Reads a distance under 1 km from the element with `testId`. */
 export async function readMetres(phone: Phone, testId: string) {
   const text = await phone.page.getByTestId(testId).innerText();
-  assert.match(text, /^\d+ m$/);
+  assert.match(text, /^\d+\sm$/);
   return parseInt(text, 10);
 }
 

@@ -52,7 +52,12 @@ export function AppText({
 
 const variants = StyleSheet.create({
   title: { fontSize: 26, lineHeight: 34, fontWeight: '700' },
-  figure: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
+  figure: {
+    fontSize: 24,
+    lineHeight: 30,
+    fontWeight: '700',
+    letterSpacing: 0.75,
+  },
   heading: { fontSize: 18, lineHeight: 25, fontWeight: '700' },
   lead: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   button: { fontSize: 16, lineHeight: 22, fontWeight: '700' },

@@ -11,7 +11,7 @@ import { Column, Row } from '../common/Layout.tsx';
 import { Panel } from '../common/Panel.tsx';
 import { describeRank } from './describeRank.ts';
 import { RankingEntry } from './RankingEntry.tsx';
-import { useRowLimit } from './useRowLimit.tsx';
+import { useRowLimit } from '../common/useRowLimit.tsx';
 
 interface Props extends CallReply<'ranking'> {
   userId: string;

@@ -87,6 +87,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.chips}

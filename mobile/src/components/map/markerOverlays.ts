@@ -6,9 +6,9 @@ import {
   type Landmark,
   type LatLng,
   type Palette,
-  type Pin,
 } from '@evenway/core';
 import type { MapOverlay } from '../../ports/mapView.ts';
+import type { ShownPin } from '../../utils/unsent.ts';
 import { buildLandmarkLayers } from './landmarkLayers.ts';
 import { collection, lineFeatures, pointFeature } from './overlayFeatures.ts';
 
@@ -16,7 +16,7 @@ const LABEL_FONT = ['Noto Sans Regular'];
 
 /** The marker pictures come from the sprite of the server's map style. */
 export function pinOverlay(
-  pins: readonly (Pin & { pending?: boolean })[],
+  pins: readonly ShownPin[],
   nowMs: number,
   palette: Palette,
 ): MapOverlay {

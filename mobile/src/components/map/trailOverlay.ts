@@ -5,7 +5,7 @@ import { collection, gapsBetween, lineFeatures } from './overlayFeatures.ts';
 /** `covered` is the part already walked, or trimmed away. */
 type LineKind = TrailSummary['source'] | 'active' | 'covered';
 
-export interface DrawnLine {
+interface DrawnLine {
   kind: LineKind;
   /** Split at unchecked gaps, which are drawn as dots. */
   parts: readonly (readonly LatLng[])[];

@@ -16,6 +16,10 @@ export interface Camera {
   zoomBy(levels: number, center?: LatLng): void;
 }
 
+export function clampZoom(zoom: number): number {
+  return Math.max(MAP_ZOOM.min, Math.min(MAP_ZOOM.max, zoom));
+}
+
 export function useCamera(): Camera {
   const handle = useRef<MapHandle>(null);
   const region = useRef<MapRegion>(null);
@@ -25,10 +29,7 @@ export function useCamera(): Camera {
       handle.current?.moveTo(target, durationMs);
     const zoomBy = (levels: number, center?: LatLng): void => {
       if (region.current) {
-        const zoom = Math.max(
-          MAP_ZOOM.min,
-          Math.min(MAP_ZOOM.max, region.current.zoom + levels),
-        );
+        const zoom = clampZoom(region.current.zoom + levels);
         // Noted at once, so that a second quick press adds to the first.
         region.current = { ...region.current, zoom };
         moveTo({ zoom, ...(center && { center }) });

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-export type MapRoom = 'roomy' | 'tight' | 'cramped';
+type MapRoom = 'roomy' | 'tight' | 'cramped';
 
 /** How much may be laid over a map, given the screen's height and the size of the text. */
 export function useMapRoom(): MapRoom {

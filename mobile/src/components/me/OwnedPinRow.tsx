@@ -8,17 +8,16 @@ import { ListCard } from './ListCard.tsx';
 
 interface Props {
   pin: ShownPin;
-  refused: boolean;
   onOpen(): void;
 }
 
-export function OwnedPinRow({ pin, refused, onOpen }: Props): ReactNode {
+export function OwnedPinRow({ pin, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const { tone, freshness } = usePinStanding(pin);
   return (
     <ListCard
       title={t(`terms.category.${pin.category}`)}
-      details={[pin.note, refused ? t('me.refused') : freshness]}
+      details={[pin.note, pin.refused ? t('me.refused') : freshness]}
       leading={<IconDisc icon={CATEGORY_ICONS[pin.category]} tone={tone} />}
       onPress={onOpen}
     />

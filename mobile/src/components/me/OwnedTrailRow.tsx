@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../utils/useFormat.ts';
 import { ListCard } from './ListCard.tsx';
-import { OutlineTile } from './OutlineTile.tsx';
+import { OutlineTile } from '../trails/OutlineTile.tsx';
 
 interface Props {
   trail: OwnTrailSummary;

@@ -6,7 +6,7 @@ import { IconButton } from '../common/IconButton.tsx';
 import { SavingStatus } from '../trails/SavingStatus.tsx';
 import { TrailSignals } from '../trails/TrailSignals.tsx';
 import { ListCard } from './ListCard.tsx';
-import { OutlineTile } from './OutlineTile.tsx';
+import { OutlineTile } from '../trails/OutlineTile.tsx';
 
 interface Props {
   saved: SavedTrail;

@@ -7,7 +7,7 @@ export const EMBLEM_VIEWBOX_SIZE = 96;
 export type EmblemPaint = 'background' | 'foreground' | 'highlight';
 
 /** Every shape is stroked in the foreground colour. */
-export interface EmblemShape {
+interface EmblemShape {
   path: string;
   fill?: EmblemPaint;
   strokeWidth?: number;

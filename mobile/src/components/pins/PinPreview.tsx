@@ -1,7 +1,8 @@
-import { distanceM, type LatLng, type Pin } from '@evenway/core';
+import { distanceM, type LatLng } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles, floating, radius, space } from '../../styles/theme.ts';
+import type { ShownPin } from '../../utils/unsent.ts';
 import { useFormat } from '../../utils/useFormat.ts';
 import { AppText } from '../common/AppText.tsx';
 import { IconButton } from '../common/IconButton.tsx';
@@ -13,7 +14,7 @@ import { Touchable } from '../common/Touchable.tsx';
 import { usePinStanding } from './usePinStanding.ts';
 
 interface Props {
-  pin: Pin & { pending?: boolean };
+  pin: ShownPin;
   origin: LatLng | null;
   onOpen(pinId: string): void;
   onClose(): void;

@@ -1,13 +1,13 @@
-import type { Pin } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ShownPin } from '../../utils/unsent.ts';
 import { IconDisc } from '../common/IconDisc.tsx';
 import { CATEGORY_ICONS } from '../common/icons.ts';
 import { ListRow } from '../common/ListRow.tsx';
 import { usePinStanding } from './usePinStanding.ts';
 
 interface Props {
-  pin: Pin & { pending?: boolean };
+  pin: ShownPin;
   /** Where it lies, such as its distance from the start. */
   place?: string;
   onOpen(pinId: string): void;

@@ -5,12 +5,12 @@ import {
   PAGE_SIZE,
   type GpxLine,
 } from '@evenway/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePalette } from '../../styles/theme.ts';
 import { useFormat } from '../../utils/useFormat.ts';
-import { Button } from '../common/Button.tsx';
 import { ChoiceGroup } from '../common/ChoiceGroup.tsx';
+import { useRowLimit } from '../common/useRowLimit.tsx';
 import type { MapSurface } from '../map/MapCanvas.tsx';
 import { MapInset } from '../map/MapInset.tsx';
 import { trailOverlay } from '../map/trailOverlay.ts';
@@ -36,7 +36,9 @@ export function GpxLineChooser({
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
-  const [shownCount, setShownCount] = useState(
+  const { limit, showMoreButton } = useRowLimit(
+    lines.length,
+    t('trailForm.gpx.choose'),
     Math.max(PAGE_SIZE, selectedIndex + 1),
   );
   const pointLists = useMemo(
@@ -81,7 +83,7 @@ export function GpxLineChooser({
       <ChoiceGroup
         layout="rows"
         label={t('trailForm.gpx.choose')}
-        choices={lines.slice(0, shownCount).map((line, index) => ({
+        choices={lines.slice(0, limit).map((line, index) => ({
           value: String(index),
           label:
             line.name || t('trailForm.gpx.unnamedLine', { number: index + 1 }),
@@ -90,13 +92,7 @@ export function GpxLineChooser({
         value={String(selectedIndex)}
         onChange={value => onSelect(Number(value))}
       />
-      {shownCount < lines.length && (
-        <Button
-          kind="outline"
-          label={t('common.showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
     </>
   );
 }

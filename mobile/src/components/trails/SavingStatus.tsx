@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatMegabytes } from '../../utils/format.ts';
 import type { SavedTrail } from '../../utils/savedTrail.ts';
 import { useAnnouncement } from '../../utils/surroundings.ts';
 import { Banner } from '../common/Banner.tsx';
@@ -18,7 +19,7 @@ export function SavingStatus({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const text = t(`trail.saving.${status}`, {
-    megabytes: Math.max(0.1, bytes / 1e6).toFixed(1),
+    megabytes: formatMegabytes(bytes),
   });
   useAnnouncement(status === 'saving' ? text : undefined);
   switch (status) {

@@ -1,7 +1,7 @@
 import type { TrailSummary } from '@evenway/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   createStyles,
   radius,
@@ -9,6 +9,7 @@ import {
   TARGET_SIZE,
 } from '../../styles/theme.ts';
 import { useFormat } from '../../utils/useFormat.ts';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { AppText } from '../common/AppText.tsx';
 import { Icon } from '../common/Icon.tsx';
 import { TAG_ICONS } from '../common/icons.ts';
@@ -30,9 +31,6 @@ interface Props extends TrailCardActions {
   brief?: boolean;
 }
 
-/** Past this text size, the words need the outline's room. */
-const OUTLINE_UP_TO_FONT_SCALE = 1.4;
-
 export const TrailCard = memo(function TrailCard({
   trail,
   saved,
@@ -43,7 +41,7 @@ export const TrailCard = memo(function TrailCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const comforts = trail.tags.filter(tag => tag !== 'stepFree');
   const rating = trail.ratingCount > 0 && trail.ratingAvg.toFixed(1);
   const source = t(`terms.source.${trail.source}`);
@@ -92,7 +90,7 @@ export const TrailCard = memo(function TrailCard({
                 ))}
               </Row>
             </Column>
-            {fontScale <= OUTLINE_UP_TO_FONT_SCALE && (
+            {!isLargeText && (
               <TrailOutline trail={trail} width={64} height={40} />
             )}
           </Row>

@@ -1,12 +1,14 @@
 export const pins = {
   standing: {
     pending: 'Pending',
+    refused: 'Not accepted',
     open: 'Open',
     faded: 'Open, old',
     resolved: 'Resolved',
   },
   freshness: {
     pending: 'Pending: it will be sent when you’re connected',
+    refused: 'Not accepted, so nobody else can see it',
     reported: 'Reported {{age}}',
     open: 'Confirmed {{age}}',
     faded: 'Last seen {{age}}, so it may be gone',

@@ -1,9 +1,9 @@
 export const units = {
   short: {
-    m: '{{value}} m',
-    km: '{{value}} km',
-    ft: '{{value}} ft',
-    mi: '{{value}} mi',
+    m: '{{value}}\u00A0m',
+    km: '{{value}}\u00A0km',
+    ft: '{{value}}\u00A0ft',
+    mi: '{{value}}\u00A0mi',
   },
   spoken: {
     m_one: '{{count}} metre',

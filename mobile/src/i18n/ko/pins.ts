@@ -1,12 +1,14 @@
 export const pins = {
   standing: {
     pending: '전송 대기',
+    refused: '전송 실패',
     open: '미해결',
     faded: '미해결, 오래됨',
     resolved: '해결됨',
   },
   freshness: {
     pending: '전송 대기: 인터넷에 연결되면 보낼게요',
+    refused: '전송 실패: 다른 사람에게는 보이지 않아요',
     reported: '{{age}} 제보',
     open: '{{age}} 확인',
     faded: '마지막 확인이 {{age}}이라 지금은 없을 수도 있어요',

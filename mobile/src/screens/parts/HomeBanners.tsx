@@ -39,8 +39,12 @@ export function HomeBanners({ trailsRead, pinsRead }: Props): ReactNode {
     }
   }, [cityTrails, refetch]);
 
-  const arePinsStale =
-    pinsRead.failure !== undefined || pinsRead.keptAtMs !== undefined;
+  // The offline banner gives the age of stored pins, but does not say that there are none.
+  const showsPinWarning = pinsRead.data
+    ? online &&
+      pinsRead.keptAtMs !== undefined &&
+      trailsRead.keptAtMs === undefined
+    : pinsRead.failure !== undefined;
   return (
     <>
       <LocationBanner
@@ -50,12 +54,16 @@ export function HomeBanners({ trailsRead, pinsRead }: Props): ReactNode {
       />
       <OfflineBanner read={trailsRead} />
       <PinUploadBanners />
-      {online && arePinsStale && trailsRead.keptAtMs === undefined && (
+      {showsPinWarning && (
         <Banner
           tone="caution"
           icon="map-marker-alert-outline"
           text={t('map.pinsFailed')}
-          action={{ label: t('common.tryAgain'), onPress: pinsRead.refetch }}
+          action={
+            online
+              ? { label: t('common.tryAgain'), onPress: pinsRead.refetch }
+              : undefined
+          }
         />
       )}
       {cityTrails !== 'ready' && (

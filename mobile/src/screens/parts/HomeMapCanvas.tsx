@@ -22,10 +22,11 @@ import type { MapBrowsing } from '../../hooks/useMapBrowsing.ts';
 import { useRead } from '../../hooks/useRead.ts';
 import { useAppSelector } from '../../hooks/useStore.ts';
 import type { ThingsInView } from '../../hooks/useThingsInView.ts';
+import { useVisibleSelector } from '../../hooks/useVisibleSelector.ts';
 import type { MapPress } from '../../ports/mapView.ts';
 import { selectFix, selectLocationAccess } from '../../store/position/slice.ts';
 import { usePalette } from '../../styles/theme.ts';
-import { useInView, useSurroundings } from '../../utils/surroundings.ts';
+import { useSurroundings } from '../../utils/surroundings.ts';
 
 /** At most one id is set. */
 export interface MarkerSelection {
@@ -58,8 +59,7 @@ export function HomeMapCanvas({
   const { t } = useTranslation();
   const palette = usePalette();
   const { nowMs } = useSurroundings();
-  const inView = useInView();
-  const fix = useAppSelector(state => (inView ? selectFix(state) : null));
+  const fix = useVisibleSelector(selectFix);
   const landmarks = things.landmarksRead.data?.landmarks;
   const isLocationDenied = useAppSelector(selectLocationAccess) === 'denied';
   const cityHall = useRead('city', {}).data?.cityHall;

@@ -1,4 +1,3 @@
-import { canSaveRecording } from '@evenway/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WalkEndSheet } from '../../components/walk/WalkEndSheet.tsx';
@@ -20,16 +19,8 @@ function ResumeDialog({ walk, onClose }: DialogProps): ReactNode {
   const format = useFormat();
   const dispatch = useAppDispatch();
   const { backToWalk } = useWalkLauncher();
-  const { saveWalk, discardAndOpenMap } = useWalkEnding();
+  const { createSaveAction, discardAndOpenMap } = useWalkEnding();
   const totals = useAppSelector(selectTotals);
-  const canSave = walk.kind === 'follow' || canSaveRecording(totals);
-  const saveAction = {
-    label: t(`walk.end.${walk.kind}.save`),
-    onPress: () => {
-      onClose();
-      saveWalk(walk.kind);
-    },
-  };
   return (
     <WalkEndSheet
       title={t('walk.end.interrupted.title')}
@@ -38,7 +29,7 @@ function ResumeDialog({ walk, onClose }: DialogProps): ReactNode {
         distance: format.distance(totals.distanceM),
       })}
       distanceM={totals.distanceM}
-      saveAction={canSave ? saveAction : undefined}
+      saveAction={createSaveAction(walk.kind, totals, onClose)}
       continueAction={{
         label: t('walk.resume'),
         onPress: () => {

@@ -7,9 +7,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/common/Banner.tsx';
 import type { Emblem } from '../../components/common/icons.ts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore.ts';
-import { useWalkLauncher } from '../../hooks/useWalkLauncher.ts';
-import { noticeDismissed, type AppNotice } from '../../store/notices/slice.ts';
-import { createStyles, floating, radius, space } from '../../styles/theme.ts';
+import {
+  noticeDismissed,
+  selectNotice,
+  type AppNotice,
+} from '../../store/notices/slice.ts';
+import {
+  createStyles,
+  floating,
+  LARGE_TARGET_SIZE,
+  radius,
+  space,
+} from '../../styles/theme.ts';
 
 const SHOWN_FOR_MS = 10_000;
 
@@ -38,11 +47,7 @@ export function NoticeToast(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
-  const { walking } = useWalkLauncher();
-  // News waits for the end of a walk, so that it never covers a warning.
-  const notice = useAppSelector(state =>
-    state.notices.queue.find(({ kind }) => kind === 'storage' || !walking),
-  );
+  const notice = useAppSelector(selectNotice);
 
   useEffect(() => {
     if (notice && notice.kind !== 'storage') {
@@ -72,11 +77,13 @@ export function NoticeToast(): ReactNode {
       );
     }
   };
+  // News goes below the header's Back button. A storage notice would cover a walk's guidance there.
+  const headerOffset = notice.kind === 'storage' ? 0 : LARGE_TARGET_SIZE;
   return (
     <View
       role="region"
       aria-label={t('notices.label')}
-      style={[styles.toast, { top, left, right }]}
+      style={[styles.toast, { top: top + headerOffset, left, right }]}
     >
       <Banner
         {...EMBLEMS[notice.kind]}

@@ -10,7 +10,7 @@ import {
   type FriendLists,
   type Relation,
 } from '../../components/friends/relations.ts';
-import { useRowLimit } from '../../components/friends/useRowLimit.tsx';
+import { useRowLimit } from '../../components/common/useRowLimit.tsx';
 import { useModerationItems } from '../../hooks/useModerationItems.ts';
 import { useRelationActions } from '../../hooks/useRelationActions.ts';
 import { useWrite } from '../../hooks/useWrite.ts';

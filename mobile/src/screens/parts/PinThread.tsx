@@ -1,22 +1,17 @@
 import { commentFormSchema, PAGE_SIZE, type PinComment } from '@evenway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import {
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText.tsx';
-import { Button } from '../../components/common/Button.tsx';
 import { FormField } from '../../components/common/FormField.tsx';
 import { Column } from '../../components/common/Layout.tsx';
 import type { MenuItem } from '../../components/common/MoreMenu.tsx';
 import { Panel } from '../../components/common/Panel.tsx';
 import { SubmitFooter } from '../../components/common/SubmitFooter.tsx';
 import { TextButton } from '../../components/common/TextButton.tsx';
+import { useRowLimit } from '../../components/common/useRowLimit.tsx';
 import { CommentBubble } from '../../components/pins/CommentBubble.tsx';
 import { useWrite } from '../../hooks/useWrite.ts';
 
@@ -122,13 +117,17 @@ export function PinThread({
   setEditedIds,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { limit, showMoreButton } = useRowLimit(
+    comments.length,
+    t('pins.thread.title'),
+    PAGE_SIZE,
+  );
   if (comments.length === 0) {
     return <AppText colour="inkSoft">{t('pins.thread.empty')}</AppText>;
   }
   return (
     <Column gap="s">
-      {comments.slice(0, shownCount).map(comment => (
+      {comments.slice(0, limit).map(comment => (
         <ThreadEntry
           key={comment.id}
           comment={comment}
@@ -142,13 +141,7 @@ export function PinThread({
           }
         />
       ))}
-      {shownCount < comments.length && (
-        <Button
-          kind="outline"
-          label={t('common.showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {showMoreButton}
     </Column>
   );
 }

@@ -22,17 +22,18 @@ export function PinUploadBanners({ pinId }: { pinId?: string }): ReactNode {
   const failedPhotos = useAppSelector(selectUnsentPhotos).filter(
     photo => isInScope(photo.pinId) && photo.failure,
   );
+  const pendingCount = pins.filter(({ refusal }) => !refusal).length;
   const rejectedPin = pins.find(({ refusal }) => refusal);
   const photoFailure = failedPhotos[0]?.failure;
 
   return (
     <>
-      {!online && !pinId && pins.length > 0 && (
+      {!online && !pinId && pendingCount > 0 && (
         <DismissibleBanner
-          key={pins.length}
+          key={pendingCount}
           tone="caution"
           icon="cloud-upload-outline"
-          text={t('pins.pending', { count: pins.length })}
+          text={t('pins.pending', { count: pendingCount })}
         />
       )}
       {rejectedPin?.refusal && (

@@ -72,11 +72,15 @@ export function PlaceSearch({
           onSubmit={() => topResult && choosePlace(topResult)}
         />
       </View>
-      {hasQuery && (
-        <KeyboardAvoidingView behavior="padding" style={styles.results}>
+      {/* Always mounted: it reacts only to a keyboard that opens after its mount. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={hasQuery ? styles.results : styles.hidden}
+      >
+        {hasQuery && (
           <PlaceResults read={read} origin={here} onChoose={choosePlace} />
-        </KeyboardAvoidingView>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </>
   );
 }
@@ -84,4 +88,5 @@ export function PlaceSearch({
 const styles = StyleSheet.create({
   field: { paddingTop: space.s, paddingHorizontal: space.m },
   results: { flex: 1 },
+  hidden: { display: 'none' },
 });

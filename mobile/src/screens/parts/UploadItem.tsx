@@ -12,7 +12,11 @@ import {
   type UploadStatus,
 } from '../../components/me/UploadCard.tsx';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore.ts';
-import { parentIdOf, type OutboxEntry } from '../../offline/outboxEntry.ts';
+import {
+  LANE_BY_KIND,
+  parentIdOf,
+  type OutboxEntry,
+} from '../../offline/outboxEntry.ts';
 import { discardUnsent, retryUnsent } from '../../store/outbox/queue.ts';
 import { selectOnline } from '../../store/phone/slice.ts';
 import { describeFailure } from '../../utils/describeFailure.ts';
@@ -53,11 +57,11 @@ function useUploadDescription(entry: OutboxEntry): UploadDescription {
 function useUploadStatus(entry: OutboxEntry): UploadStatus {
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
-  const failedIds = Object.keys(
-    useAppSelector(({ outbox }) => outbox.setbacks),
-  );
-  const hasUnsentParent = useAppSelector(({ outbox }) =>
-    outbox.entries.some(({ id }) => id === parentIdOf(entry)),
+  const { entries, setbacks } = useAppSelector(state => state.outbox);
+  const hasUnsentParent = entries.some(({ id }) => id === parentIdOf(entry));
+  const isLaneRetrying = entries.some(
+    ({ id, kind }) =>
+      setbacks[id] && LANE_BY_KIND[kind] === LANE_BY_KIND[entry.kind],
   );
   if (entry.refusal) {
     return { kind: 'refused', message: describeFailure(t, entry.refusal) };
@@ -68,10 +72,10 @@ function useUploadStatus(entry: OutboxEntry): UploadStatus {
   if (!online) {
     return { kind: 'offline' };
   }
-  if (failedIds.includes(entry.id)) {
+  if (setbacks[entry.id]) {
     return { kind: 'retrying' };
   }
-  return { kind: failedIds.length > 0 ? 'queued' : 'sending' };
+  return { kind: isLaneRetrying ? 'queued' : 'sending' };
 }
 
 export function UploadItem({ entry }: { entry: OutboxEntry }): ReactNode {

@@ -1,5 +1,4 @@
 import {
-  canSaveRecording,
   MIN_RECORDING_POINTS,
   MIN_TRAIL_LENGTH_M,
   type TrackTotals,
@@ -27,16 +26,9 @@ interface EndDialogProps {
 function EndDialog({ kind, totals, onClose }: EndDialogProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { saveWalk, discardAndOpenMap } = useWalkEnding();
-  const canSave = kind === 'follow' || canSaveRecording(totals);
-  const variant = canSave ? kind : 'tooShort';
-  const saveAction = {
-    label: t(`walk.end.${kind}.save`),
-    onPress: () => {
-      onClose();
-      saveWalk(kind);
-    },
-  };
+  const { createSaveAction, discardAndOpenMap } = useWalkEnding();
+  const saveAction = createSaveAction(kind, totals, onClose);
+  const variant = saveAction ? kind : 'tooShort';
   return (
     <WalkEndSheet
       title={t(`walk.end.${variant}.title`)}
@@ -46,12 +38,12 @@ function EndDialog({ kind, totals, onClose }: EndDialogProps): ReactNode {
         minPoints: MIN_RECORDING_POINTS,
       })}
       distanceM={totals.distanceM}
-      saveAction={canSave ? saveAction : undefined}
+      saveAction={saveAction}
       continueAction={{
         label: t(`walk.end.${kind}.continue`),
         onPress: onClose,
       }}
-      primaryAction={canSave ? 'save' : 'continue'}
+      primaryAction={saveAction ? 'save' : 'continue'}
       onDiscard={discardAndOpenMap}
       onClose={onClose}
     />

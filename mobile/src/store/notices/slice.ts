@@ -2,6 +2,7 @@ import type { BadgeCode, Notice } from '@evenway/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { StorageProblem } from '../../offline/shelf.ts';
+import type { RootState } from '../rootReducer.ts';
 
 type NoticeContent =
   | Notice
@@ -36,10 +37,16 @@ export const noticesSlice = createSlice({
       state.queue = state.queue.filter(notice => notice.id !== id);
     },
   },
-  selectors: {
-    selectNotice: (notices): AppNotice | undefined => notices.queue[0],
-  },
 });
 
 export const { noticeRaised, noticeDismissed } = noticesSlice.actions;
-export const { selectNotice } = noticesSlice.selectors;
+
+/** Only a storage notice shows during a walk, so that news never covers a warning. */
+export function selectNotice({
+  notices,
+  walk,
+}: RootState): AppNotice | undefined {
+  return notices.queue.find(
+    ({ kind }) => kind === 'storage' || walk.current === null,
+  );
+}

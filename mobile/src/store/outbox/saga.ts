@@ -2,8 +2,11 @@ import { all, call, getContext, put, race, take } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import { isPassing } from '../../offline/failures.ts';
 import {
+  LANE_BY_KIND,
+  LANES,
   outboxEntrySchema,
   parentIdOf,
+  type Lane,
   type OutboxEntry,
 } from '../../offline/outboxEntry.ts';
 import { sendEntry } from '../../offline/sendEntry.ts';
@@ -19,18 +22,6 @@ import { phoneChanged, selectOnline } from '../phone/slice.ts';
 import type { RootState } from '../rootReducer.ts';
 import { keepEntries, removeEntries } from './queue.ts';
 import { entriesKept, outboxLoaded, sendFailed } from './slice.ts';
-
-/** Lanes upload independently, so a slow or failing walk or photo never delays a hazard pin. */
-const LANES = ['pins', 'walks', 'photos'] as const;
-type Lane = (typeof LANES)[number];
-
-const LANE_BY_KIND: Record<OutboxEntry['kind'], Lane> = {
-  pin: 'pins',
-  pinRemoval: 'pins',
-  walk: 'walks',
-  trail: 'walks',
-  photo: 'photos',
-};
 
 function selectNext(state: RootState, lane: Lane): OutboxEntry | undefined {
   const { entries, setbacks } = state.outbox;

@@ -2,6 +2,7 @@ import type { Pin } from '@evenway/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { OutboxEntry } from '../../offline/outboxEntry.ts';
 import type { CallFailure } from '../../ports/backend.ts';
+import { prependPending } from '../../utils/prependPending.ts';
 import type { ShownPin, UnsentPhoto } from '../../utils/unsent.ts';
 import type { RootState } from '../rootReducer.ts';
 
@@ -33,7 +34,7 @@ export const selectRefused = createSelector([selectEntries], entries =>
 );
 
 export const selectPendingPins = createSelector([selectPinEntries], entries =>
-  entries.map(({ id, pin }): ShownPin => ({
+  entries.map(({ id, pin, refusal }): ShownPin => ({
     ...pin,
     id,
     photoUrls: [],
@@ -41,16 +42,14 @@ export const selectPendingPins = createSelector([selectPinEntries], entries =>
     resolveCount: 0,
     lastConfirmedAt: pin.createdAt,
     pending: true,
+    refused: refusal !== null,
   })),
 );
 
 /** Lays the pending pins over fetched ones, so that a refetch cannot erase one. */
 export const selectWithPendingPins = createSelector(
   [selectPendingPins, (_: RootState, fetched: Pin[] | undefined) => fetched],
-  (pending, fetched = []): ShownPin[] => [
-    ...pending,
-    ...fetched.filter(pin => !pending.some(({ id }) => id === pin.id)),
-  ],
+  (pending, fetched = []): ShownPin[] => prependPending(pending, fetched),
 );
 
 export const selectUnsentPhotos = createSelector(

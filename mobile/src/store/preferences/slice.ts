@@ -37,3 +37,10 @@ export function selectLanguage({ preferences, phone }: RootState): Language {
   const [phoneLanguage] = phone.locale.toLowerCase().split(/[-_]/);
   return LANGUAGES.find(language => language === phoneLanguage) ?? 'en';
 }
+
+/** The app's language with the phone's region, which sets the order of day and month. */
+export function selectDateLocale(state: RootState): string {
+  const region = /[-_]([A-Z]{2})\b/.exec(state.phone.locale)?.[1];
+  const language = selectLanguage(state);
+  return region ? `${language}-${region}` : language;
+}

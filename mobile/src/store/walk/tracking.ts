@@ -29,7 +29,7 @@ const POOR_SIGNAL_TIMEOUT_MS = 20_000;
 /** One stray fix among good ones is not worth a word. */
 const DROPPED_FIXES_TO_TELL = 3;
 
-export interface OpenWalk {
+interface OpenWalk {
   account: Account;
   recorder: Recorder;
   guide: Guide | null;

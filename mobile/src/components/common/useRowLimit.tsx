@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@evenway/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextButton } from '../common/TextButton.tsx';
+import { TextButton } from './TextButton.tsx';
 
 interface RowLimit {
   limit: number;
@@ -9,12 +9,16 @@ interface RowLimit {
   showMoreButton: ReactNode;
 }
 
-const INITIAL_LIMIT = 5;
+const DEFAULT_INITIAL_LIMIT = 5;
 
 /** Keeps one long section from pushing the following sections off the screen. */
-export function useRowLimit(rowCount: number, sectionTitle: string): RowLimit {
+export function useRowLimit(
+  rowCount: number,
+  sectionTitle: string,
+  initialLimit = DEFAULT_INITIAL_LIMIT,
+): RowLimit {
   const { t } = useTranslation();
-  const [limit, setLimit] = useState(INITIAL_LIMIT);
+  const [limit, setLimit] = useState(initialLimit);
   const label = t('common.showMore');
   return {
     limit,

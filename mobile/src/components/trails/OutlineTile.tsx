@@ -2,7 +2,7 @@ import type { TrailSummary } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, space } from '../../styles/theme.ts';
-import { TrailOutline } from '../trails/TrailOutline.tsx';
+import { TrailOutline } from './TrailOutline.tsx';
 
 const OUTLINE_SIZE = 44;
 

@@ -6,7 +6,7 @@ import { useFormat } from '../../utils/useFormat.ts';
 import { Figures } from '../common/Figures.tsx';
 import { Panel } from '../common/Panel.tsx';
 
-export function WalkFigures({
+export function FinishedWalkFigures({
   walk: { distanceM, durationS },
 }: {
   walk: Pick<Walk, 'distanceM' | 'durationS'>;
