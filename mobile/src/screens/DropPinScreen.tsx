@@ -13,7 +13,7 @@ import type { RootState } from '../store/rootReducer.ts';
 import { selectGuidance, selectWalk } from '../store/walk/selectors.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
-import { LocationBanner } from './parts/LocationBanner.tsx';
+import { LocationBanner } from './parts/map/LocationBanner.tsx';
 
 interface PositionStatusProps {
   fix: Fix | null;

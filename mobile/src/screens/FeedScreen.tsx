@@ -7,7 +7,7 @@ import { ReadList } from '../components/common/ReadList.tsx';
 import { RefreshButton } from '../components/common/RefreshButton.tsx';
 import { usePagedRead } from '../hooks/useRead.ts';
 import { useRefetchOnTabReturn } from '../hooks/useRefetchOnTabReturn.ts';
-import { FeedPost } from './parts/FeedPost.tsx';
+import { FeedPost } from './parts/social/FeedPost.tsx';
 
 export function FeedScreen(): ReactNode {
   const { t } = useTranslation();

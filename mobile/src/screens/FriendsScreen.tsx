@@ -18,8 +18,8 @@ import { useSearchText } from '../hooks/useSearchText.ts';
 import { useUserId } from '../hooks/useUserId.ts';
 import type { Read } from '../utils/read.ts';
 import type { TabParams } from '../utils/routes.ts';
-import { PeopleList } from './parts/PeopleList.tsx';
-import { PeopleSearchResults } from './parts/PeopleSearchResults.tsx';
+import { PeopleList } from './parts/social/PeopleList.tsx';
+import { PeopleSearchResults } from './parts/social/PeopleSearchResults.tsx';
 
 interface OverviewProps {
   lists: FriendLists;

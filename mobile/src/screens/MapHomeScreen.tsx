@@ -31,12 +31,15 @@ import { useTrailActions } from '../hooks/useTrailActions.ts';
 import { useTrailSearch } from '../hooks/useTrailSearch.ts';
 import { selectNearbyOrigin } from '../store/position/slice.ts';
 import { createStyles, radius, space } from '../styles/theme.ts';
-import { HomeBanners } from './parts/HomeBanners.tsx';
-import { HomeButtons } from './parts/HomeButtons.tsx';
-import { HomeMapCanvas, type MarkerSelection } from './parts/HomeMapCanvas.tsx';
-import { HomeMarkerPreview } from './parts/HomeMarkerPreview.tsx';
-import { HomeTrailSheet } from './parts/HomeTrailSheet.tsx';
-import { PlaceSearch } from './parts/PlaceSearch.tsx';
+import { HomeBanners } from './parts/map/HomeBanners.tsx';
+import { HomeButtons } from './parts/map/HomeButtons.tsx';
+import {
+  HomeMapCanvas,
+  type MarkerSelection,
+} from './parts/map/HomeMapCanvas.tsx';
+import { HomeMarkerPreview } from './parts/map/HomeMarkerPreview.tsx';
+import { HomeTrailSheet } from './parts/map/HomeTrailSheet.tsx';
+import { PlaceSearch } from './parts/map/PlaceSearch.tsx';
 
 function MapHome({ home }: { home: LatLng }): ReactNode {
   const { t } = useTranslation();

@@ -20,7 +20,7 @@ import { selectUnsentCount } from '../store/outbox/selectors.ts';
 import { selectUser } from '../store/session/slice.ts';
 import { useSurroundings } from '../utils/surroundings.ts';
 import { useFormat } from '../utils/useFormat.ts';
-import { RefusedUploadsBanner } from './parts/RefusedUploadsBanner.tsx';
+import { RefusedUploadsBanner } from './parts/me/RefusedUploadsBanner.tsx';
 
 const SHORTCUTS = [
   { route: 'MyTrails', titleKey: 'me.trails.title', icon: 'map-marker-path' },

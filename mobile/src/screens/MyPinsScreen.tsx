@@ -8,7 +8,7 @@ import { useAppSelector } from '../hooks/useStore.ts';
 import { selectPendingPins } from '../store/outbox/selectors.ts';
 import { prependPending } from '../utils/prependPending.ts';
 import type { ScreenProps } from '../utils/routes.ts';
-import { EmptyListNotice } from './parts/EmptyListNotice.tsx';
+import { EmptyListNotice } from './parts/me/EmptyListNotice.tsx';
 
 export function MyPinsScreen({ navigation }: ScreenProps<'MyPins'>): ReactNode {
   const { t } = useTranslation();

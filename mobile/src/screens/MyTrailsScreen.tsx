@@ -13,8 +13,8 @@ import { selectPendingTrails } from '../store/outbox/selectors.ts';
 import { prependPending } from '../utils/prependPending.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
-import { EmptyListNotice } from './parts/EmptyListNotice.tsx';
-import { TrailMenu } from './parts/TrailMenu.tsx';
+import { EmptyListNotice } from './parts/me/EmptyListNotice.tsx';
+import { TrailMenu } from './parts/trails/TrailMenu.tsx';
 
 export function MyTrailsScreen({
   navigation,

@@ -19,7 +19,7 @@ import { selectPendingWalks } from '../store/outbox/selectors.ts';
 import { prependPending } from '../utils/prependPending.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
-import { EmptyListNotice } from './parts/EmptyListNotice.tsx';
+import { EmptyListNotice } from './parts/me/EmptyListNotice.tsx';
 
 export function MyWalksScreen({
   navigation,

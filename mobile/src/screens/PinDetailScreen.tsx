@@ -28,9 +28,9 @@ import { usePin } from '../hooks/usePin.ts';
 import { usePinComment } from '../hooks/usePinComment.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useCloseScreen } from '../utils/useCloseScreen.ts';
-import { PinMenu } from './parts/PinMenu.tsx';
-import { PinThread } from './parts/PinThread.tsx';
-import { PinUploadBanners } from './parts/PinUploadBanners.tsx';
+import { PinMenu } from './parts/pins/PinMenu.tsx';
+import { PinThread } from './parts/pins/PinThread.tsx';
+import { PinUploadBanners } from './parts/pins/PinUploadBanners.tsx';
 
 const LIVE_AREA_RADIUS_M = 10;
 

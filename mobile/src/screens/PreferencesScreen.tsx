@@ -23,7 +23,7 @@ import {
   DataExportGroup,
   DeleteAccountButton,
   SignOutGroup,
-} from './parts/AccountSettings.tsx';
+} from './parts/me/AccountSettings.tsx';
 
 /** Stored on the server. */
 function UserSettings({ user }: { user: User }): ReactNode {

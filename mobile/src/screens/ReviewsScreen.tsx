@@ -10,7 +10,7 @@ import { RatingSummary } from '../components/reviews/RatingSummary.tsx';
 import { useOwnReview } from '../hooks/useOwnReview.ts';
 import { usePagedRead, useRead } from '../hooks/useRead.ts';
 import type { ScreenProps } from '../utils/routes.ts';
-import { ReviewItem } from './parts/ReviewItem.tsx';
+import { ReviewItem } from './parts/trails/ReviewItem.tsx';
 
 export function ReviewsScreen({
   route,

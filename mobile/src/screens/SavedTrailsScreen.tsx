@@ -15,7 +15,7 @@ import {
 } from '../store/savedTrails/slice.ts';
 import { formatMegabytes } from '../utils/format.ts';
 import type { ScreenProps } from '../utils/routes.ts';
-import { EmptyListNotice } from './parts/EmptyListNotice.tsx';
+import { EmptyListNotice } from './parts/me/EmptyListNotice.tsx';
 
 function RemovalSheet({
   trail,

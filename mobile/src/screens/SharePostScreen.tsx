@@ -9,7 +9,7 @@ import { SuccessPage } from '../components/common/SuccessPage.tsx';
 import { useRead } from '../hooks/useRead.ts';
 import { useUserId } from '../hooks/useUserId.ts';
 import type { ScreenProps } from '../utils/routes.ts';
-import { PostForm } from './parts/PostForm.tsx';
+import { PostForm } from './parts/social/PostForm.tsx';
 
 export function SharePostScreen({
   route,

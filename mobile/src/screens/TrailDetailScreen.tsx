@@ -38,8 +38,8 @@ import { selectUser } from '../store/session/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useCloseScreen } from '../utils/useCloseScreen.ts';
 import { useFormat } from '../utils/useFormat.ts';
-import { TrailMenu } from './parts/TrailMenu.tsx';
-import { TrailReviews } from './parts/TrailReviews.tsx';
+import { TrailMenu } from './parts/trails/TrailMenu.tsx';
+import { TrailReviews } from './parts/trails/TrailReviews.tsx';
 
 function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
   const { t } = useTranslation();

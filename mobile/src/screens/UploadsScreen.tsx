@@ -9,7 +9,7 @@ import { useAppSelector } from '../hooks/useStore.ts';
 import { selectOnline } from '../store/phone/slice.ts';
 import { space } from '../styles/theme.ts';
 import { useAnnouncement } from '../utils/surroundings.ts';
-import { UploadItem } from './parts/UploadItem.tsx';
+import { UploadItem } from './parts/me/UploadItem.tsx';
 
 export function UploadsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -12,13 +12,13 @@ import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
 import { selectAskedPin, selectWalk } from '../store/walk/selectors.ts';
 import { questionPutOff } from '../store/walk/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
-import { PinQuestion } from './parts/PinQuestion.tsx';
-import { WalkBanners } from './parts/WalkBanners.tsx';
-import { WalkButtons } from './parts/WalkButtons.tsx';
-import { WalkFigures } from './parts/WalkFigures.tsx';
-import { WalkGuidance } from './parts/WalkGuidance.tsx';
-import { WalkHeaderButtons } from './parts/WalkHeaderButtons.tsx';
-import { DEFAULT_WALK_ZOOM, WalkMap } from './parts/WalkMap.tsx';
+import { PinQuestion } from './parts/pins/PinQuestion.tsx';
+import { WalkBanners } from './parts/walk/WalkBanners.tsx';
+import { WalkButtons } from './parts/walk/WalkButtons.tsx';
+import { WalkFigures } from './parts/walk/WalkFigures.tsx';
+import { WalkGuidance } from './parts/walk/WalkGuidance.tsx';
+import { WalkHeaderButtons } from './parts/walk/WalkHeaderButtons.tsx';
+import { DEFAULT_WALK_ZOOM, WalkMap } from './parts/walk/WalkMap.tsx';
 
 /** Subscribes to nothing that changes per GPS fix; its parts select those values themselves. */
 export function WalkScreen({

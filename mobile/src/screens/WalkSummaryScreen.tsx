@@ -21,8 +21,8 @@ import {
 import { summaryClosed } from '../store/walk/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useSurroundings } from '../utils/surroundings.ts';
-import { PinQuestion } from './parts/PinQuestion.tsx';
-import { PinUploadBanners } from './parts/PinUploadBanners.tsx';
+import { PinQuestion } from './parts/pins/PinQuestion.tsx';
+import { PinUploadBanners } from './parts/pins/PinUploadBanners.tsx';
 
 function SyncStatus({ summary }: { summary: WalkSummary }): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,54 @@
+import type { Pin } from '@evenway/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/common/AppText.tsx';
+import { IconButton } from '../../../components/common/IconButton.tsx';
+import { IconDisc } from '../../../components/common/IconDisc.tsx';
+import { CATEGORY_ICONS } from '../../../components/common/icons.ts';
+import { Column, Row } from '../../../components/common/Layout.tsx';
+import { Panel } from '../../../components/common/Panel.tsx';
+import { VoteButtons } from '../../../components/pins/VoteButtons.tsx';
+import { usePinComment } from '../../../hooks/usePinComment.ts';
+import { space } from '../../../styles/theme.ts';
+
+interface Props {
+  pin: Pin;
+  onPostpone?(): void;
+}
+
+/** Asks whether a passed pin is still there. The store removes the question once a vote is saved. */
+export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { sendComment, sendingAction, failure } = usePinComment(pin.id);
+  const category = t(`terms.category.${pin.category}`);
+  return (
+    <Panel style={styles.panel}>
+      <Row gap="m">
+        <IconDisc icon={CATEGORY_ICONS[pin.category]} tone="alert" />
+        <Column fill accessible>
+          <AppText variant="lead">{t('pins.vote.question')}</AppText>
+          <AppText variant="small">
+            {pin.note && !onPostpone ? `${category} · ${pin.note}` : category}
+          </AppText>
+        </Column>
+        {onPostpone && (
+          <IconButton
+            icon="close"
+            label={t('pins.vote.later')}
+            onPress={onPostpone}
+          />
+        )}
+      </Row>
+      <VoteButtons
+        sendingAction={sendingAction}
+        failure={failure}
+        onVote={sendComment}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.s, padding: space.m },
+});

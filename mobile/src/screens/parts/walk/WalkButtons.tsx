@@ -1,0 +1,122 @@
+import {
+  MIN_RECORDING_POINTS,
+  MIN_TRAIL_LENGTH_M,
+  type TrackTotals,
+} from '@evenway/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { Button } from '../../../components/common/Button.tsx';
+import { Row } from '../../../components/common/Layout.tsx';
+import { WalkEndSheet } from '../../../components/walk/WalkEndSheet.tsx';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore.ts';
+import { useWalkEnding } from '../../../hooks/useWalkEnding.ts';
+import type { RootState } from '../../../store/rootReducer.ts';
+import { pauseWalk, resumeWalk } from '../../../store/walk/commands.ts';
+import { selectGuidance, selectTotals } from '../../../store/walk/selectors.ts';
+import { turnedBack, type CurrentWalk } from '../../../store/walk/slice.ts';
+import { useFormat } from '../../../utils/useFormat.ts';
+
+interface EndDialogProps {
+  kind: CurrentWalk['kind'];
+  totals: TrackTotals;
+  onClose(): void;
+}
+
+function EndDialog({ kind, totals, onClose }: EndDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { createSaveAction, discardAndOpenMap } = useWalkEnding();
+  const saveAction = createSaveAction(kind, totals, onClose);
+  const variant = saveAction ? kind : 'tooShort';
+  return (
+    <WalkEndSheet
+      title={t(`walk.end.${variant}.title`)}
+      message={t(`walk.end.${variant}.message`, {
+        distance: format.distance(totals.distanceM),
+        minLength: MIN_TRAIL_LENGTH_M,
+        minPoints: MIN_RECORDING_POINTS,
+      })}
+      distanceM={totals.distanceM}
+      saveAction={saveAction}
+      continueAction={{
+        label: t(`walk.end.${kind}.continue`),
+        onPress: onClose,
+      }}
+      primaryAction={saveAction ? 'save' : 'continue'}
+      onDiscard={discardAndOpenMap}
+      onClose={onClose}
+    />
+  );
+}
+
+export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const { saveWalk } = useWalkEnding();
+  const phase = useAppSelector(state => selectGuidance(state)?.phase);
+  // A snapshot, so that the dialog's buttons do not change while it is open.
+  const [dialogTotals, setDialogTotals] = useState<TrackTotals | null>(null);
+  const isRecording = walk.kind === 'record';
+  const isWalking = walk.status === 'walking';
+
+  function requestEnd(): void {
+    if (phase === 'arrived') {
+      saveWalk(walk.kind);
+    } else {
+      setDialogTotals(selectTotals(store.getState()));
+    }
+  }
+
+  return (
+    <Row wrap>
+      {!isWalking && (
+        <Button
+          grow
+          large
+          kind="secondary"
+          icon="play"
+          label={t('walk.resume')}
+          onPress={() => dispatch(resumeWalk())}
+        />
+      )}
+      {isWalking && isRecording && (
+        <Button
+          grow
+          large
+          kind="outline"
+          icon="pause"
+          label={t('walk.pause')}
+          onPress={() => dispatch(pauseWalk())}
+        />
+      )}
+      {isWalking && !isRecording && (
+        <Button
+          grow
+          large
+          kind="outline"
+          icon="arrow-u-down-left"
+          label={t('walk.turnBack')}
+          disabled={!phase || phase === 'approaching'}
+          onPress={() => dispatch(turnedBack())}
+        />
+      )}
+      <Button
+        grow
+        large
+        kind={phase === 'arrived' ? 'secondary' : 'outline'}
+        icon={isRecording ? 'stop' : 'flag-checkered'}
+        label={isRecording ? t('walk.stop') : t('walk.finish')}
+        onPress={requestEnd}
+      />
+      {dialogTotals && (
+        <EndDialog
+          kind={walk.kind}
+          totals={dialogTotals}
+          onClose={() => setDialogTotals(null)}
+        />
+      )}
+    </Row>
+  );
+}
