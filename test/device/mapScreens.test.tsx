@@ -47,7 +47,7 @@ test('the offline list does not report "no pins" from a reply for a neighbouring
   await openMapOffline(app);
   await pressButton('List');
   await runAndFlush(() =>
-    fireEvent.press(screen.getByRole('radio', { name: /pins/i })),
+    fireEvent.press(screen.getByRole('radio', { name: 'Obstacles' })),
   );
   expect(screen.getByText('Not known')).toBeOnTheScreen();
 });
