@@ -226,7 +226,7 @@ test('a post shared from the walk summary shows the walk distance', async () => 
   await phone.pressButton('See it in the feed');
   await phone.page
     .getByRole('article')
-    .getByText(/^Went [\d.]+ k?m in/)
+    .getByText(/^Went [\d.]+\sk?m in/)
     .waitFor();
 });
 
