@@ -9,6 +9,7 @@ import {
   VIEW_TRAIL_COUNT,
   type TrailFilter,
 } from '@evenway/core';
+import { hasKnownSteps } from '../support/hasKnownSteps.ts';
 import {
   awardBadges,
   requireRow,
@@ -44,6 +45,7 @@ function filterTrails(context: RequestContext, filter: TrailFilter) {
     .filter(
       trail =>
         tags.every(tag => trail.tags.includes(tag)) &&
+        !(tags.includes('stepFree') && hasKnownSteps(trail)) &&
         trail.lengthM <= maxLengthM &&
         trail.verdict === (filter.verdict ?? trail.verdict),
     );

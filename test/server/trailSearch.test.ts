@@ -10,6 +10,7 @@ import {
   VISIBILITIES,
   type Bounds,
   type LatLng,
+  type Trail,
   type TrailFilter,
   type TrailSummary,
 } from '@evenway/core';
@@ -23,6 +24,7 @@ import {
   insertCityTrail,
 } from '../support/builders.ts';
 import { CITY_HALL } from '../support/cityData.ts';
+import { hasKnownSteps } from '../support/hasKnownSteps.ts';
 import { makeFriends } from '../support/socialBuilders.ts';
 import { startTestServer, type TestUser } from '../support/testServer.ts';
 
@@ -95,7 +97,7 @@ for (let index = 0; index < TRAIL_COUNT; index++) {
 
 /** Opens each trail by id, so that the result does not depend on the search queries. */
 async function loadViewer(user: TestUser) {
-  const visibleTrails: TrailSummary[] = [];
+  const visibleTrails: Trail[] = [];
   for (const trailId of Object.keys(pointsByTrailId)) {
     const { trail } = await (await user.send('trail', { trailId })).json();
     if (trail) {
@@ -110,12 +112,13 @@ const viewers = await Promise.all(
 );
 
 function matchesFilter(
-  trail: TrailSummary,
+  trail: Trail,
   { verdict, tags = [], maxLengthM = Infinity }: TrailFilter,
 ) {
   return (
     (!verdict || trail.verdict === verdict) &&
     tags.every(tag => trail.tags.includes(tag)) &&
+    !(tags.includes('stepFree') && hasKnownSteps(trail)) &&
     trail.lengthM <= maxLengthM
   );
 }

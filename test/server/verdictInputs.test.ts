@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { offsetBy, type LatLng } from '@evenway/core';
-import { lockTrailLinks } from '../../server/src/db/trailLines.ts';
-import { replaceLandmarks } from '../../server/src/services/landmarks.ts';
 import {
   allocatePosition,
   buildEastwardLine,
@@ -11,6 +9,7 @@ import {
   getIds,
   importTrail,
   insertCityTrail,
+  insertMappedSteps,
   postComment,
   recordTrail,
   runConcurrently,
@@ -141,18 +140,9 @@ test("the verdict follows a pin's category", async () => {
   assert.equal(await getVerdict(trailId), 'blocked');
 });
 
-function insertMappedSteps(points: LatLng[]) {
-  return server.context.db.transaction(async tx => {
-    await lockTrailLinks(tx);
-    await replaceLandmarks(tx, 'map', [
-      { id: 'steps', kind: 'steps', name: null, surveyedAt: null, points },
-    ]);
-  });
-}
-
 test('mapped steps along a recorded stepFree trail block wheelchairs only', async () => {
   const line = buildEastwardLine(allocatePosition());
-  await insertMappedSteps(line.slice(10, 13));
+  await insertMappedSteps(server, line.slice(10, 13));
   const trail = await recordTrail(generalUser, line, { tags: ['stepFree'] });
   assert.equal(await getVerdict(trail.id), 'blocked');
   assert.equal(await getVerdict(trail.id, generalUser), 'caution');
@@ -160,7 +150,7 @@ test('mapped steps along a recorded stepFree trail block wheelchairs only', asyn
 
 test('mapped steps along an unchecked gap block wheelchairs', async () => {
   const line = buildEastwardLine(allocatePosition());
-  await insertMappedSteps(line.slice(10, 13));
+  await insertMappedSteps(server, line.slice(10, 13));
   const trail = await importTrail(generalUser, [line[0], line[30]]);
   assert.equal(await getVerdict(trail.id), 'blocked');
 });
@@ -168,7 +158,7 @@ test('mapped steps along an unchecked gap block wheelchairs', async () => {
 test('mapped steps along a trail that the city graded good give caution', async () => {
   const line = buildEastwardLine(allocatePosition());
   const trailId = await insertCityTrail(server, line);
-  await insertMappedSteps(line.slice(10, 13));
+  await insertMappedSteps(server, line.slice(10, 13));
   assert.equal(await getVerdict(trailId), 'caution');
 });
 

@@ -16,6 +16,7 @@ import {
 import sharp from 'sharp';
 import { simulateWalk } from '../../dev/walker/index.ts';
 import { lockTrailLinks } from '../../server/src/db/trailLines.ts';
+import { replaceLandmarks } from '../../server/src/services/landmarks.ts';
 import { storeTrailLines } from '../../server/src/services/trailLines.ts';
 import { CITY_HALL } from './cityData.ts';
 import type { TestClient } from './testClient.ts';
@@ -152,6 +153,16 @@ export function insertCityTrail(
       { trailId, points, gaps: [], lengthM: lineLengthM(points) },
     ]);
     return trailId;
+  });
+}
+
+/** Replaces all mapped landmarks with one flight of steps. */
+export function insertMappedSteps(server: TestServer, points: LatLng[]) {
+  return server.context.db.transaction(async tx => {
+    await lockTrailLinks(tx);
+    await replaceLandmarks(tx, 'map', [
+      { id: 'steps', kind: 'steps', name: null, surveyedAt: null, points },
+    ]);
   });
 }
 

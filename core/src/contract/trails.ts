@@ -45,7 +45,11 @@ export type TrailForm = z.infer<typeof trailFormSchema>;
 
 const trailFilterSchema = z.object({
   verdict: z.enum(VERDICTS).extract(['suits']).optional(),
-  tags: queryList(tags).optional().describe('All of these'),
+  tags: queryList(tags)
+    .optional()
+    .describe(
+      'All of these. stepFree omits trails with pinned or mapped steps',
+    ),
   maxLengthM: queryNumber(z.int().min(1).max(MAX_TRAIL_LENGTH_M)).optional(),
 });
 export type TrailFilter = z.infer<typeof trailFilterSchema>;

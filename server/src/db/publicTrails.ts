@@ -1,11 +1,7 @@
-import {
-  verdictFor,
-  type MobilityProfile,
-  type TrailSummary,
-  type Verdict,
-} from '@evenway/core';
+import type { TrailEvidence, TrailSummary } from '@evenway/core';
 import { canSeeTrail } from './access.ts';
 import type { Queryable } from './database.ts';
+import { HAS_KNOWN_STEPS } from './trailFilter.ts';
 import {
   parseTrailRow,
   toTrailSummary,
@@ -16,25 +12,27 @@ import {
 /** The trail fields that need no authentication. They exclude the owner. */
 export interface PublicTrail extends TrailSummary {
   description: string;
-  getVerdict(profile: MobilityProfile): Verdict;
+  hasKnownSteps: boolean;
+  evidence: TrailEvidence;
 }
 
-const PUBLIC_TRAIL = `SELECT ${trailSummaryColumns('t', 'NULL')}, description
+const PUBLIC_TRAIL = `SELECT ${trailSummaryColumns('t', 'NULL')}, description,
+    ${HAS_KNOWN_STEPS} AS "hasKnownSteps"
   FROM trail t WHERE id = $1 AND ${canSeeTrail('t', 'NULL')}`;
 
 export async function findPublicTrail(
   db: Queryable,
   trailId: string,
 ): Promise<PublicTrail | undefined> {
-  const row = await db.row<TrailSummaryRow & { description: string }>(
-    PUBLIC_TRAIL,
-    [trailId],
-  );
+  const row = await db.row<
+    TrailSummaryRow & Pick<PublicTrail, 'description' | 'hasKnownSteps'>
+  >(PUBLIC_TRAIL, [trailId]);
   return (
     row && {
       ...toTrailSummary(row),
       description: row.description,
-      getVerdict: profile => verdictFor(profile, parseTrailRow(row).evidence),
+      hasKnownSteps: row.hasKnownSteps,
+      evidence: parseTrailRow(row).evidence,
     }
   );
 }

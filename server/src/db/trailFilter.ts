@@ -41,6 +41,14 @@ const SUITS_PREFILTER = Object.entries(HAZARD_COLUMNS)
   .map(([, column]) => `AND t.${column} = 0`)
   .join(' ');
 
+/**
+ * The trail `t` has mapped steps, or an open step or no-ramp pin. This contradicts
+ * a `stepFree` tag, but the tag stays because the card order depends on it.
+ */
+export const HAS_KNOWN_STEPS = `(t.steps_count > 0 OR t.open_pin_count > 0 AND EXISTS (
+  SELECT FROM trail_pin link JOIN pin ON pin.id = link.pin_id
+  WHERE link.trail_id = t.id AND pin.blocking_reach_m IS NOT NULL OFFSET 0))`;
+
 /** Multiples of `resultCount` to fetch on successive attempts, until enough rows match the verdict. */
 const OVERFETCH_FACTORS = [4, 40, 400, 1e6];
 
@@ -64,7 +72,9 @@ export function createFilteredSearch<Row extends TrailSummaryRow>({
   parameterCount,
   buildStatement,
 }: SearchOptions): Search<Row> {
-  const conditions = `AND t.shown_tags @> $${parameterCount + 1}
+  const tagsParameter = `$${parameterCount + 1}`;
+  const conditions = `AND t.shown_tags @> ${tagsParameter}
+    AND NOT ('stepFree' = ANY (${tagsParameter}) AND ${HAS_KNOWN_STEPS})
     AND t.length_m <= coalesce($${parameterCount + 2}, t.length_m)`;
   // Hides the conditions' selectivity from the planner, so that it keeps the ordered index scan.
   const toOpaquePredicate = (sql: string): string =>

@@ -1,5 +1,6 @@
 import {
   estimateMinutes,
+  verdictFor,
   type Language,
   type MapThumbnail,
   type TrailSummary,
@@ -98,25 +99,32 @@ function listFacts(
   ];
 }
 
+/** Warnings, then tags. Omits `stepFree` when a pin or the map contradicts it. */
 function renderChips(
   t: TFunction,
-  { tags, source, openPinCount }: TrailSummary,
+  { tags, source, evidence, hasKnownSteps }: PublicTrail,
 ): string {
-  const chips = tags.map(
-    tag => `<li class="chip">${t(`tag.${tag}`, { context: source })}</li>`,
-  );
-  if (openPinCount > 0) {
-    chips.unshift(
-      `<li class="chip caution">${renderIcon(mdiAlert)}${t('pins', { count: openPinCount })}</li>`,
-    );
-  }
+  const { openPinCount, stepsCount } = evidence;
+  const warnings = [
+    openPinCount > 0 && t('pins', { count: openPinCount }),
+    stepsCount > 0 && t('mappedSteps'),
+  ].filter(Boolean);
+  const shownTags = tags.filter(tag => tag !== 'stepFree' || !hasKnownSteps);
+  const chips = [
+    ...warnings.map(
+      text => `<li class="chip caution">${renderIcon(mdiAlert)}${text}</li>`,
+    ),
+    ...shownTags.map(
+      tag => `<li class="chip">${t(`tag.${tag}`, { context: source })}</li>`,
+    ),
+  ];
   return chips.length > 0 ? `<ul class="tags">${chips.join('')}</ul>` : '';
 }
 
-/** One verdict per profile: the viewer is anonymous, and the stepFree tag alone ignores open pins. */
+/** One verdict per profile: the viewer is anonymous. */
 function renderVerdicts(t: TFunction, trail: PublicTrail): string {
   const rows = PROFILE_ICONS.map(([profile, icon]) => {
-    const verdict = trail.getVerdict(profile);
+    const verdict = verdictFor(profile, trail.evidence);
     return `<div>
       <dt>${renderIcon(icon)}${t(`profile.${profile}`)}</dt>
       <dd class="chip ${verdict}">${renderIcon(VERDICT_ICONS[verdict])}${t(`verdict.${verdict}`)}</dd>

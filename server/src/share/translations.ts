@@ -12,6 +12,7 @@ const en = {
   rating_other: '{{average}} ({{count}} reviews)',
   pins_one: '{{count}} obstacle reported',
   pins_other: '{{count}} obstacles reported',
+  mappedSteps: 'The map shows steps',
   tag: {
     stepFree_public: 'Step-free, says the city',
     stepFree_user: 'Step-free, says its maker',
@@ -45,6 +46,7 @@ const ko: typeof en = {
   rating_other: '{{average}} (후기 {{count}}개)',
   pins_one: '장애물 제보 {{count}}건',
   pins_other: '장애물 제보 {{count}}건',
+  mappedSteps: '지도에 계단 있음',
   tag: {
     stepFree_public: '계단 없음 (시 조사)',
     stepFree_user: '계단 없음 (만든 사람 의견)',
