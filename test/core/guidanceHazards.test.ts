@@ -33,6 +33,11 @@ test('a pin is announced once, about 50 m before it, with its distance', () => {
   assertNear(walk.getAlerts('hazard')[0].distanceM, 50, 5);
 });
 
+test('a pin is announced again after the walker retreats from it and returns', () => {
+  const walk = walkRoute(COURSE, lineOf([100, 0], [160, 0], [80, 0], [220, 0]));
+  assertAlertsAt(walk, 'hazard', [50, 210]);
+});
+
 test('the view counts down to the next hazard and drops it once passed', () => {
   const getNextHazard = eastM =>
     walkRoute(COURSE, lineOf([0, 0], [eastM, 0])).lastView.nextHazard;

@@ -46,6 +46,25 @@ test('joining midway toward the first point makes that point the end', () => {
   assertNear(lastView.toEndM, 150, TOLERANCE_M);
 });
 
+for (const joinedAtM of [30, 100, 280]) {
+  test(`going to the start from ${joinedAtM} m along leaves the whole line to walk`, () => {
+    const route = lineOf([joinedAtM, 80], [joinedAtM, 0], [0, 0]);
+    for (const seed of listSeeds(10)) {
+      const { lastView, getAlerts } = walkRoute(STRAIGHT, route, {
+        seed,
+        noise: 'open',
+      });
+      assert.deepEqual(getAlerts('arrived'), []);
+      assertNear(lastView.toEndM, 600, 25);
+    }
+  });
+}
+
+test('reaching the start along the line is announced once', () => {
+  const route = lineOf([100, 80], [100, 0], [0, 0], [200, 0]);
+  assert.equal(walkRoute(STRAIGHT, route).getAlerts('reachedStart').length, 1);
+});
+
 test('starting at the last point is a walk in reverse, not an arrival', () => {
   const { views, alerts } = replayFixes(STRAIGHT, [createFix(0, 600)]);
   assert.deepEqual(

@@ -130,8 +130,9 @@ test('a step pinned ahead during a walk is shown, spoken and felt before it is r
   await walkTrailSection(phone, trail, 60, 180);
 
   await waitUntil(async () =>
-    assert.equal(await countSpokenCues(phone, /Step reported/), 1),
+    assert.equal(await countSpokenCues(phone, /^Step reported/), 1),
   );
+  assert.equal(await countSpokenCues(phone, /now reported blocked/), 1);
   assert.ok((await phone.getCues('felt')).includes('warning'));
 });
 

@@ -26,24 +26,60 @@ import {
 installTestHooks();
 
 const STEP_AHEAD = 'Step reported 50 metres ahead.';
+const OBSTACLE_AHEAD = 'Obstacle reported 50 metres ahead.';
 const STILL_THERE = 'Was the step still there?';
 
 test("another user's new pin is announced while timers are suspended", async () => {
   const { app, otherApp, phone } = await startFollowingApp();
   app.lockScreen();
   await app.walkEast(0, 20);
-  await otherApp.dropPin(toPoint(80));
+  await otherApp.dropPin(toPoint(80), { category: 'obstacle' });
   await app.walkEast(20, 40);
-  assert.deepEqual(phone.spokenTexts, [STEP_AHEAD]);
+  assert.deepEqual(phone.spokenTexts, [OBSTACLE_AHEAD]);
 });
 
 test('polling finds a new pin when the socket is half-open and timers are suspended', async () => {
   const { app, otherApp, phone } = await startFollowingApp();
   app.lockScreen();
   app.backend.sockets.clear();
-  await otherApp.dropPin(toPoint(130));
+  await otherApp.dropPin(toPoint(130), { category: 'obstacle' });
   await app.walkEast(0, 90);
-  assert.deepEqual(phone.spokenTexts, [STEP_AHEAD]);
+  assert.deepEqual(phone.spokenTexts, [OBSTACLE_AHEAD]);
+});
+
+test('a step pinned far ahead is announced at once as blocking the trail', async () => {
+  const { app, otherApp, phone } = await startFollowingApp();
+  await app.walkEast(0, 20);
+  await otherApp.dropPin(toPoint(220));
+  await advanceSeconds(2);
+  assert.deepEqual(phone.spokenTexts, [
+    'This trail is now reported blocked. Step reported 200 metres ahead.',
+  ]);
+});
+
+test('a step pinned behind the user raises no alert', async () => {
+  const { app, otherApp, phone } = await startFollowingApp();
+  await app.walkEast(0, 120);
+  await otherApp.dropPin(toPoint(20));
+  await advanceSeconds(2);
+  assert.deepEqual(phone.spokenTexts, []);
+});
+
+test('a passable hazard pinned far ahead raises no alert yet', async () => {
+  const { app, otherApp, phone } = await startFollowingApp();
+  await app.walkEast(0, 20);
+  await otherApp.dropPin(toPoint(220), { category: 'construction' });
+  await advanceSeconds(2);
+  assert.deepEqual(phone.spokenTexts, []);
+});
+
+test('the view reports a blockage that lies beyond a nearer hazard', async () => {
+  const { app, otherApp } = await startFollowingApp([220]);
+  await otherApp.dropPin(toPoint(100), { category: 'construction' });
+  await app.walkEast(0, 20);
+  const { nextHazard, nextBlockage } = app.select(selectGuidance)!;
+  assertNear(nextHazard!.distanceM, 80, 8);
+  assertNear(nextBlockage!.distanceM, 200, 8);
 });
 
 test('the socket reconnects while timers are suspended', async () => {

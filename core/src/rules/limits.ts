@@ -22,6 +22,8 @@ export const UNCHECKED_HOP_M = 100;
 
 export const OFF_ROUTE_DISTANCE_M = 40;
 export const OFF_ROUTE_AFTER_MS = 20_000;
+/** About 50 m, as progress moves a stride at a time. */
+export const HAZARD_WARNING_M = 52;
 
 export const NEARBY_RADIUS_M = 3000;
 export const NEARBY_TRAIL_COUNT = 10;

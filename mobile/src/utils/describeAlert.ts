@@ -66,6 +66,10 @@ export function describeAlert(
   switch (alert.kind) {
     case 'hazard':
       return describeHazard(t, alert, units);
+    case 'trailBlocked':
+      return alert.blockage
+        ? `${t('cues.trailBlocked')} ${describeHazard(t, alert.blockage, units)}`
+        : t('cues.trailBlocked');
     case 'turn':
       return describeTurn(t, alert, units);
     case 'offRoute':

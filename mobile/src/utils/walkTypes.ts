@@ -1,8 +1,12 @@
-import type { GuidanceAlert, LatLng } from '@evenway/core';
+import type { GuidanceAlert, GuidanceView, LatLng } from '@evenway/core';
 
 export type Signal = 'searching' | 'good' | 'weak' | 'lost' | 'tooFast';
 
-export type WalkAlert = GuidanceAlert | { kind: 'signalLost' | 'signalBack' };
+export type WalkAlert =
+  | GuidanceAlert
+  | { kind: 'signalLost' | 'signalBack' }
+  /** `blockage` is null until the walker has reached the trail. */
+  | { kind: 'trailBlocked'; blockage: GuidanceView['nextBlockage'] };
 
 /** In two parts, so that a fix sends the map only the short, recent one. */
 export interface DrawnTrack {

@@ -5,6 +5,8 @@ import type { GuidanceAlert } from './types.ts';
 export const PASSED_M = 10;
 /** Exceeds the earliest warning, or that warning would repeat. */
 const FORGET_BEYOND_M = 150;
+/** A walker who turned around and moved this far from a hazard is warned again on approaching it. */
+const FORGET_AFTER_RETREAT_M = 90;
 
 /** A step in the making. Its state may be changed in place, as long as its lists are replaced. */
 export interface Draft {
@@ -43,15 +45,16 @@ export function forgetOldPasses(
   turnedAtM: number,
 ): void {
   const turnedAt = { ...at, alongM: turnedAtM };
-  state.announced = state.announced.filter(told => {
-    const pastM = metresPast(told, at);
+  state.announced = state.announced.filter(announcement => {
+    const pastM = metresPast(announcement, at);
+    const isReversed = announcement.direction !== at.direction;
     const wentBackPast =
-      told.direction !== at.direction &&
-      pastM >= PASSED_M &&
-      metresPast(told, turnedAt) < 0;
+      isReversed && pastM >= PASSED_M && metresPast(announcement, turnedAt) < 0;
+    const hasRetreated = isReversed && pastM > FORGET_AFTER_RETREAT_M;
     return (
       !wentBackPast &&
-      Math.max(pastM, metresBefore(told, at)) <= FORGET_BEYOND_M
+      !hasRetreated &&
+      Math.max(pastM, metresBefore(announcement, at)) <= FORGET_BEYOND_M
     );
   });
 }

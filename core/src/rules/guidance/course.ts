@@ -1,3 +1,4 @@
+import type { FitReason } from '../../contract/fit.ts';
 import { trailReachM } from '../fit.ts';
 import { OFF_ROUTE_DISTANCE_M } from '../limits.ts';
 import { entriesAlong, isHazard } from './alongTheWay.ts';
@@ -8,6 +9,8 @@ import type { CourseInput, Hazard, LineRange, Turn } from './types.ts';
 /** A trail prepared for guidance. It is derived data: rebuild it, don't store it. */
 export interface Course extends Stations {
   hazards: Hazard[];
+  /** The subset of `hazards` that blocks the walker's mobility profile. */
+  blockages: Hazard[];
   corners: Corner[];
 }
 
@@ -32,11 +35,28 @@ function liesInTheWay(hazard: Hazard): boolean {
   );
 }
 
-export function buildCourse(input: CourseInput): Course {
+function isBlocking(hazard: Hazard, fitReasons: readonly FitReason[]): boolean {
+  return fitReasons.some(
+    ({ effect, kind, pinId }) =>
+      effect === 'blocked' &&
+      (hazard.kind === 'pin'
+        ? pinId === hazard.pin.id
+        : hazard.kind === 'steps' && kind === 'mappedSteps'),
+  );
+}
+
+export function buildCourse(
+  input: CourseInput,
+  fitReasons: readonly FitReason[] = [],
+): Course {
   const line = placeStations(input.points);
+  const hazards = entriesAlong(line, input)
+    .filter(isHazard)
+    .filter(liesInTheWay);
   return {
     ...line,
-    hazards: entriesAlong(line, input).filter(isHazard).filter(liesInTheWay),
+    hazards,
+    blockages: hazards.filter(hazard => isBlocking(hazard, fitReasons)),
     corners: findCorners(line),
   };
 }

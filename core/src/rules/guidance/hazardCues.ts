@@ -1,3 +1,4 @@
+import { HAZARD_WARNING_M } from '../limits.ts';
 import { claim, PASSED_M, wasAnnounced, type Draft } from './announced.ts';
 import {
   metresPast,
@@ -10,8 +11,6 @@ import type { ProgressEstimate } from './estimate.ts';
 import type { GuidanceState } from './state.ts';
 import type { Hazard } from './types.ts';
 
-/** About 50 m, as progress moves a stride at a time. */
-const WARNING_M = 52;
 /** The warning distance from a position or direction that is still uncertain. */
 const URGENT_M = 36;
 /** A single fix cannot tell whether something this near is ahead or behind. */
@@ -52,7 +51,7 @@ function markEquivalentPass(
   const pass = findHazardsAround(
     hazards,
     at,
-    WARNING_M + POSITION_ERROR_M,
+    HAZARD_WARNING_M + POSITION_ERROR_M,
   ).find(({ item }) => getSource(item) === getSource(hazard));
   if (pass) {
     claim(state, pass.item, at);
@@ -66,7 +65,7 @@ export function transferAnnouncements(
   from: Progress,
   to: Progress,
 ): void {
-  findHazardsAround(course.hazards, from, WARNING_M)
+  findHazardsAround(course.hazards, from, HAZARD_WARNING_M)
     .filter(({ item }) => wasAnnounced(state, item.key, from))
     .forEach(({ item }) => markEquivalentPass(course, state, item, to));
 }
@@ -104,7 +103,7 @@ export function cueHazards(
   if (opposite) {
     announceHazards(upcoming(hazards, likeliest, URGENT_M), likeliest);
   } else {
-    announceHazards(upcoming(hazards, likeliest, WARNING_M), likeliest);
+    announceHazards(upcoming(hazards, likeliest, HAZARD_WARNING_M), likeliest);
     announceHazards(upcoming(hazards, furthest, URGENT_M), furthest);
   }
 }

@@ -70,6 +70,7 @@ export type GuidanceAlert =
   | { kind: 'turn'; turn: Turn; distanceM: number }
   | { kind: 'offRoute'; wayToLine: WayToLine }
   | { kind: 'backOnRoute' }
+  | { kind: 'reachedStart' }
   | { kind: 'arrived' };
 
 export type GuidancePhase = 'approaching' | 'onRoute' | 'offRoute' | 'arrived';
@@ -85,5 +86,7 @@ export interface GuidanceView {
   reversed: boolean;
   toEndM: number;
   nextHazard: { hazard: Hazard; distanceM: number } | null;
+  /** The nearest hazard ahead that blocks this walker. May equal `nextHazard`. */
+  nextBlockage: { hazard: Hazard; distanceM: number } | null;
   nextTurn: { turn: Turn; distanceM: number } | null;
 }

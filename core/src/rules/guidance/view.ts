@@ -1,11 +1,22 @@
 import type { Fix } from '../../contract/walks.ts';
 import { bearingDeg, distanceM } from '../../geo/index.ts';
-import { metresToEnd, turnFacing, upcoming, type Course } from './course.ts';
+import {
+  metresToEnd,
+  turnFacing,
+  upcoming,
+  type Course,
+  type Progress,
+} from './course.ts';
 import { progressOf } from './matcher.ts';
 import { isOffRoute, type GuidanceState } from './state.ts';
 import { findNearestStation } from './stations.ts';
 import { angleBetweenDeg } from './turns.ts';
-import type { GuidancePhase, GuidanceView, WayToLine } from './types.ts';
+import type {
+  GuidancePhase,
+  GuidanceView,
+  Hazard,
+  WayToLine,
+} from './types.ts';
 
 /** Someone who has not made a stride for this long may be facing any way. */
 export const HEADING_LASTS_MS = 15_000;
@@ -37,6 +48,14 @@ function phaseOnCourse(state: GuidanceState): GuidancePhase {
   return isOffRoute(state) ? 'offRoute' : 'onRoute';
 }
 
+function findNextHazard(
+  hazards: Hazard[],
+  at: Progress,
+): GuidanceView['nextHazard'] {
+  const [next] = upcoming(hazards, at, Infinity);
+  return next ? { hazard: next.item, distanceM: next.distanceM } : null;
+}
+
 export function viewGuidance(
   course: Course,
   state: GuidanceState,
@@ -51,6 +70,7 @@ export function viewGuidance(
       reversed: false,
       toEndM: Math.round(course.lengthM),
       nextHazard: null,
+      nextBlockage: null,
       nextTurn: null,
     };
   }
@@ -59,7 +79,7 @@ export function viewGuidance(
   const toEndM = metresToEnd(course, at);
   const sinceM = leader.since * course.spacingM;
   const reachedM = at.alongM + (arrived ? toEndM * at.direction : 0);
-  const [hazard] = upcoming(course.hazards, at, Infinity);
+
   const [corner] = arrived ? [] : upcoming(course.corners, at, Infinity);
   return {
     phase: phaseOnCourse(state),
@@ -70,9 +90,8 @@ export function viewGuidance(
     },
     reversed: at.direction < 0,
     toEndM: arrived ? 0 : Math.round(toEndM),
-    nextHazard: hazard
-      ? { hazard: hazard.item, distanceM: hazard.distanceM }
-      : null,
+    nextHazard: findNextHazard(course.hazards, at),
+    nextBlockage: findNextHazard(course.blockages, at),
     nextTurn: corner
       ? {
           turn: turnFacing(corner.item, at.direction),

@@ -1,4 +1,4 @@
-import type { GuidanceView } from '@evenway/core';
+import { HAZARD_WARNING_M, type GuidanceView } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,12 +13,15 @@ import { emblemOf } from '../trails/wayEntries.ts';
 
 interface Props {
   nextHazard: GuidanceView['nextHazard'];
+  isBlocking: boolean;
   onOpenPin(pinId: string): void;
 }
 
-const HIGHLIGHT_WITHIN_M = 55;
-
-export function HazardCard({ nextHazard, onOpenPin }: Props): ReactNode {
+export function HazardCard({
+  nextHazard,
+  isBlocking,
+  onOpenPin,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { units } = useSurroundings();
@@ -28,14 +31,12 @@ export function HazardCard({ nextHazard, onOpenPin }: Props): ReactNode {
   }
   const { hazard, distanceM } = nextHazard;
   const pin = hazard.kind === 'pin' ? hazard.pin : undefined;
+  const isUrgent = isBlocking || distanceM <= HAZARD_WARNING_M;
   return (
-    <View
-      testID="hazard-card"
-      style={[styles.card, distanceM <= HIGHLIGHT_WITHIN_M && styles.near]}
-    >
+    <View testID="hazard-card" style={[styles.card, isUrgent && styles.urgent]}>
       <ListRow
         title={describeHazard(t, nextHazard, units)}
-        details={[pin?.note]}
+        details={[isBlocking && t('walk.mayBeBlocked'), pin?.note]}
         leading={!isLargeText && <IconDisc {...emblemOf(hazard)} />}
         onPress={pin && (() => onOpenPin(pin.id))}
       />
@@ -51,7 +52,7 @@ const useStyles = createStyles(palette => ({
     borderColor: palette.outline,
     backgroundColor: palette.surface,
   },
-  near: {
+  urgent: {
     borderWidth: 3,
     borderColor: palette.alert,
     backgroundColor: palette.alertWash,

@@ -47,6 +47,8 @@ export const cues = {
     nw: 'to the north-west',
   },
   backOnRoute: 'You’re back on the route.',
+  trailBlocked: 'This trail is now reported blocked.',
+  reachedStart: 'You’re at the start of the route.',
   arrived: 'You’ve reached the end of the route.',
   signalLost:
     'GPS can’t place you. Distance and warnings are on hold until it can.',

@@ -19,6 +19,7 @@ export const walk = {
   noHazards: 'No known hazards ahead',
   pinsAge: 'Pins last updated {{age}}',
   pinsNotUpdating: 'Pins aren’t being updated',
+  mayBeBlocked: 'You may not get through.',
   pinSaved: 'Pin saved. Thank you.',
   viewPin: 'View pin',
   locationDenied:

@@ -19,6 +19,7 @@ export const walk = {
   noHazards: '앞쪽에 알려진 장애물이 없어요',
   pinsAge: '핀 업데이트: {{age}}',
   pinsNotUpdating: '핀이 업데이트되지 않고 있어요',
+  mayBeBlocked: '지나가지 못할 수 있어요.',
   pinSaved: '핀을 저장했어요. 고마워요.',
   viewPin: '핀 보기',
   locationDenied: '위치가 꺼져 있어 거리를 잴 수 없고 경고도 받을 수 없어요.',

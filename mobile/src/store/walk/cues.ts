@@ -20,10 +20,12 @@ const QUESTION_SHOWN_MS = 60_000;
 type Raised = PayloadAction<WalkAlert[]>;
 
 /** Alerts that come together share one buzz, as a second would cut the first short. */
-function patternFor(alerts: WalkAlert[]): Parameters<Vibration['buzz']>[0] {
+function getVibrationPattern(
+  alerts: WalkAlert[],
+): Parameters<Vibration['buzz']>[0] {
   const has = (...kinds: WalkAlert['kind'][]): boolean =>
     alerts.some(({ kind }) => kinds.includes(kind));
-  if (has('hazard', 'offRoute', 'signalLost')) {
+  if (has('hazard', 'trailBlocked', 'offRoute', 'signalLost')) {
     return 'warning';
   }
   return has('arrived') ? 'arrival' : 'notice';
@@ -32,7 +34,7 @@ function patternFor(alerts: WalkAlert[]): Parameters<Vibration['buzz']>[0] {
 function* deliverAlerts({ payload: alerts }: Raised): Saga {
   const { device, i18n } = yield* getServices();
   const { screenReader, speech, vibration } = device;
-  vibration.buzz(patternFor(alerts));
+  vibration.buzz(getVibrationPattern(alerts));
   // Screen readers ignore announcements from a background app.
   const toScreenReader =
     (yield* select(selectInForeground)) &&

@@ -1,12 +1,14 @@
 import {
   boundsOf,
   fromLineString,
+  HAZARD_WARNING_M,
   MAX_PIN_ACCURACY_M,
   noteOwnPin,
   padBounds,
   startGuidance,
   turnBack,
   viewGuidance,
+  type Course,
   type TrailDetail,
 } from '@evenway/core';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
@@ -25,7 +27,7 @@ import {
 } from '../effects.ts';
 import { areaLeft, areaWatched } from '../live/slice.ts';
 import { entriesKept } from '../outbox/slice.ts';
-import { courseOf, type Guide } from './guide.ts';
+import { buildTrailCourse, type Guide } from './guide.ts';
 import { selectFollowed } from './selectors.ts';
 import {
   alertsRaised,
@@ -47,7 +49,32 @@ function* showGuidance({ course, state }: Guide): Saga {
   yield* put(progressed({ guidance: viewGuidance(course, state) }));
 }
 
-function* adopt(account: Account, guide: Guide, fetched: TrailDetail): Saga {
+/** Warns at once rather than at 50 m, so that the user does not continue into a dead end. */
+function* warnOfNewBlockage(
+  { course, state }: Guide,
+  previousCourse: Course,
+): Saga {
+  const newBlockages = course.blockages.filter(
+    hazard =>
+      hazard.kind === 'pin' &&
+      !state.passedPinIds.includes(hazard.pin.id) &&
+      !previousCourse.blockages.some(({ key }) => key === hazard.key),
+  );
+  const { phase, nextBlockage: blockage } = viewGuidance(course, state);
+  const isNewAndDistant =
+    blockage !== null &&
+    newBlockages.includes(blockage.hazard) &&
+    blockage.distanceM > HAZARD_WARNING_M;
+  if (isNewAndDistant || (phase === 'approaching' && newBlockages.length > 0)) {
+    yield* put(alertsRaised([{ kind: 'trailBlocked', blockage }]));
+  }
+}
+
+function* applyTrailUpdate(
+  account: Account,
+  guide: Guide,
+  fetched: TrailDetail,
+): Saga {
   const before = yield* select(selectFollowed);
   if (before?.trail.id !== fetched.trail.id) {
     return;
@@ -63,9 +90,11 @@ function* adopt(account: Account, guide: Guide, fetched: TrailDetail): Saga {
     const { passedPinIds, ownPins } = guide.state;
     guide.state = { ...startGuidance(), passedPinIds, ownPins };
   }
-  guide.course = courseOf(detail);
+  const previousCourse = guide.course;
+  guide.course = buildTrailCourse(detail);
   yield* put(followedChanged(detail));
   yield* showGuidance(guide);
+  yield* warnOfNewBlockage(guide, previousCourse);
 }
 
 function* reverseGuidance(guide: Guide): Saga {
@@ -94,7 +123,7 @@ export function* followTrail(
 ): Saga {
   yield* showGuidance(guide);
   yield* takeEvery(answerTo('trail'), ({ payload }) =>
-    adopt(account, guide, payload.reply),
+    applyTrailUpdate(account, guide, payload.reply),
   );
   yield* takeEvery(entriesKept, ({ payload }) => noteOwnPins(guide, payload));
   yield* takeEvery(turnedBack, () => reverseGuidance(guide));

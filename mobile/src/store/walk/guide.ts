@@ -17,9 +17,16 @@ export interface Guide {
   state: GuidanceState;
 }
 
-export function courseOf({ trail, pins, landmarks }: TrailDetail): Course {
+export function buildTrailCourse({
+  trail,
+  pins,
+  landmarks,
+}: TrailDetail): Course {
   const points = fromLineString(trail.path);
-  return buildCourse({ points, gaps: trail.gaps, pins, landmarks });
+  return buildCourse(
+    { points, gaps: trail.gaps, pins, landmarks },
+    trail.fit.reasons,
+  );
 }
 
 /** Keeps the progress, and forgets the heading and the time spent off route. */

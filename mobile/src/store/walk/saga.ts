@@ -5,7 +5,7 @@ import type { WalkChunk, WalkHead } from '../../offline/walkJournal.ts';
 import { runWhile, waitUntil, type Saga } from '../effects.ts';
 import { deliverCues } from './cues.ts';
 import { followTrail } from './following.ts';
-import { courseOf, resumeGuidance } from './guide.ts';
+import { buildTrailCourse, resumeGuidance } from './guide.ts';
 import { createRecorder } from './recorder.ts';
 import {
   selectFollowed,
@@ -26,7 +26,7 @@ function* serveWalk(
   const followed = yield* select(selectFollowed);
   const recorder = createRecorder(startedAtMs, chunks);
   const guide = followed && {
-    course: courseOf(followed),
+    course: buildTrailCourse(followed),
     state: resumeGuidance(progress),
   };
   const walk = { account, recorder, guide };

@@ -87,6 +87,7 @@ const TOPICS: Partial<Record<WalkAlert['kind'], string>> = {
   turn: 'way',
   offRoute: 'way',
   backOnRoute: 'way',
+  reachedStart: 'way',
   arrived: 'way',
   signalLost: 'signal',
   signalBack: 'signal',

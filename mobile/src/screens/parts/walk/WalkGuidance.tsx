@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner.tsx';
+import { VERDICT_EMBLEMS } from '../../../components/common/icons.ts';
 import { emblemOf } from '../../../components/trails/wayEntries.ts';
 import { DirectionCard } from '../../../components/walk/DirectionCard.tsx';
 import { HazardCard } from '../../../components/walk/HazardCard.tsx';
@@ -42,7 +43,11 @@ function AlertBanner({ alert }: { alert: ShownAlert }): ReactNode {
   const guidance = useVisibleSelector(selectGuidance);
   const dismissAlert = (): void => void dispatch(alertDismissed(alert.id));
 
-  if (alert.kind === 'backOnRoute' || alert.kind === 'signalBack') {
+  if (
+    alert.kind === 'reachedStart' ||
+    alert.kind === 'backOnRoute' ||
+    alert.kind === 'signalBack'
+  ) {
     return (
       <Banner
         quiet
@@ -53,7 +58,20 @@ function AlertBanner({ alert }: { alert: ShownAlert }): ReactNode {
       />
     );
   }
-  if (alert.kind !== 'hazard') {
+  if (alert.kind === 'trailBlocked' && !alert.blockage) {
+    return (
+      <Banner
+        quiet
+        {...VERDICT_EMBLEMS.blocked}
+        text={t('cues.trailBlocked')}
+        onDismiss={dismissAlert}
+      />
+    );
+  }
+  if (
+    alert.kind !== 'hazard' ||
+    alert.hazard.key === guidance?.nextBlockage?.hazard.key
+  ) {
     return null;
   }
   const { hazard } = alert;
@@ -84,14 +102,24 @@ export function WalkGuidance({
   const showsDirection = isLive || guidance?.phase === 'arrived';
   const showsHazardCard =
     (isLive && guidance?.phase === 'onRoute') || Boolean(guidance?.nextHazard);
+  const blockage = guidance?.nextBlockage;
+  const isBlockageNext =
+    Boolean(blockage) &&
+    blockage?.hazard.key === guidance?.nextHazard?.hazard.key;
+  const openPin = (pinId: string): void =>
+    navigation.navigate('PinDetail', { pinId });
   return (
     <>
       {guidance && showsDirection && <DirectionCard guidance={guidance} />}
       {guidance && showsHazardCard && (
         <HazardCard
           nextHazard={guidance.nextHazard}
-          onOpenPin={pinId => navigation.navigate('PinDetail', { pinId })}
+          isBlocking={isBlockageNext}
+          onOpenPin={openPin}
         />
+      )}
+      {blockage && !isBlockageNext && (
+        <HazardCard isBlocking nextHazard={blockage} onOpenPin={openPin} />
       )}
       <StalePinsTag trailRead={trailRead} />
       {alerts.map(alert => (
