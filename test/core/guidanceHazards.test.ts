@@ -38,6 +38,12 @@ test('a pin is announced again after the walker retreats from it and returns', (
   assertAlertsAt(walk, 'hazard', [50, 210]);
 });
 
+test('a pin is still announced after a fix dated an hour ahead', () => {
+  const { fixes } = simulateRoute(STRAIGHT);
+  fixes[20].timeMs += 3_600_000;
+  assert.equal(replayFixes(COURSE, fixes).getAlerts('hazard').length, 1);
+});
+
 test('the view counts down to the next hazard and drops it once passed', () => {
   const getNextHazard = eastM =>
     walkRoute(COURSE, lineOf([0, 0], [eastM, 0])).lastView.nextHazard;

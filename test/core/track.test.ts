@@ -63,6 +63,22 @@ test('a repeated or out-of-order fix is dropped', () => {
   );
 });
 
+const HOUR_MS = 3_600_000;
+
+for (const [cause, getShiftMs] of Object.entries({
+  'one fix dated an hour ahead': index => (index === 20 ? HOUR_MS : 0),
+  'a clock set back by an hour': index => (index >= 20 ? -HOUR_MS : 0),
+})) {
+  test(`${cause} leaves the totals intact`, () => {
+    const fixes = createFixes({ seconds: 300, speedMps: 1 }).map(
+      (fix, index) => ({ ...fix, timeMs: fix.timeMs + getShiftMs(index) }),
+    );
+    const { distanceM, durationS } = measureSegments(fixes);
+    assertNear(distanceM, 300, 3);
+    assertNear(durationS, 300, 3);
+  });
+}
+
 test('distance is rounded once, not for each fix', () => {
   const fixes = createFixes({ seconds: 500, speedMps: 0.6 });
   assert.equal(measureSegments(fixes).distanceM, 300);

@@ -15,6 +15,8 @@ export type TextKind = keyof typeof TEXT_LIMITS;
 
 export const MAX_FIX_ACCURACY_M = 30;
 export const MAX_WALKING_SPEED_MPS = 3;
+/** A fix dated this long before its predecessor indicates a clock change, not late delivery. */
+export const CLOCK_CHANGE_MS = 30_000;
 export const MIN_TRAIL_LENGTH_M = 100;
 export const MIN_RECORDING_POINTS = 10;
 export const UNCHECKED_BREAK_M = 40;

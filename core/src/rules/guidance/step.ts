@@ -1,6 +1,10 @@
 import type { Fix } from '../../contract/walks.ts';
 import { bearingDeg, distanceM } from '../../geo/index.ts';
-import { MAX_FIX_ACCURACY_M, OFF_ROUTE_DISTANCE_M } from '../limits.ts';
+import {
+  CLOCK_CHANGE_MS,
+  MAX_FIX_ACCURACY_M,
+  OFF_ROUTE_DISTANCE_M,
+} from '../limits.ts';
 import type { Course } from './course.ts';
 import { addLineAlerts } from './cues.ts';
 import { firstGuesses, nextGuesses, turnedGuesses } from './matcher.ts';
@@ -79,6 +83,18 @@ function isOutlier(previous: Fix | null, fix: Fix): boolean {
   );
 }
 
+/** Moves the state's timestamps to just before `fix`, keeping the progress. */
+function rewindClock(state: GuidanceState, fix: Fix): GuidanceState {
+  const timeMs = fix.timeMs - 1000;
+  return {
+    ...state,
+    fix: state.fix && { ...state.fix, timeMs },
+    matchedFix: state.matchedFix && { ...state.matchedFix, timeMs },
+    stride: null,
+    awaySinceMs: null,
+  };
+}
+
 /**
  * An inaccurate or out-of-order fix changes nothing. An outlier moves the
  * progress only once the next fix agrees with it.
@@ -88,6 +104,9 @@ export function stepGuidance(
   before: GuidanceState,
   fix: Fix,
 ): GuidanceStep {
+  if (before.fix && fix.timeMs < before.fix.timeMs - CLOCK_CHANGE_MS) {
+    return stepGuidance(course, rewindClock(before, fix), fix);
+  }
   if (
     fix.accuracyM > MAX_FIX_ACCURACY_M ||
     fix.timeMs <= (before.fix?.timeMs ?? -Infinity)
