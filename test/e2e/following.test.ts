@@ -160,12 +160,30 @@ test('an unanswered question is asked again on the summary', async () => {
 
   await phone.pressButton('Still there');
 
-  await phone.getText('Help the next person').waitFor({ state: 'hidden' });
+  await phone.getText('You said: still there').waitFor();
   const { comments } = await neighbour.call('pin', { pinId: pin.id });
   assert.deepEqual(
     comments.map(({ action }) => action),
     ['confirm'],
   );
+});
+
+test('a second tap on a summary question does not vote on another pin', async () => {
+  await createPinAt(neighbour, getTrailPoint(trail, 60), 'other');
+  await createPinAt(neighbour, getTrailPoint(trail, 90), 'other');
+  const { phone } = await openPhoneAtTrailStart();
+  await startFollowing(phone, trail);
+  await walkTrailSection(phone, trail, 0, 125);
+  await phone.pressButton('Finish');
+  await phone.pressButton('Finish walk');
+  await phone.page.getByTestId('new-badge').waitFor();
+  const resolveButtons = phone.getButton('Resolved');
+
+  await resolveButtons.first().click();
+  await phone.getText('You said: resolved').waitFor();
+
+  assert.equal(await resolveButtons.count(), 2);
+  assert.equal(await resolveButtons.first().isDisabled(), true);
 });
 
 test('Turn back makes the start the destination', async () => {

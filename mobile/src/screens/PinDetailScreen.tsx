@@ -124,7 +124,11 @@ export function PinDetailScreen({
           <VoteButtons
             sendingAction={sendingAction}
             failure={failure}
-            canResolve={pin.status === 'open' && !reply.resolvedByMe}
+            currentVote={
+              pin.status === 'resolved' || reply.resolvedByMe
+                ? 'resolve'
+                : undefined
+            }
             onVote={submitAction}
           />
         )

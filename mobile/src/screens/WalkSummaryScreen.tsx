@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
@@ -64,7 +64,8 @@ export function WalkSummaryScreen({
   const surface = useMapSurface();
   const summary = useAppSelector(selectSummary);
   const lines = useAppSelector(selectWalkedLines);
-  const questionPins = useAppSelector(selectQuestions);
+  // A snapshot: if an answered card were removed, a double tap would vote on the next one.
+  const [questionPins] = useState(useAppSelector(selectQuestions));
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => dispatch(summaryClosed())),

@@ -8,17 +8,20 @@ import { Button } from '../common/Button.tsx';
 import { FailureBanner } from '../common/FailureBanner.tsx';
 import { Row } from '../common/Layout.tsx';
 
+export type PinVote = Exclude<PinAction, 'none'>;
+
 interface Props {
   sendingAction: PinAction | null;
   failure: CallFailure | undefined;
-  canResolve?: boolean;
-  onVote(action: 'confirm' | 'resolve'): void;
+  /** The vote that is already recorded. Its button is disabled. */
+  currentVote: PinVote | undefined;
+  onVote(action: PinVote): void;
 }
 
 export function VoteButtons({
   sendingAction,
   failure,
-  canResolve = true,
+  currentVote,
   onVote,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export function VoteButtons({
           kind="outline"
           icon="alert-circle-outline"
           label={t('pins.vote.confirm')}
-          disabled={!online}
+          disabled={!online || currentVote === 'confirm'}
           busyLabel={sendingAction === 'confirm' && t('common.saving')}
           onPress={() => onVote('confirm')}
         />
@@ -47,7 +50,7 @@ export function VoteButtons({
           kind="outline"
           icon="check-circle-outline"
           label={t('pins.vote.resolve')}
-          disabled={!online || !canResolve}
+          disabled={!online || currentVote === 'resolve'}
           busyLabel={sendingAction === 'resolve' && t('common.saving')}
           onPress={() => onVote('resolve')}
         />

@@ -56,6 +56,7 @@ export const pins = {
     question: 'Still there?',
     confirm: 'Still there',
     resolve: 'Resolved',
+    answer: { confirm: 'You said: still there', resolve: 'You said: resolved' },
     later: 'Ask me at the end',
     saved: 'Thank you. The pin is up to date.',
     offline: 'Answering needs a connection.',

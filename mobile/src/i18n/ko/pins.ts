@@ -55,6 +55,7 @@ export const pins = {
     question: '아직 있나요?',
     confirm: '아직 있어요',
     resolve: '해결됐어요',
+    answer: { confirm: '내 답: 아직 있어요', resolve: '내 답: 해결됐어요' },
     later: '산책이 끝나면 답하기',
     saved: '고마워요. 핀에 반영했어요.',
     offline: '답하려면 인터넷 연결이 필요해요.',

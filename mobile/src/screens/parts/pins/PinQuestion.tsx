@@ -1,5 +1,5 @@
 import type { Pin } from '@evenway/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText.tsx';
@@ -8,7 +8,10 @@ import { IconDisc } from '../../../components/common/IconDisc.tsx';
 import { CATEGORY_ICONS } from '../../../components/common/icons.ts';
 import { Column, Row } from '../../../components/common/Layout.tsx';
 import { Panel } from '../../../components/common/Panel.tsx';
-import { VoteButtons } from '../../../components/pins/VoteButtons.tsx';
+import {
+  VoteButtons,
+  type PinVote,
+} from '../../../components/pins/VoteButtons.tsx';
 import { usePinComment } from '../../../hooks/usePinComment.ts';
 import { space } from '../../../styles/theme.ts';
 
@@ -17,17 +20,33 @@ interface Props {
   onPostpone?(): void;
 }
 
-/** Asks whether a passed pin is still there. The store removes the question once a vote is saved. */
+/** Asks whether a passed pin is still there. After a vote, the other button corrects it. */
 export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
   const { t } = useTranslation();
   const { sendComment, sendingAction, failure } = usePinComment(pin.id);
   const category = t(`terms.category.${pin.category}`);
+  const [savedVote, setSavedVote] = useState<PinVote>();
+
+  async function sendVote(vote: PinVote): Promise<void> {
+    if (await sendComment(vote)) {
+      setSavedVote(vote);
+    }
+  }
+
   return (
     <Panel style={styles.panel}>
       <Row gap="m">
-        <IconDisc icon={CATEGORY_ICONS[pin.category]} tone="alert" />
+        {savedVote ? (
+          <IconDisc icon="check" tone="good" />
+        ) : (
+          <IconDisc icon={CATEGORY_ICONS[pin.category]} tone="alert" />
+        )}
         <Column fill accessible>
-          <AppText variant="lead">{t('pins.vote.question')}</AppText>
+          <AppText variant="lead">
+            {savedVote
+              ? t(`pins.vote.answer.${savedVote}`)
+              : t('pins.vote.question')}
+          </AppText>
           <AppText variant="small">
             {pin.note && !onPostpone ? `${category} · ${pin.note}` : category}
           </AppText>
@@ -43,7 +62,8 @@ export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
       <VoteButtons
         sendingAction={sendingAction}
         failure={failure}
-        onVote={sendComment}
+        currentVote={savedVote}
+        onVote={sendVote}
       />
     </Panel>
   );
