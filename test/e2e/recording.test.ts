@@ -2,7 +2,7 @@ import { distanceM, fromLineString } from '@evenway/core';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { ApiUser } from '../../dev/apiUser.ts';
-import { buildEastwardLine } from '../support/builders.ts';
+import { buildEastwardLine, importTrail } from '../support/builders.ts';
 import { makeFriends } from '../support/socialBuilders.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone, PhoneOptions } from './support/phone.ts';
@@ -12,6 +12,7 @@ import {
   assertWithin,
   chooseFile,
   fillField,
+  openTrailLink,
   readMetres,
   selectRadio,
   startRecording,
@@ -113,6 +114,20 @@ test('a trail is published only after a choice about its ends, and hidden ends a
   const stranger = await evenway.signUp();
   const { trail } = await stranger.call('trail', { trailId });
   assert.ok(distanceM(fromLineString(trail.path)[0], evenway.cityHall) > 80);
+});
+
+test('"Share link" on a private trail explains instead of sharing', async () => {
+  const user = await evenway.signUp();
+  const trail = await importTrail(user, buildEastwardLine(evenway.cityHall), {
+    visibility: 'private',
+  });
+  const phone = await evenway.openPhone({ user });
+  await openTrailLink(phone, trail.id);
+
+  await phone.pressButton('Share link');
+
+  await phone.getText('This trail is private').waitFor();
+  assert.deepEqual(await phone.getCues('shared'), []);
 });
 
 test('movement during a pause adds no distance', async () => {

@@ -25,7 +25,6 @@ import { SavingStatus } from '../components/trails/SavingStatus.tsx';
 import { TrailFacts } from '../components/trails/TrailFacts.tsx';
 import { TrailHeading } from '../components/trails/TrailHeading.tsx';
 import { TrailMap } from '../components/trails/TrailMap.tsx';
-import { useDevice } from '../hooks/useDevice.ts';
 import { useLiveArea } from '../hooks/useLiveArea.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useRead } from '../hooks/useRead.ts';
@@ -38,6 +37,7 @@ import { selectUser } from '../store/session/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useCloseScreen } from '../utils/useCloseScreen.ts';
 import { useFormat } from '../utils/useFormat.ts';
+import { ShareLinkButton } from './parts/trails/ShareLinkButton.tsx';
 import { TrailMenu } from './parts/trails/TrailMenu.tsx';
 import { TrailReviews } from './parts/trails/TrailReviews.tsx';
 
@@ -45,7 +45,6 @@ function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { system } = useDevice();
   const surface = useMapSurface();
   const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
   const { trail, pins, landmarks, reviews } = detail;
@@ -95,15 +94,7 @@ function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
             navigation.navigate('SharePost', { trailId: trail.id })
           }
         />
-        <Button
-          grow
-          kind="outline"
-          icon="link-variant"
-          label={t('trail.shareLink')}
-          onPress={() =>
-            system.shareLink({ title: trail.name, url: trail.shareUrl })
-          }
-        />
+        <ShareLinkButton trail={trail} />
       </Row>
     </>
   );

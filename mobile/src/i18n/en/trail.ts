@@ -16,6 +16,10 @@ export const trail = {
   shareToFeed: 'Share to feed',
   shareLink: 'Share link',
   pinsAge: 'Pins were last checked {{age}}. There may be newer ones.',
+  privateLink: {
+    title: 'This trail is private',
+    message: 'Its link opens for nobody but you, until you change who sees it.',
+  },
   exportGpx: 'Export as GPX',
   deletion: {
     title: 'Delete “{{name}}”?',

@@ -17,6 +17,10 @@ export const trail = {
   shareToFeed: '피드에 공유',
   shareLink: '링크 공유',
   pinsAge: '핀은 {{age}} 확인한 내용이에요. 그 뒤에 새 핀이 생겼을 수 있어요.',
+  privateLink: {
+    title: '나만 볼 수 있는 산책로예요',
+    message: '공개 범위를 바꾸기 전에는 다른 사람이 링크를 열 수 없어요.',
+  },
   exportGpx: 'GPX로 내보내기',
   deletion: {
     title: '‘{{name}}’ 산책로를 삭제할까요?',
