@@ -12,6 +12,7 @@ import { trailOverlay } from '../components/map/trailOverlay.ts';
 import { useCoveredOverlays } from '../components/walk/useCoveredOverlays.ts';
 import type { MapOverlay } from '../ports/mapView.ts';
 import { selectFix } from '../store/position/slice.ts';
+import { selectWalkArea } from '../store/walk/nearbyPins.ts';
 import {
   selectFollowed,
   selectGuidance,
@@ -20,11 +21,9 @@ import {
 import { usePalette } from '../styles/theme.ts';
 import { useSurroundings } from '../utils/surroundings.ts';
 import type { DrawnTrack } from '../utils/walkTypes.ts';
-import { useLiveArea } from './useLiveArea.ts';
 import { useAppSelector } from './useStore.ts';
 import { useThingsInView } from './useThingsInView.ts';
 import { useVisibleSelector } from './useVisibleSelector.ts';
-import { useWalkArea } from './useWalkArea.ts';
 
 function useTrackOverlay(part: keyof DrawnTrack): MapOverlay {
   const palette = usePalette();
@@ -50,9 +49,8 @@ export function useWalkOverlays(): MapOverlay[] {
   const followed = useAppSelector(selectFollowed);
   const covered = useVisibleSelector(state => selectGuidance(state)?.covered);
   const fix = useVisibleSelector(selectFix);
-  const area = useWalkArea();
+  const area = useAppSelector(selectWalkArea);
   const { pins: areaPins, landmarksRead } = useThingsInView(area);
-  useLiveArea(area);
 
   const isFollowing = followed !== null;
   const path = followed?.trail.path;

@@ -66,6 +66,10 @@ export function describeAlert(
   switch (alert.kind) {
     case 'hazard':
       return describeHazard(t, alert, units);
+    case 'nearbyPin':
+      return t(`cues.hazard.${alert.pin.category}`, {
+        where: t('cues.nearby'),
+      });
     case 'trailBlocked':
       return alert.blockage
         ? `${t('cues.trailBlocked')} ${describeHazard(t, alert.blockage, units)}`

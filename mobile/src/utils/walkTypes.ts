@@ -1,10 +1,11 @@
-import type { GuidanceAlert, GuidanceView, LatLng } from '@evenway/core';
+import type { GuidanceAlert, GuidanceView, LatLng, Pin } from '@evenway/core';
 
 export type Signal = 'searching' | 'good' | 'weak' | 'lost' | 'tooFast';
 
 export type WalkAlert =
   | GuidanceAlert
   | { kind: 'signalLost' | 'signalBack' }
+  | { kind: 'nearbyPin'; pin: Pin }
   /** `blockage` is null until the walker has reached the trail. */
   | { kind: 'trailBlocked'; blockage: GuidanceView['nextBlockage'] };
 

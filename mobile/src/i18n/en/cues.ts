@@ -1,6 +1,7 @@
 export const cues = {
   ahead: '{{distance}} ahead',
   justAhead: 'just ahead',
+  nearby: 'near you',
   hazard: {
     step: 'Step reported {{where}}.',
     brokenPavement: 'Broken pavement reported {{where}}.',

@@ -8,6 +8,7 @@ export const walk = {
   time: 'Time',
   toEnd: 'To the end',
   timeToGo: 'About {{time}} to go',
+  trailTime: 'About {{time}} once you reach the route',
   arrivedHint: 'Finish when you’re ready, or turn back.',
   progress: 'Progress along the trail',
   pause: 'Pause',

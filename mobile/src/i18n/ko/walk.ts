@@ -8,6 +8,7 @@ export const walk = {
   time: '시간',
   toEnd: '남은 거리',
   timeToGo: '약 {{time}} 남았어요',
+  trailTime: '경로에 들어선 뒤 약 {{time}} 걸려요',
   arrivedHint: '준비되면 마치거나 되돌아가세요.',
   progress: '산책로 진행률',
   pause: '일시 정지',

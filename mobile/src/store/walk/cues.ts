@@ -25,7 +25,7 @@ function getVibrationPattern(
 ): Parameters<Vibration['buzz']>[0] {
   const has = (...kinds: WalkAlert['kind'][]): boolean =>
     alerts.some(({ kind }) => kinds.includes(kind));
-  if (has('hazard', 'trailBlocked', 'offRoute', 'signalLost')) {
+  if (has('hazard', 'nearbyPin', 'trailBlocked', 'offRoute', 'signalLost')) {
     return 'warning';
   }
   return has('arrived') ? 'arrival' : 'notice';

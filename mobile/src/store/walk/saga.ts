@@ -6,6 +6,7 @@ import { runWhile, waitUntil, type Saga } from '../effects.ts';
 import { deliverCues } from './cues.ts';
 import { followTrail } from './following.ts';
 import { buildTrailCourse, resumeGuidance } from './guide.ts';
+import { warnOfNearbyPins } from './nearbyPins.ts';
 import { createRecorder } from './recorder.ts';
 import {
   selectFollowed,
@@ -37,6 +38,7 @@ function* serveWalk(
       yield* fork(followTrail, account, guide, followed);
     }
     yield* fork(runWhile, selectIsWalking, () => trackSegment(walk));
+    yield* fork(warnOfNearbyPins);
     yield* fork(runWhile, selectIsUnderWay, keepDeviceAwake);
     yield* runWhile(
       state => selectWalk(state)?.status === 'stopped',

@@ -14,6 +14,13 @@ import type { CurrentWalk } from '../../../store/walk/slice.ts';
 import { formatClock } from '../../../utils/format.ts';
 import { useFormat } from '../../../utils/useFormat.ts';
 
+const CAPTION_KEYS = {
+  approaching: 'walk.trailTime',
+  onRoute: 'walk.timeToGo',
+  offRoute: 'walk.timeToGo',
+  arrived: 'walk.arrivedHint',
+} as const;
+
 function TrailProgress({ guidance }: { guidance: GuidanceView }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,9 +35,7 @@ function TrailProgress({ guidance }: { guidance: GuidanceView }): ReactNode {
         share={coveredM / Math.max(1, coveredM + toEndM)}
       />
       <AppText variant="small" centred>
-        {toEndM > 0
-          ? t('walk.timeToGo', { time: format.minutes(minutes) })
-          : t('walk.arrivedHint')}
+        {t(CAPTION_KEYS[guidance.phase], { time: format.minutes(minutes) })}
       </AppText>
     </Column>
   );

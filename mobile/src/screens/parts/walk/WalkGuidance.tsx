@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner.tsx';
-import { VERDICT_EMBLEMS } from '../../../components/common/icons.ts';
 import { emblemOf } from '../../../components/trails/wayEntries.ts';
 import { DirectionCard } from '../../../components/walk/DirectionCard.tsx';
 import { HazardCard } from '../../../components/walk/HazardCard.tsx';
@@ -17,7 +16,7 @@ import {
   selectIsGuidanceLive,
 } from '../../../store/walk/selectors.ts';
 import { alertDismissed, type ShownAlert } from '../../../store/walk/slice.ts';
-import { describeHazard } from '../../../utils/describeAlert.ts';
+import { describeAlert, describeHazard } from '../../../utils/describeAlert.ts';
 import { useSurroundings } from '../../../utils/surroundings.ts';
 
 /** Returns the current distance to `hazard`, or null unless it lies beyond `nextHazard`. */
@@ -58,12 +57,16 @@ function AlertBanner({ alert }: { alert: ShownAlert }): ReactNode {
       />
     );
   }
-  if (alert.kind === 'trailBlocked' && !alert.blockage) {
+  if (
+    alert.kind === 'nearbyPin' ||
+    (alert.kind === 'trailBlocked' && !alert.blockage)
+  ) {
     return (
       <Banner
         quiet
-        {...VERDICT_EMBLEMS.blocked}
-        text={t('cues.trailBlocked')}
+        icon="alert"
+        tone="alert"
+        text={describeAlert(t, alert, units)}
         onDismiss={dismissAlert}
       />
     );

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/common/IconButton.tsx';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore.ts';
-import { useWalkArea } from '../../../hooks/useWalkArea.ts';
 import {
   preferencesChanged,
   selectPreferences,
 } from '../../../store/preferences/slice.ts';
+import { selectWalkArea } from '../../../store/walk/nearbyPins.ts';
 
 export function WalkHeaderButtons({
   trailId,
@@ -17,7 +17,7 @@ export function WalkHeaderButtons({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const bounds = useWalkArea();
+  const bounds = useAppSelector(selectWalkArea);
   const { voice } = useAppSelector(selectPreferences);
 
   function openList(): void {
