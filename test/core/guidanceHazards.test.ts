@@ -44,6 +44,18 @@ test('a pin is still announced after a fix dated an hour ahead', () => {
   assert.equal(replayFixes(COURSE, fixes).getAlerts('hazard').length, 1);
 });
 
+for (const pinEastM of [115, 130, 160]) {
+  test(`a pin ${pinEastM - 100} m beyond a skipped spur is announced 20 m early or more`, () => {
+    const line = lineOf([0, 0], [100, 0], [100, 35], [100, 0], [400, 0]);
+    const course = createCourse(line, { pins: [pinAt('a', at(pinEastM, 0))] });
+    const { getAlerts, getWalkedM } = walkRoute(course, STRAIGHT);
+    const noticesM = getAlerts('hazard').map(
+      alert => pinEastM - getWalkedM(alert),
+    );
+    assert.ok(noticesM[0] >= 20, `notice of [${noticesM}] m`);
+  });
+}
+
 test('the view counts down to the next hazard and drops it once passed', () => {
   const getNextHazard = eastM =>
     walkRoute(COURSE, lineOf([0, 0], [eastM, 0])).lastView.nextHazard;

@@ -42,6 +42,26 @@ test('the far point of an out-and-back line gives one cue to turn around', () =>
   assert.match(listTurns(createCorner(180)).join(), /^round \w+$/);
 });
 
+for (const spurLengthM of [8, 14, 35]) {
+  test(`a dead-end spur of ${spurLengthM} m gives no cue`, () => {
+    const line = lineOf(
+      [0, 0],
+      [100, 0],
+      [100, spurLengthM],
+      [100, 0],
+      [200, 0],
+    );
+    assert.deepEqual(createCourse(line).corners, []);
+  });
+}
+
+test('a corner with a dead-end spur gives the cue for the way through', () => {
+  const line = lineOf([0, 0], [100, 0], [100, -20], [100, 100]);
+  assert.deepEqual(listTurns(line, lineOf([0, 0], [100, 0], [100, 100])), [
+    'plain left',
+  ]);
+});
+
 test('two corners 15 m apart each get a cue', () => {
   const line = lineOf([0, 0], [100, 0], [100, 15], [200, 15]);
   assert.deepEqual(listTurns(line), ['plain left', 'plain right']);

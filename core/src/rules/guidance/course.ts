@@ -1,7 +1,8 @@
 import type { FitReason } from '../../contract/fit.ts';
 import { trailReachM } from '../fit.ts';
-import { OFF_ROUTE_DISTANCE_M } from '../limits.ts';
+import { HAZARD_WARNING_M, OFF_ROUTE_DISTANCE_M } from '../limits.ts';
 import { entriesAlong, isHazard } from './alongTheWay.ts';
+import { markSpurStations, MAX_SPUR_LENGTH_M } from './spurs.ts';
 import { placeStations, type Stations } from './stations.ts';
 import { findCorners, type Corner } from './turns.ts';
 import type { CourseInput, Hazard, LineRange, Turn } from './types.ts';
@@ -12,6 +13,8 @@ export interface Course extends Stations {
   /** The subset of `hazards` that blocks the walker's mobility profile. */
   blockages: Hazard[];
   corners: Corner[];
+  /** By station. */
+  isOnSpur: boolean[];
 }
 
 /** 1 is toward the line's last point. */
@@ -50,6 +53,7 @@ export function buildCourse(
   fitReasons: readonly FitReason[] = [],
 ): Course {
   const line = placeStations(input.points);
+  const isOnSpur = markSpurStations(line);
   const hazards = entriesAlong(line, input)
     .filter(isHazard)
     .filter(liesInTheWay);
@@ -57,7 +61,8 @@ export function buildCourse(
     ...line,
     hazards,
     blockages: hazards.filter(hazard => isBlocking(hazard, fitReasons)),
-    corners: findCorners(line),
+    corners: findCorners(line, isOnSpur),
+    isOnSpur,
   };
 }
 
@@ -90,6 +95,35 @@ export function upcoming<Item extends LineRange>(
       item,
       distanceM: Math.max(0, Math.round(metresBefore(item, at))),
     }));
+}
+
+/** Like `upcoming`, but the distances exclude spurs, which the walker may skip. */
+export function findHazardsAhead(
+  { isOnSpur, spacingM }: Course,
+  hazards: Hazard[],
+  at: Progress,
+  withinM: number,
+): Upcoming<Hazard>[] {
+  const startIndex = Math.round(at.alongM / spacingM);
+  const maxSkippedM = 2 * MAX_SPUR_LENGTH_M;
+
+  function getSkippedM(alongLineM: number): number {
+    const scannedM = Math.min(alongLineM, HAZARD_WARNING_M + maxSkippedM);
+    let skippedM = 0;
+    for (let offset = 1; offset * spacingM <= scannedM; offset++) {
+      if (isOnSpur[startIndex + offset * at.direction]) {
+        skippedM += spacingM;
+      }
+    }
+    return Math.round(skippedM);
+  }
+
+  return upcoming(hazards, at, withinM + maxSkippedM)
+    .map(({ item, distanceM }) => ({
+      item,
+      distanceM: distanceM - getSkippedM(distanceM),
+    }))
+    .filter(({ distanceM }) => distanceM <= withinM);
 }
 
 export function turnFacing({ turn }: Corner, direction: Direction): Turn {

@@ -1,6 +1,7 @@
 import { HAZARD_WARNING_M } from '../limits.ts';
 import { claim, PASSED_M, wasAnnounced, type Draft } from './announced.ts';
 import {
+  findHazardsAhead,
   metresPast,
   upcoming,
   type Course,
@@ -103,7 +104,10 @@ export function cueHazards(
   if (opposite) {
     announceHazards(upcoming(hazards, likeliest, URGENT_M), likeliest);
   } else {
-    announceHazards(upcoming(hazards, likeliest, HAZARD_WARNING_M), likeliest);
+    announceHazards(
+      findHazardsAhead(course, hazards, likeliest, HAZARD_WARNING_M),
+      likeliest,
+    );
     announceHazards(upcoming(hazards, furthest, URGENT_M), furthest);
   }
 }

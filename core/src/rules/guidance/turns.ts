@@ -49,8 +49,13 @@ function turnAt(line: Stations, station: number): Turn | null {
   return holds ? { side, sharpness: 'slight' } : null;
 }
 
-export function findCorners(line: Stations): Corner[] {
-  const { points, spacingM } = line;
+export function findCorners(fullLine: Stations, isOnSpur: boolean[]): Corner[] {
+  const fullLineIndexes = isOnSpur.flatMap((onSpur, index) =>
+    onSpur ? [] : [index],
+  );
+  const points = fullLineIndexes.map(index => fullLine.points[index]);
+  const line = { ...fullLine, points };
+  const { spacingM } = line;
   const margin = Math.round(END_MARGIN_M / spacingM);
   const reach = Math.round(CHORD_M / spacingM);
   const bends = points.map((_, station) =>
@@ -63,13 +68,18 @@ export function findCorners(line: Stations): Corner[] {
   function isSharpestOfItsBend(station: number): boolean {
     const sizeDeg = Math.abs(bends[station]);
     const first = Math.max(0, station - reach);
-    return bends.slice(first, station + reach + 1).every((rival, index) => {
-      const rivalDeg = Math.abs(rival);
-      const sameBend = rival * bends[station] > 0 || rivalDeg >= ROUND_DEG;
-      const wins =
-        first + index < station ? sizeDeg > rivalDeg : sizeDeg >= rivalDeg;
-      return wins || !sameBend;
-    });
+    return bends
+      .slice(first, station + reach + 1)
+      .every((otherBendDeg, index) => {
+        const otherSizeDeg = Math.abs(otherBendDeg);
+        const sameBend =
+          otherBendDeg * bends[station] > 0 || otherSizeDeg >= ROUND_DEG;
+        const isSharper =
+          first + index < station
+            ? sizeDeg > otherSizeDeg
+            : sizeDeg >= otherSizeDeg;
+        return isSharper || !sameBend;
+      });
   }
 
   return bends.flatMap((bend, station) => {
@@ -77,7 +87,7 @@ export function findCorners(line: Stations): Corner[] {
       Math.abs(bend) >= SLIGHT_DEG &&
       isSharpestOfItsBend(station) &&
       turnAt(line, station);
-    const atM = station * spacingM;
+    const atM = fullLineIndexes[station] * spacingM;
     return turn ? [{ key: `turn@${station}`, fromM: atM, toM: atM, turn }] : [];
   });
 }

@@ -1,6 +1,7 @@
 import type { Fix } from '../../contract/walks.ts';
 import { bearingDeg, distanceM } from '../../geo/index.ts';
 import {
+  findHazardsAhead,
   metresToEnd,
   turnFacing,
   upcoming,
@@ -49,10 +50,11 @@ function phaseOnCourse(state: GuidanceState): GuidancePhase {
 }
 
 function findNextHazard(
+  course: Course,
   hazards: Hazard[],
   at: Progress,
 ): GuidanceView['nextHazard'] {
-  const [next] = upcoming(hazards, at, Infinity);
+  const [next] = findHazardsAhead(course, hazards, at, Infinity);
   return next ? { hazard: next.item, distanceM: next.distanceM } : null;
 }
 
@@ -90,8 +92,8 @@ export function viewGuidance(
     },
     reversed: at.direction < 0,
     toEndM: arrived ? 0 : Math.round(toEndM),
-    nextHazard: findNextHazard(course.hazards, at),
-    nextBlockage: findNextHazard(course.blockages, at),
+    nextHazard: findNextHazard(course, course.hazards, at),
+    nextBlockage: findNextHazard(course, course.blockages, at),
     nextTurn: corner
       ? {
           turn: turnFacing(corner.item, at.direction),
