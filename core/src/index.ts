@@ -7,6 +7,7 @@ export * from './rules/guidance/index.ts';
 export * from './rules/landmarks/index.ts';
 export * from './rules/limits.ts';
 export * from './rules/minutes.ts';
+export * from './rules/pendingPins.ts';
 export * from './rules/pinStatus.ts';
 export * from './rules/progress/index.ts';
 export * from './rules/track/index.ts';

@@ -127,13 +127,14 @@ function findHazards(
   return found;
 }
 
-function gravestFirst(first: Finding, second: Finding): number {
+/** Sorts the most severe effect first. */
+export function compareSeverity(first: Finding, second: Finding): number {
   return VERDICTS.indexOf(first.effect) - VERDICTS.indexOf(second.effect);
 }
 
 function findAll(profile: MobilityProfile, evidence: TrailEvidence): Finding[] {
   return [...findHazards(profile, evidence), ...findSupport(evidence)].sort(
-    gravestFirst,
+    compareSeverity,
   );
 }
 
@@ -174,6 +175,21 @@ function provenanceOf(
   }
 }
 
+export function createPinReason(
+  profile: MobilityProfile,
+  pin: Pin,
+  isBlocking: boolean,
+): FitReason {
+  return {
+    kind: 'pin',
+    effect: isBlocking ? effectOfSteps(profile) : 'caution',
+    source: 'pin',
+    at: pin.lastConfirmedAt,
+    pinId: pin.id,
+    category: pin.category,
+  };
+}
+
 /** The verdict with its reasons, the gravest first. */
 export function explainFit(
   profile: MobilityProfile,
@@ -183,15 +199,13 @@ export function explainFit(
   const findings = findAll(profile, evidence);
   const reasons = findings.flatMap((finding): FitReason[] =>
     finding.kind === 'pin'
-      ? sources.pins.map(({ pin, blocking }) => ({
-          kind: 'pin',
-          effect: blocking ? effectOfSteps(profile) : 'caution',
-          source: 'pin',
-          at: pin.lastConfirmedAt,
-          pinId: pin.id,
-          category: pin.category,
-        }))
+      ? sources.pins.map(({ pin, blocking }) =>
+          createPinReason(profile, pin, blocking),
+        )
       : [{ ...finding, ...provenanceOf(finding.kind, sources) }],
   );
-  return { verdict: findings[0].effect, reasons: reasons.sort(gravestFirst) };
+  return {
+    verdict: findings[0].effect,
+    reasons: reasons.sort(compareSeverity),
+  };
 }
