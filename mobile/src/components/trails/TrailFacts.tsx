@@ -36,7 +36,7 @@ export function TrailFacts({ trail }: { trail: Trail }): ReactNode {
   const facts: [icon: IconName, label: string, value: string | null][] = [
     [
       TAG_ICONS.stepFree,
-      t('terms.tag.stepFree'),
+      t('trail.facts.stepFreeLabel'),
       stepFree && t(`trail.facts.stepFree.${stepFree}`),
     ],
     [

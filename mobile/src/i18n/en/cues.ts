@@ -10,8 +10,9 @@ export const cues = {
     noRamp: 'Missing ramp reported {{where}}.',
     other: 'Hazard reported {{where}}.',
     steps: 'The map shows steps {{where}}.',
-    poorPath: 'The city rates the path as poor, {{where}}.',
-    fairPath: 'You may need help with the path {{where}}.',
+    poorPath: 'Poor path on or beside the route, {{where}}.',
+    fairPath:
+      'A ramp or path on or beside the route may need a helper, {{where}}.',
     cityObstacle: 'The city noted an obstacle {{where}}.',
     gap: 'An unchecked stretch begins {{where}}.',
   },

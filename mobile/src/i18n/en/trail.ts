@@ -116,6 +116,7 @@ export const trail = {
       recorded: 'Yes, says its maker',
       imported: 'Claimed, not walked',
     },
+    stepFreeLabel: 'Step-free',
     slope: 'Slope',
     slopes: {
       flat: 'Flat, up to 1°',

@@ -55,7 +55,7 @@ export const walk = {
     interrupted: {
       title: 'Carry on with your walk?',
       message:
-        'Evenway closed during a walk, {{age}}. The {{distance}} you had gone is safe.',
+        'Your walk was interrupted {{age}}. The {{distance}} you had gone is safe.',
     },
     discardTitle: 'Discard this walk?',
     discardMessage:

@@ -65,7 +65,7 @@ export const friends = {
     ownName: '{{nickname}} (나)',
     row: '{{rank}}위, {{name}}, {{distance}}',
     noWalks: '이번 주에는 아직 기록이 없어요. 먼저 나서 볼까요?',
-    alone: '친구를 추가하고 한 주 기록을 견줘 보세요.',
+    alone: '친구를 추가하고 한 주 기록을 겨뤄 보세요.',
     leading: '이번 주 1위예요.',
     behind: '{{distance}}만 더 가면 {{nickname}} 님을 따라잡아요.',
     tied: '{{nickname}} 님과 거리가 같아요. 조금만 산책해도 순위가 올라가요.',

@@ -5,7 +5,7 @@ export const map = {
   locate: '내 위치로 이동',
   record: '기록',
   dropPin: '핀 남기기',
-  backToWalk: '산책으로',
+  backToWalk: '산책 계속',
   searchArea: '이 지역에서 검색',
   searchAreaShort: '여기서 검색',
   cityHall: '시청',

@@ -100,7 +100,7 @@ export const trail = {
     gapLength: '기록되지 않은 {{distance}}',
     openPins: '미해결 핀',
     noneReported: '제보 없음',
-    withoutSeat: '알려진 쉼터가 없는 최장 구간',
+    withoutSeat: '쉴 곳 정보가 없는 가장 긴 구간',
     more: '{{more}}개 더 보기',
     caveat:
       '지도에 있거나 제보된 것만 보여 드려요. 실제로는 더 있을 수 있어요.',
@@ -108,13 +108,14 @@ export const trail = {
   facts: {
     title: '접근성 정보',
     stepFree: {
-      reported: '계단·턱 제보 있음',
+      reported: '있다는 제보가 있음',
       mapped: '지도상 계단 있음',
       gaps: '일부 구간 미확인',
-      city: '예(시 조사)',
-      recorded: '예(만든 사람 확인)',
-      imported: '표시만 됨(미확인)',
+      city: '없음(시 조사)',
+      recorded: '없음(만든 사람 확인)',
+      imported: '없다고 표시됨(미확인)',
     },
+    stepFreeLabel: '계단·턱',
     slope: '경사',
     slopes: {
       flat: '평탄(1° 이하)',

@@ -27,7 +27,7 @@ export const walk = {
   onlyWhileOpen:
     '백그라운드 위치가 꺼져 있어 앱이 화면에 열려 있을 때만 기록해요.',
   offline:
-    '오프라인 상태예요. 산책은 휴대전화에 저장되지만 다른 사람의 새 핀은 받을 수 없어요.',
+    '오프라인 상태예요. 산책은 휴대폰에 저장되지만 다른 사람의 새 핀은 받을 수 없어요.',
   signal: {
     searching: 'GPS를 찾는 중…',
     weak: 'GPS 신호가 약해요. 거리 측정과 경고가 멈췄어요.',
@@ -55,7 +55,7 @@ export const walk = {
     interrupted: {
       title: '산책을 이어 할까요?',
       message:
-        '{{age}} 산책 중에 앱이 닫혔어요. 그때까지의 기록({{distance}})은 남아 있어요.',
+        '{{age}} 산책이 중단됐어요. 그때까지의 기록({{distance}})은 남아 있어요.',
     },
     discardTitle: '이 산책을 버릴까요?',
     discardMessage:
@@ -69,7 +69,7 @@ export const walk = {
     newBadge: '새 배지',
     uploading: '산책 기록을 보내는 중…',
     notSynced:
-      '산책 기록은 휴대전화에 저장되어 있고 인터넷에 연결되면 보낼게요. 배지, 공유, 후기는 그다음에 가능해요.',
+      '산책 기록은 휴대폰에 저장되어 있고 인터넷에 연결되면 보낼게요. 배지, 공유, 후기는 그다음에 가능해요.',
     questions: '다음 사람을 도와주세요',
     questionsHint: '지나온 핀이에요. 답해 주시면 최신 상태로 유지돼요.',
     writeReview: '후기 쓰기',

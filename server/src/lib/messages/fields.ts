@@ -21,7 +21,7 @@ const ko: Record<FieldText, string> = {
   tooSmall: '너무 작거나 짧아요. 최솟값: {{limit}}.',
   tooBig: '너무 크거나 길어요. 최댓값: {{limit}}.',
   badValue: '형식이 올바르지 않아요.',
-  future: '미래의 시각이에요. 휴대전화의 날짜와 시간을 확인해 주세요.',
+  future: '미래의 시각이에요. 휴대폰의 날짜와 시간을 확인해 주세요.',
   staleFixes:
     'GPS 지점은 시간순이어야 하고 startedAt보다 이를 수 없어요. timeMs는 1970년 기준 밀리초로 보내고, startedAt의 UTC 시차를 확인해 주세요.',
 };
