@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildHttpFailure } from '../support/testApp.ts';
 import {
   emitFix,
+  getButton,
   openTrailLink,
   pressButton,
   renderApp,
@@ -66,4 +67,24 @@ test('the figures are current on return to the foreground', async () => {
   await walkEast(10, 40);
   await runAndFlush(() => app.phone.setForeground(true));
   expect(getToEndM()).toBeLessThan(initialM - 20);
+});
+
+test('a double tap on Turn back reverses the guidance once', async () => {
+  await walkEast(10, 60);
+  await runAndFlush(() => {
+    fireEvent.press(getButton('Turn back'));
+    fireEvent.press(getButton('Turn back'));
+  });
+  expect(app.phone.spokenTexts).toEqual(['Now turn around.']);
+});
+
+test('a step pinned offline blocks the trail on Trail Detail', async () => {
+  await runAndFlush(() => app.phone.setOnline(false));
+  await pressButton('Drop pin');
+  await runAndFlush(() =>
+    fireEvent.press(screen.getByRole('radio', { name: 'Step' })),
+  );
+  await pressButton('Save pin');
+  await pressButton('List what is on the way');
+  expect(screen.getByText('Reported blocked')).toBeOnTheScreen();
 });

@@ -48,6 +48,7 @@ export function useWalkOverlays(): MapOverlay[] {
   const { nowMs } = useSurroundings();
   const followed = useAppSelector(selectFollowed);
   const covered = useVisibleSelector(state => selectGuidance(state)?.covered);
+  const isReversed = useAppSelector(state => selectGuidance(state)?.reversed);
   const fix = useVisibleSelector(selectFix);
   const area = useAppSelector(selectWalkArea);
   const { pins: areaPins, landmarksRead } = useThingsInView(area);
@@ -67,7 +68,11 @@ export function useWalkOverlays(): MapOverlay[] {
       return trailOverlay('trail', [{ kind: 'active', parts }], palette);
     }, [points, gaps, palette]),
     ...useCoveredOverlays(points, covered ?? null),
-    useMemo(() => endsOverlay(t, points, palette), [t, points, palette]),
+    useMemo(
+      () =>
+        endsOverlay(t, isReversed ? [...points].reverse() : points, palette),
+      [t, points, isReversed, palette],
+    ),
     useMemo(
       () => landmarkOverlay(landmarks ?? [], palette, isFollowing),
       [landmarks, palette, isFollowing],

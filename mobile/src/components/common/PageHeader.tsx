@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LARGE_TARGET_SIZE, space } from '../../styles/theme.ts';
 import { useInView, useSurroundings } from '../../utils/surroundings.ts';
 import { useCloseScreen } from '../../utils/useCloseScreen.ts';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { AppText } from './AppText.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Row } from './Layout.tsx';
@@ -29,6 +30,7 @@ export function PageHeader({
   const { focusView } = useSurroundings();
   const heading = useRef<View>(null);
   const inView = useInView();
+  const isLargeText = useIsLargeText();
 
   // A screen reader or switch user starts each page from its top.
   useEffect(() => {
@@ -58,7 +60,7 @@ export function PageHeader({
           role={undefined}
           aria-level={undefined}
           variant="title"
-          style={!root && styles.besideBack}
+          style={(!root || isLargeText) && styles.compactTitle}
         >
           {title}
         </AppText>
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
   bar: { minHeight: LARGE_TARGET_SIZE, padding: space.xs },
   root: { paddingLeft: space.l, paddingTop: space.m },
   heading: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
-  besideBack: { fontSize: 18, lineHeight: 24 },
+  compactTitle: { fontSize: 18, lineHeight: 24 },
 });

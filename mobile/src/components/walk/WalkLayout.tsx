@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { EdgePadding } from '../../ports/mapView.ts';
 import { createStyles, floating, radius, space } from '../../styles/theme.ts';
@@ -72,22 +72,34 @@ function OverlayLayout(props: Props): ReactNode {
 function ScrollingLayout(props: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   return (
-    <Page
-      title={t('walk.title.short')}
-      actions={props.headerButtons}
-      footer={props.mainButton}
-    >
-      <Column gap="s">{props.messages}</Column>
-      {props.question}
-      {props.figures}
-      {props.walkButtons}
-      <View style={styles.mapInset}>
-        {/* An interactive map would take the drags that scroll the page. */}
-        {props.renderMap({ padding: INSET_PADDING, interactive: false })}
-        {props.mapControls}
-      </View>
-    </Page>
+    <View style={styles.columns}>
+      <Page
+        title={t('walk.title.short')}
+        actions={props.headerButtons}
+        footer={props.mainButton}
+      >
+        <Column gap="s">{props.messages}</Column>
+        {props.question}
+        {props.figures}
+        {props.walkButtons}
+        {!isLandscape && (
+          <View style={styles.mapInset}>
+            {/* An interactive map would take the drags that scroll the page. */}
+            {props.renderMap({ padding: INSET_PADDING, interactive: false })}
+            {props.mapControls}
+          </View>
+        )}
+      </Page>
+      {isLandscape && (
+        <SafeAreaView edges={['right', 'bottom']} style={styles.mapColumn}>
+          {props.renderMap({ padding: INSET_PADDING, interactive: true })}
+          {props.mapControls}
+        </SafeAreaView>
+      )}
+    </View>
   );
 }
 
@@ -122,6 +134,8 @@ const useStyles = createStyles(palette => ({
   messages: { flexGrow: 0 },
   messageList: { gap: space.xs },
   spacer: { flexGrow: 1, pointerEvents: 'none' },
+  columns: { flex: 1, flexDirection: 'row' },
+  mapColumn: { width: '40%', justifyContent: 'flex-end', padding: space.s },
   mapInset: {
     height: 280,
     justifyContent: 'flex-end',

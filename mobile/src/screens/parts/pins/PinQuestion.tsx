@@ -1,4 +1,5 @@
 import type { Pin } from '@evenway/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,6 +24,7 @@ interface Props {
 /** Asks whether a passed pin is still there. After a vote, the other button corrects it. */
 export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { sendComment, sendingAction, failure } = usePinComment(pin.id);
   const category = t(`terms.category.${pin.category}`);
   const [savedVote, setSavedVote] = useState<PinVote>();
@@ -51,11 +53,17 @@ export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
             {pin.note && !onPostpone ? `${category} · ${pin.note}` : category}
           </AppText>
         </Column>
-        {onPostpone && (
+        {onPostpone ? (
           <IconButton
             icon="close"
             label={t('pins.vote.later')}
             onPress={onPostpone}
+          />
+        ) : (
+          <IconButton
+            icon="map-search-outline"
+            label={t('walk.viewPin')}
+            onPress={() => navigation.navigate('PinDetail', { pinId: pin.id })}
           />
         )}
       </Row>

@@ -9,6 +9,7 @@ import { useStore } from 'react-redux';
 import { Button } from '../../../components/common/Button.tsx';
 import { Row } from '../../../components/common/Layout.tsx';
 import { WalkEndSheet } from '../../../components/walk/WalkEndSheet.tsx';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard.ts';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore.ts';
 import { useWalkEnding } from '../../../hooks/useWalkEnding.ts';
 import type { RootState } from '../../../store/rootReducer.ts';
@@ -58,6 +59,7 @@ export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
   const phase = useAppSelector(state => selectGuidance(state)?.phase);
   // A snapshot, so that the dialog's buttons do not change while it is open.
   const [dialogTotals, setDialogTotals] = useState<TrackTotals | null>(null);
+  const ignoreDoubleTap = useDoubleTapGuard();
   const isRecording = walk.kind === 'record';
   const isWalking = walk.status === 'walking';
 
@@ -78,7 +80,7 @@ export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
           kind="secondary"
           icon="play"
           label={t('walk.resume')}
-          onPress={() => dispatch(resumeWalk())}
+          onPress={ignoreDoubleTap(() => dispatch(resumeWalk()))}
         />
       )}
       {isWalking && isRecording && (
@@ -88,7 +90,7 @@ export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
           kind="outline"
           icon="pause"
           label={t('walk.pause')}
-          onPress={() => dispatch(pauseWalk())}
+          onPress={ignoreDoubleTap(() => dispatch(pauseWalk()))}
         />
       )}
       {isWalking && !isRecording && (
@@ -99,7 +101,7 @@ export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
           icon="arrow-u-down-left"
           label={t('walk.turnBack')}
           disabled={!phase || phase === 'approaching'}
-          onPress={() => dispatch(turnedBack())}
+          onPress={ignoreDoubleTap(() => dispatch(turnedBack()))}
         />
       )}
       <Button
