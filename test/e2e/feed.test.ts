@@ -230,24 +230,33 @@ test('a post shared from the walk summary shows the walk distance', async () => 
     .waitFor();
 });
 
-test('a retry after a lost reply creates one post', async () => {
-  const user = await evenway.signUp();
-  const phone = await openShareForm(user);
-  await phone.page.route(
-    '**/posts',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
-  await getCaptionField(phone).fill(caption);
-  await phone.pressButton('Post');
-  await phone.page.getByRole('main').getByText('Can’t reach Evenway').waitFor();
-  await phone.pressButton('Post');
-  await phone.getButton('Done').waitFor();
-  assert.deepEqual(
-    (await listPosts(user)).map(post => post.caption),
-    [caption],
-  );
-});
+for (const [description, retryCaption] of [
+  ['the same', caption],
+  ['an edited', 'One kerb after all'],
+]) {
+  test(`a retry with ${description} caption after a lost reply leaves one post`, async () => {
+    const user = await evenway.signUp();
+    const phone = await openShareForm(user);
+    await phone.page.route(
+      '**/posts',
+      route => route.fetch().then(() => route.abort()),
+      { times: 1 },
+    );
+    await getCaptionField(phone).fill(caption);
+    await phone.pressButton('Post');
+    await phone.page
+      .getByRole('main')
+      .getByText('Can’t reach Evenway')
+      .waitFor();
+    await getCaptionField(phone).fill(retryCaption);
+    await phone.pressButton('Post');
+    await phone.getButton('Done').waitFor();
+    assert.deepEqual(
+      (await listPosts(user)).map(post => post.caption),
+      [retryCaption],
+    );
+  });
+}
 
 test('leaving with a typed caption asks for confirmation', async () => {
   const phone = await openShareForm(await evenway.signUp());

@@ -1,10 +1,9 @@
 import { fromLineString } from '@evenway/core';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
-import { useDevice } from '../hooks/useDevice.ts';
+import { useCreation } from '../hooks/useCreation.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
-import { useWrite } from '../hooks/useWrite.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 
 export function SaveImportScreen({
@@ -12,10 +11,8 @@ export function SaveImportScreen({
   navigation,
 }: ScreenProps<'SaveImport'>): ReactNode {
   const { t } = useTranslation();
-  const { system } = useDevice();
   const surface = useMapSurface();
-  const creation = useWrite('createTrail');
-  const [id] = useState(() => system.newUuid());
+  const creation = useCreation('createTrail');
   const { name, path } = route.params.line;
   const lines = useMemo(() => [fromLineString(path)], [path]);
   return (
@@ -26,7 +23,7 @@ export function SaveImportScreen({
       initialValues={{ name }}
       failure={creation.failure}
       onSubmit={async (form, allowLeaving) => {
-        const { ok } = await creation.send({ id, path, ...form });
+        const { ok } = await creation.send({ path, ...form });
         // The user may have left while the call was in flight.
         if (ok && navigation.isFocused()) {
           allowLeaving();

@@ -6,7 +6,7 @@ import {
 } from '@evenway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText.tsx';
@@ -21,9 +21,8 @@ import { SubmitFooter } from '../../../components/common/SubmitFooter.tsx';
 import { useLeaveGuard } from '../../../components/common/useLeaveGuard.tsx';
 import { TrailSubject } from '../../../components/feed/TrailSubject.tsx';
 import { StarInput } from '../../../components/reviews/StarInput.tsx';
-import { useDevice } from '../../../hooks/useDevice.ts';
+import { useCreation } from '../../../hooks/useCreation.ts';
 import { useOwnReview } from '../../../hooks/useOwnReview.ts';
-import { useWrite } from '../../../hooks/useWrite.ts';
 
 interface Props {
   detail: TrailDetail;
@@ -34,10 +33,7 @@ interface Props {
 export function PostForm({ detail, walkId, onPosted }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { system } = useDevice();
-  // One id for all attempts, so that a retry after a lost reply is idempotent.
-  const [postId] = useState(() => system.newUuid());
-  const creation = useWrite('createPost');
+  const creation = useCreation('createPost');
   const ownReview = useOwnReview(detail.reviews);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(postFormSchema),
@@ -55,7 +51,6 @@ export function PostForm({ detail, walkId, onPosted }: Props): ReactNode {
   const submitPost = handleSubmit(async values => {
     const result = await creation.send({
       ...values,
-      id: postId,
       trailId,
       walkId,
     });
