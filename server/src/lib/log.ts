@@ -3,6 +3,9 @@ import { codeOf } from './errorCode.ts';
 
 export type Log = Logger;
 
+/** A write for every line would cost a tenth of a request's CPU time. pino flushes the rest at exit. */
+const BUFFERED_OUTPUT = { sync: false, minLength: 4096, periodicFlush: 200 };
+
 /** PostgreSQL's class for faults in a statement's own text, which holds no values. */
 const BAD_STATEMENT = /^42[0-9A-Z]{3}$/;
 
@@ -30,6 +33,6 @@ function describeError(error: unknown): object {
 export function createLog(destination?: DestinationStream): Log {
   return pino(
     { base: undefined, serializers: { err: describeError } },
-    destination ?? pino.destination({ sync: false }),
+    destination ?? pino.destination(BUFFERED_OUTPUT),
   );
 }
