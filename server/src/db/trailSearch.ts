@@ -21,8 +21,6 @@ import {
 
 const RADIUS = `map_units(${NEARBY_RADIUS_M}, $2::geometry)`;
 const STEP_FREE_FIRST = `${profileOf('$1')} = 'wheelchair'`;
-/** Index boxes are rounded outwards, by up to this many map units. */
-const BOX_ROUNDING = 4;
 
 /**
  * Step-free lines use their own index scan, because the ten nearest trails may
@@ -66,14 +64,23 @@ export async function findNearbyTrails(
   });
 }
 
-/** A line is tested only where its box crosses the edge of the view. */
+const VIEW_BOX = '(SELECT $2::geometry::box)';
+
+/**
+ * A line touches all four sides of its box. So it crosses the view if its box overlaps the
+ * view and lies within the view's range on one axis, and only the others need their line read.
+ */
+const BOX_PROVES_CROSSING = `t.box::box && ${VIEW_BOX} AND (
+  t.box::box &< ${VIEW_BOX} AND t.box::box &> ${VIEW_BOX}
+  OR t.box::box &<| ${VIEW_BOX} AND t.box::box |&> ${VIEW_BOX})`;
+
 const searchView = createFilteredSearch({
   resultCount: VIEW_TRAIL_COUNT + 1,
   parameterCount: 3,
   buildStatement: (conditions, limit) => `
     SELECT ${trailSummaryColumns('t', '$1')} FROM trail t
     WHERE t.box && $2::geometry AND ${canSeeTrail('t', '$1')} ${conditions}
-      AND (t.box @ (SELECT ST_Expand($2::geometry, -${BOX_ROUNDING}))
+      AND (${BOX_PROVES_CROSSING}
         OR (SELECT ST_Intersects(line, $2::geometry) FROM trail_line WHERE trail_id = t.id))
     ORDER BY t.box <#> $3::geometry LIMIT ${limit}`,
 });
