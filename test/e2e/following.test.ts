@@ -109,6 +109,7 @@ test('a step pin blocks a card live, and two resolves restore it', async () => {
 
   const pin = await createPinAt(neighbour, getTrailPoint(trail, 200), 'step');
   await card.getByText('Reported blocked').waitFor();
+  await card.getByText('Pinned').waitFor();
 
   for (const voter of [neighbour, await evenway.signUp()]) {
     await voter.call('commentOnPin', {

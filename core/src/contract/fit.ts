@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField, timeField } from './fields.ts';
 import { PIN_CATEGORIES, VERDICTS } from './vocabulary.ts';
 
-const fitReasonSchema = z.object({
+export const fitReasonSchema = z.object({
   kind: z.enum([
     'pin',
     'mappedSteps',

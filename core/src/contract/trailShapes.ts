@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_TRAIL_LENGTH_M } from '../rules/limits.ts';
 import { idField, lineStringField, timeField } from './fields.ts';
-import { fitSchema } from './fit.ts';
+import { fitReasonSchema, fitSchema } from './fit.ts';
 import { landmarkSchema } from './map.ts';
 import { pinSchema } from './pins.ts';
 import { reviewSchema } from './reviews.ts';
@@ -37,6 +37,9 @@ export const trailSummarySchema = z.object({
   ratingAvg: z.number(),
   ratingCount: z.int(),
   verdict: z.enum(VERDICTS),
+  reason: fitReasonSchema.shape.kind
+    .optional()
+    .describe('The main reason for a verdict of caution or blocked'),
   outline: z
     .array(z.string())
     .describe('Encoded polylines simplified to 5 m, split at unchecked gaps'),

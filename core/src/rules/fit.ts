@@ -145,6 +145,17 @@ export function verdictFor(
   return findAll(profile, evidence)[0].effect;
 }
 
+/** The verdict as a card shows it, with the main reason for a warning. */
+export function summarizeFit(
+  profile: MobilityProfile,
+  evidence: TrailEvidence,
+): { verdict: Verdict; reason?: FitReason['kind'] } {
+  const [{ effect: verdict, kind }] = findAll(profile, evidence);
+  return verdict === 'caution' || verdict === 'blocked'
+    ? { verdict, reason: kind }
+    : { verdict };
+}
+
 function provenanceOf(
   kind: Exclude<FitReason['kind'], 'pin'>,
   sources: EvidenceSources,

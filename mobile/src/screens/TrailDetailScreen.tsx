@@ -4,6 +4,7 @@ import {
   fromLineString,
   MAX_PIN_ACCURACY_M,
   padBounds,
+  UNCHECKED_BREAK_M,
   type TrailDetail,
 } from '@evenway/core';
 import { useNavigation } from '@react-navigation/native';
@@ -61,6 +62,14 @@ function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
     { label: t('trail.length'), value: format.distance(trail.lengthM) },
     { label: t('trail.time'), value: format.minutes(trail.estMinutes) },
   ];
+  // `lengthM` excludes the breaks in a recording, but a follower has to cross them.
+  const breaksM = way.lengthM - trail.lengthM;
+  if (trail.gaps.length > 0 && breaksM > UNCHECKED_BREAK_M) {
+    figures.push({
+      label: t('trail.uncheckedLength'),
+      value: `+${format.distance(breaksM)}`,
+    });
+  }
   if (trail.ratingCount > 0) {
     figures.push({
       label: t('trail.rating'),

@@ -10,6 +10,8 @@ import { FinishedWalkFigures } from '../components/walk/FinishedWalkFigures.tsx'
 import { NewBadgeCard } from '../components/walk/NewBadgeCard.tsx';
 import { WalkedMap } from '../components/walk/WalkedMap.tsx';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
+import { useOwnReview } from '../hooks/useOwnReview.ts';
+import { useRead } from '../hooks/useRead.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
 import { retryUnsent } from '../store/outbox/queue.ts';
 import {
@@ -64,6 +66,9 @@ export function WalkSummaryScreen({
   const surface = useMapSurface();
   const summary = useAppSelector(selectSummary);
   const lines = useAppSelector(selectWalkedLines);
+  const trailInput =
+    summary?.synced && summary.trailId ? { trailId: summary.trailId } : null;
+  const ownReview = useOwnReview(useRead('trail', trailInput).data?.reviews);
   // A snapshot: if an answered card were removed, a double tap would vote on the next one.
   const [questionPins] = useState(useAppSelector(selectQuestions));
   useEffect(
@@ -120,7 +125,7 @@ export function WalkSummaryScreen({
           <Button
             grow
             kind="outline"
-            label={t('walk.summary.writeReview')}
+            label={ownReview ? t('reviews.edit') : t('reviews.write')}
             disabled={!synced}
             onPress={() => navigation.navigate('WriteReview', { trailId })}
           />

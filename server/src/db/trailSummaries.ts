@@ -1,7 +1,7 @@
 import {
   estimateMinutes,
+  summarizeFit,
   TRAIL_TAGS,
-  verdictFor,
   type CityGrade,
   type MobilityProfile,
   type Slope,
@@ -88,6 +88,7 @@ export function parseTrailRow(row: TrailSummaryRow): ParsedTrailRow {
     cityWarningCount,
     completionCount: completions?.people ?? 0,
   };
+  const { verdict, reason } = summarizeFit(profile, evidence);
   const summary: TrailSummary = {
     id,
     name: row.t_name,
@@ -98,7 +99,8 @@ export function parseTrailRow(row: TrailSummaryRow): ParsedTrailRow {
     openPinCount,
     ratingAvg: Math.round((ratingSum / (ratingCount || 1)) * 100) / 100,
     ratingCount,
-    verdict: verdictFor(profile, evidence),
+    verdict,
+    reason,
     outline: outline.split(' '),
   };
   return { summary, profile, evidence, completions };

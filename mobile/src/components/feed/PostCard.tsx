@@ -10,7 +10,7 @@ import type { MenuItem } from '../common/MoreMenu.tsx';
 import { Touchable } from '../common/Touchable.tsx';
 import { PersonHeader } from '../friends/PersonHeader.tsx';
 import { Stars } from '../reviews/Stars.tsx';
-import { trailSignals, TrailSignals } from '../trails/TrailSignals.tsx';
+import { listTrailSignals, TrailSignals } from '../trails/TrailSignals.tsx';
 import { LikeButton } from './LikeButton.tsx';
 import { TrailThumbnail } from './TrailThumbnail.tsx';
 
@@ -44,7 +44,7 @@ function PostBody({ post, thumbnail, onOpen }: BodyProps): ReactNode {
     });
   const labelParts = [
     trail.name,
-    ...trailSignals(t, trail).map(({ label }) => label),
+    ...listTrailSignals(t, trail).map(({ label }) => label),
     ...measures,
     caption,
     walkSummary,

@@ -17,7 +17,7 @@ import { Column, Row } from '../common/Layout.tsx';
 import { Touchable } from '../common/Touchable.tsx';
 import { SaveStar } from './SaveStar.tsx';
 import { TrailOutline } from './TrailOutline.tsx';
-import { trailSignals, TrailSignals } from './TrailSignals.tsx';
+import { listTrailSignals, TrailSignals } from './TrailSignals.tsx';
 
 export interface TrailCardActions {
   onOpen(trailId: string): void;
@@ -53,7 +53,7 @@ export const TrailCard = memo(function TrailCard({
   ].filter(Boolean);
   const spoken = [
     trail.name,
-    ...trailSignals(t, trail).map(({ label }) => label),
+    ...listTrailSignals(t, trail).map(({ label }) => label),
     ...measures,
     source,
     rating && t('trail.rated', { rating }),

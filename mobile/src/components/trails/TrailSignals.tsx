@@ -6,16 +6,34 @@ import { TAG_ICONS, VERDICT_EMBLEMS, type Emblem } from '../common/icons.ts';
 import { Row } from '../common/Layout.tsx';
 import { Tag } from '../common/Tag.tsx';
 
-/** What must be seen before choosing a trail: the verdict, the pin warning and a believable "step-free". */
-export function trailSignals(
+const REASON_KEYS = [
+  'pin',
+  'mappedSteps',
+  'cityWarning',
+  'cityFair',
+  'steepSlope',
+  'uncheckedGap',
+] as const;
+
+/** The tags of a trail card: the verdict, its main reason, the pin warning and step-free. */
+export function listTrailSignals(
   t: TFunction,
   trail: TrailSummary,
 ): (Emblem & { label: string })[] {
-  const { verdict, openPinCount, tags } = trail;
+  const { verdict, reason, openPinCount, tags } = trail;
   const signals = [
     { ...VERDICT_EMBLEMS[verdict], label: t(`terms.verdict.${verdict}`) },
   ];
-  if (openPinCount >= PINS_FOR_WARNING) {
+  const hasPinWarning = openPinCount >= PINS_FOR_WARNING;
+  const reasonKey = REASON_KEYS.find(key => key === reason);
+  if (reasonKey && !(reasonKey === 'pin' && hasPinWarning)) {
+    signals.push({
+      icon: 'information-outline',
+      tone: 'neutral',
+      label: t(`trail.shortReason.${reasonKey}`),
+    });
+  }
+  if (hasPinWarning) {
     signals.push({
       icon: 'map-marker-alert',
       tone: 'alert',
@@ -37,7 +55,7 @@ export function TrailSignals({ trail }: { trail: TrailSummary }): ReactNode {
   const { t } = useTranslation();
   return (
     <Row wrap gap="xs">
-      {trailSignals(t, trail).map(signal => (
+      {listTrailSignals(t, trail).map(signal => (
         <Tag key={signal.label} {...signal} />
       ))}
     </Row>

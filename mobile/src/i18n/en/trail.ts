@@ -5,6 +5,7 @@ export const trail = {
   end: 'End',
   startAndEnd: 'Start and end',
   length: 'Length',
+  uncheckedLength: 'Unchecked',
   time: 'Time',
   rating: 'Rating',
   outOfFive: '{{rating}} / 5',
@@ -49,6 +50,14 @@ export const trail = {
     walker: 'For a walker or cane',
     pram: 'For a pram',
     general: 'For general walking',
+  },
+  shortReason: {
+    pin: 'Pinned',
+    mappedSteps: 'Mapped steps',
+    cityWarning: 'City warning',
+    cityFair: 'May need a helper',
+    steepSlope: 'Steep',
+    uncheckedGap: 'Partly unchecked',
   },
   moreReasons: 'More reasons',
   reason: {

@@ -72,7 +72,6 @@ export const walk = {
       'Your walk is safe on this phone and will be sent when you’re connected. Badges, sharing and reviews follow after that.',
     questions: 'Help the next person',
     questionsHint: 'You passed these pins. Your answer keeps them current.',
-    writeReview: 'Write review',
     backToMap: 'Back to the map',
   },
 };

@@ -6,6 +6,7 @@ export const trail = {
   end: '도착',
   startAndEnd: '출발·도착',
   length: '길이',
+  uncheckedLength: '미확인 구간',
   time: '예상 시간',
   rating: '별점',
   outOfFive: '{{rating}} / 5',
@@ -50,6 +51,14 @@ export const trail = {
     walker: '보행기·지팡이 기준',
     pram: '유아차 기준',
     general: '일반 보행 기준',
+  },
+  shortReason: {
+    pin: '핀 있음',
+    mappedSteps: '지도상 계단',
+    cityWarning: '시 주의 구간',
+    cityFair: '동행 권장',
+    steepSlope: '가파름',
+    uncheckedGap: '일부 미확인',
   },
   moreReasons: '근거 더 보기',
   reason: {

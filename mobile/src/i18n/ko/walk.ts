@@ -72,7 +72,6 @@ export const walk = {
       '산책 기록은 휴대폰에 저장되어 있고 인터넷에 연결되면 보낼게요. 배지, 공유, 후기는 그다음에 가능해요.',
     questions: '다음 사람을 도와주세요',
     questionsHint: '지나온 핀이에요. 답해 주시면 최신 상태로 유지돼요.',
-    writeReview: '후기 쓰기',
     backToMap: '지도로 돌아가기',
   },
 };
