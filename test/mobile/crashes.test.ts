@@ -125,8 +125,14 @@ test(`each item is stored exactly once in ${RUN_COUNT} runs with a random kill, 
   const random = seededRandom(3);
   const pickIndex = () => Math.floor(random() * boundaryCount);
   let maxLostSeconds = 0;
+  let killCount = 0;
 
-  for (let run = 0; run < RUN_COUNT; run++) {
+  // An outage skips some I/O, so a run can end before `killIndex`. It is checked but not counted.
+  for (let run = 0; killCount < RUN_COUNT; run++) {
+    assert.ok(
+      run < 2 * RUN_COUNT,
+      `Only ${killCount} of ${run} runs were killed.`,
+    );
     const app = await startSignedInApp();
     const { db } = app.backend;
     const killSignal = app.killController.signal;
@@ -150,7 +156,6 @@ test(`each item is stored exactly once in ${RUN_COUNT} runs with a random kill, 
     assert.deepEqual(
       {
         schedule,
-        killed: killSignal.aborted,
         rowCounts: [db.walks.length, db.trails.length, db.pins.length],
         photoNames: db.photos.map(({ name }) => name).sort(),
         attachedPhotoCount: db.pins[0]?.photoUrls.length,
@@ -162,7 +167,6 @@ test(`each item is stored exactly once in ${RUN_COUNT} runs with a random kill, 
       },
       {
         schedule,
-        killed: true,
         rowCounts: [1, 1, 1],
         photoNames: PHOTO_NAMES,
         attachedPhotoCount: 2,
@@ -176,6 +180,9 @@ test(`each item is stored exactly once in ${RUN_COUNT} runs with a random kill, 
       `Run ${run} lost ${lostSeconds} s of track.`,
     );
     maxLostSeconds = Math.max(maxLostSeconds, lostSeconds);
+    if (killSignal.aborted) {
+      killCount++;
+    }
     app.kill();
   }
   t.diagnostic(
