@@ -16,7 +16,6 @@ import {
   readMetres,
   selectRadio,
   startRecording,
-  waitForJournal,
   waitForTracking,
 } from './support/walkActions.ts';
 
@@ -172,7 +171,6 @@ test('check 12: a walk that continues offline syncs with its full path', async (
 test('a relaunch mid-walk offers Resume and keeps the distance', async () => {
   const { phone } = await openRecordScreen();
   await walkEast(phone, 150);
-  await waitForJournal(phone);
 
   await phone.relaunchApp();
   await phone.pressButton('Resume');

@@ -6,6 +6,7 @@ import { links } from './links.ts';
 import { mapOnScreen, mapPicker, mapRasterizer } from './maps.ts';
 import { output } from './output.ts';
 import { seenTrails, trailOnScreen, type SeenTrail } from './seenTrails.ts';
+import { storageActivity } from './storageActivity.ts';
 import { createStore } from './store.ts';
 import { switches } from './switches.ts';
 import { startWalking, type Walking } from './walking.ts';
@@ -22,6 +23,7 @@ const parts = {
   output,
   pushGateway: createLocalPushGateway(),
   seenTrails,
+  storageActivity,
   switches,
 };
 

@@ -121,6 +121,12 @@ export function createPhone(page: Page) {
           link,
         );
       }
+      // Storage runs in real time, so it lags behind the accelerated walker.
+      await page.waitForFunction(
+        () => window.simulator.storageActivity.isIdle(),
+        null,
+        IDLE_POLLING,
+      );
       await page.reload();
       await page.waitForFunction(() => 'simulator' in window);
     },

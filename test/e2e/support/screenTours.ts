@@ -8,7 +8,6 @@ import {
   fillField,
   openTrail,
   selectRadio,
-  waitForJournal,
   walkTrailSection,
 } from './walkActions.ts';
 
@@ -105,7 +104,6 @@ async function tourRecording({ phone, t, trail, inspect }: TourContext) {
   await walkTrailSection(phone, trail, 0, 190);
   await phone.setSwitches({ offline: true });
   await inspect('record', t('walk.offline'));
-  await waitForJournal(phone);
   await phone.relaunchApp();
   await inspect('resume-dialog', t('walk.end.interrupted.title'));
   await phone.pressButton(t('walk.end.record.save'));

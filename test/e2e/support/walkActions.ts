@@ -11,7 +11,6 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { ApiUser } from '../../../dev/apiUser.ts';
 import type { Phone } from './phone.ts';
-import { waitUntil } from './waitUntil.ts';
 
 const measureTrail = (trail: Trail) => measureLine(fromLineString(trail.path));
 
@@ -53,19 +52,6 @@ export async function chooseFile(
 export async function waitForTracking(phone: Phone) {
   await phone.page.getByTestId('walk-distance').waitFor();
   await phone.getText('Looking for GPS').waitFor({ state: 'hidden' });
-}
-
-/** Storage runs in real time, so it lags behind the accelerated walker. Waits until it has caught up. */
-export async function waitForJournal({ page }: Phone) {
-  const nowMs = await page.evaluate(() => window.simulator.clock.nowMs());
-  await waitUntil(async () => {
-    const state = await page.context().storageState({ indexedDB: true });
-    const match = /lastActiveAtMs\D+(\d+)/.exec(JSON.stringify(state));
-    assert.ok(
-      Number(match?.[1]) >= nowMs,
-      `The walk journal has not reached ${nowMs}`,
-    );
-  });
 }
 
 export async function startFollowing(phone: Phone, trail: Trail) {
