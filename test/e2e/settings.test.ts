@@ -86,7 +86,7 @@ test('the dark theme overrides the phone’s light setting', async () => {
 
   await selectRadio(phone, 'Dark');
 
-  const title = phone.page.getByRole('heading', { name: 'Settings' });
+  const title = phone.page.getByRole('heading').getByText('Settings');
   await waitUntil(async () =>
     assert.equal(
       await title.evaluate(element => getComputedStyle(element).color),
