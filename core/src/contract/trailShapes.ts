@@ -19,6 +19,7 @@ const trimmedM = z.number().min(0).max(MAX_TRAIL_LENGTH_M);
 /** Metres hidden at each end. Two zeros are a choice to keep the ends. */
 export const trimSchema = z.object({ startM: trimmedM, endM: trimmedM });
 export type Trim = z.infer<typeof trimSchema>;
+export const NO_TRIM: Trim = { startM: 0, endM: 0 };
 
 export const trailSummarySchema = z.object({
   id: idField,

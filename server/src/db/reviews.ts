@@ -3,7 +3,7 @@ import { canSeeTrail, notBlocked } from './access.ts';
 import type { Queryable } from './database.ts';
 import { PAGE_LIMIT, readCursor } from './paging.ts';
 
-const COLUMNS = `r.id, r.user_id AS "userId", (SELECT nickname FROM account WHERE id = r.user_id),
+export const REVIEW_COLUMNS = `r.id, r.user_id AS "userId", (SELECT nickname FROM account WHERE id = r.user_id),
   r.rating, r.body, iso_time(r.created_at) AS "createdAt"`;
 
 /** The reviews `r` that the viewer `$1` may see. */
@@ -11,14 +11,14 @@ export const VISIBLE_REVIEWS = `review r JOIN trail t ON t.id = r.trail_id
   WHERE NOT r.hidden AND ${notBlocked('r.user_id', '$1')} AND ${canSeeTrail('t', '$1')}`;
 
 const LIST = `
-  SELECT ${COLUMNS} FROM ${VISIBLE_REVIEWS} AND t.id = $2 AND (r.created_at, r.id) < ($3, $4)
+  SELECT ${REVIEW_COLUMNS} FROM ${VISIBLE_REVIEWS} AND t.id = $2 AND (r.created_at, r.id) < ($3, $4)
   ORDER BY r.created_at DESC, r.id DESC LIMIT ${PAGE_LIMIT}`;
 
 const SAVE = `
   INSERT INTO review AS r (user_id, trail_id, rating, body, created_at)
   SELECT $1::uuid, t.id, $3, $4, $5 FROM trail t WHERE t.id = $2 AND ${canSeeTrail('t', '$1')}
   ON CONFLICT (user_id, trail_id) DO UPDATE SET rating = $3, body = $4 WHERE NOT r.hidden
-  RETURNING ${COLUMNS}`;
+  RETURNING ${REVIEW_COLUMNS}`;
 
 export function listReviews(
   db: Queryable,

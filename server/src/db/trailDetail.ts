@@ -13,6 +13,7 @@ import type { AppContext } from '../context.ts';
 import { SerializedJson, serializeWithField } from '../lib/serializedJson.ts';
 import { canSeeTrail, notBlocked } from './access.ts';
 import { selectPinColumns, toPin, type PinRow } from './pins.ts';
+import { REVIEW_COLUMNS } from './reviews.ts';
 import {
   parseTrailRow,
   trailSummaryColumns,
@@ -65,8 +66,7 @@ const TRAIL_DETAIL = `
       FROM trail_landmark link JOIN landmark l ON l.id = link.landmark_id
       WHERE link.trail_id = t.id) AS landmarks,
     (SELECT json_agg(visible_review) FROM (
-      SELECT r.id, r.user_id AS "userId", r.rating, r.body, iso_time(r.created_at) AS "createdAt",
-        (SELECT nickname FROM account WHERE id = r.user_id)
+      SELECT ${REVIEW_COLUMNS}
       FROM review r WHERE r.trail_id = t.id AND NOT r.hidden AND ${notBlocked('r.user_id', '$1')}
       ORDER BY r.user_id = $1 DESC, r.created_at DESC, r.id DESC LIMIT ${PAGE_SIZE}) visible_review) AS reviews
   FROM trail t JOIN trail_path ON trail_id = t.id

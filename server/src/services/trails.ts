@@ -5,6 +5,7 @@ import {
   MAX_TRAIL_LENGTH_M,
   MAX_TRAIL_POINTS,
   MIN_TRAIL_LENGTH_M,
+  NO_TRIM,
   boundsOf,
   shapeTrail,
   toLineString,
@@ -36,7 +37,6 @@ import { eraseTrailLines, storeTrailLines } from './trailLines.ts';
 
 /** The latitude limit of Web Mercator tiles. */
 const MAX_MAP_LAT = 85;
-const NO_TRIM: Trim = { startM: 0, endM: 0 };
 
 function buildValidShape(lines: LineString[], trim: Trim | null): TrailShape {
   const shape = shapeTrail(lines.map(fromLineString), trim);

@@ -1,4 +1,4 @@
-import { MIN_TRAIL_LENGTH_M, type Trim } from '@evenway/core';
+import { MIN_TRAIL_LENGTH_M, NO_TRIM, type Trim } from '@evenway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../utils/useFormat.ts';
@@ -20,7 +20,6 @@ const TRIM_STEP_M = 50;
 /** A smaller trim is within GPS error, and would only appear to hide an address. */
 const MIN_TRIM_M = 25;
 const TRIM_ENDS = ['startM', 'endM'] as const;
-const NO_TRIM: Trim = { startM: 0, endM: 0 };
 
 export function isTrimmed(trim: Trim | null): boolean {
   return trim !== null && trim.startM + trim.endM > 0;

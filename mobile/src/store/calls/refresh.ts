@@ -110,3 +110,10 @@ export function refreshAfter(name: CallName): AppThunk {
     }
   };
 }
+
+/** Fetches `request` now and keeps it refreshed without a screen. Returns the unsubscribe function. */
+export function subscribeToRead(request: ReadRequest): AppThunk<() => void> {
+  return dispatch =>
+    dispatch(reads.endpoints.single.initiate(request, { forceRefetch: true }))
+      .unsubscribe;
+}

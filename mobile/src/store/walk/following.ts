@@ -17,8 +17,7 @@ import type { Account } from '../../offline/account.ts';
 import type { OutboxEntry } from '../../offline/outboxEntry.ts';
 import type { WalkAlert } from '../../utils/walkTypes.ts';
 import { answerTo } from '../calls/actions.ts';
-import { reads } from '../calls/reads.ts';
-import { refreshReads } from '../calls/refresh.ts';
+import { refreshReads, subscribeToRead } from '../calls/refresh.ts';
 import {
   getServices,
   runThunk,
@@ -132,11 +131,7 @@ export function* followTrail(
   const bounds = padBounds(line, MAX_PIN_ACCURACY_M);
   yield* put(areaWatched({ watcher: WATCHER, bounds }));
   const request = { name: 'trail', input: { trailId: trail.id } } as const;
-  const unsubscribe = yield* runThunk(
-    dispatch =>
-      dispatch(reads.endpoints.single.initiate(request, { forceRefetch: true }))
-        .unsubscribe,
-  );
+  const unsubscribe = yield* runThunk(subscribeToRead(request));
   try {
     while (true) {
       yield* waitForDuration(RECHECK_TRAIL_MS);

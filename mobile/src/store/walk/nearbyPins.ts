@@ -11,6 +11,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { call, put, race, select, take, takeEvery } from 'typed-redux-saga';
 import { reads } from '../calls/reads.ts';
+import { subscribeToRead } from '../calls/refresh.ts';
 import { runThunk, waitUntil, type Saga } from '../effects.ts';
 import { areaLeft, areaWatched } from '../live/slice.ts';
 import { entriesKept } from '../outbox/slice.ts';
@@ -56,11 +57,7 @@ function* warnWithinArea(bounds: Bounds, knownPinIds: Set<string>): Saga {
     input: { bbox: toBbox(bounds) },
   } as const;
   const selectRead = reads.endpoints.single.select(request);
-  const unsubscribe = yield* runThunk(
-    dispatch =>
-      dispatch(reads.endpoints.single.initiate(request, { forceRefetch: true }))
-        .unsubscribe,
-  );
+  const unsubscribe = yield* runThunk(subscribeToRead(request));
   try {
     yield* put(areaWatched({ watcher: WATCHER, bounds }));
     while (true) {
