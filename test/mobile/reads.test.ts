@@ -103,6 +103,25 @@ test('a map read for a distant location or another filter is a cache miss', asyn
   );
 });
 
+test('a change of mobility profile evicts the cached verdicts', async () => {
+  const app = await startSignedInApp();
+  const trailId = await app.publishTrail();
+  await app.fetchRead('trail', { trailId });
+  await app.launch();
+  await app.callServer('updateMe', { mobilityProfile: 'pram' });
+  app.phone.setOnline(false);
+  assert.equal((await app.fetchRead('trail', { trailId })).reply, undefined);
+});
+
+test('a change of mobility profile keeps cached replies that hold no verdict', async () => {
+  const app = await startSignedInApp();
+  await app.fetchRead('city', {});
+  await app.launch();
+  await app.callServer('updateMe', { mobilityProfile: 'pram' });
+  app.phone.setOnline(false);
+  assert.ok((await app.fetchRead('city', {})).reply);
+});
+
 test('the cache holds 20 replies per call, so panning evicts no other read', async () => {
   const app = await startSignedInApp();
   await app.fetchRead('ranking', {});

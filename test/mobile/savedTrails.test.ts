@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   boundsContain,
+  estimateMinutes,
   MAX_TRAIL_POINTS,
   toLineString,
   type LatLng,
@@ -105,6 +106,13 @@ test('a pin added after saving is announced on a later offline walk', async () =
   app.dispatch(startWalk(reply, keptAtMs));
   await app.walkEast(0, 40);
   assert.deepEqual(app.phone.spokenTexts, ['Step reported 50 metres ahead.']);
+});
+
+test('a change of mobility profile updates the saved copy', async () => {
+  const { app, trailId } = await saveTrail();
+  await app.callServer('updateMe', { mobilityProfile: 'pram' });
+  const { trail } = (await readAfterOfflineLaunch(app, trailId)).reply;
+  assert.equal(trail.estMinutes, estimateMinutes(trail.lengthM, 'pram'));
 });
 
 test('a failed map download leaves the trail available offline', async () => {

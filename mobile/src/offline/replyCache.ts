@@ -28,6 +28,7 @@ export interface ReplyCache {
   /** A request for a place is also answered by the reply for one close by. */
   find(request: ReadRequest): Promise<Kept | null>;
   evict(request: ReadRequest): Promise<void>;
+  evictCalls(names: ReadName[]): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -145,6 +146,11 @@ export async function openReplyCache(shelf: Shelf): Promise<ReplyCache> {
       return reply ? { reply, keptAtMs: best.keptAtMs } : null;
     },
     evict: request => replaceIndex(allBut(addressOf(request))),
+    evictCalls: names =>
+      replaceIndex(
+        newestFirst.filter(entry => !names.includes(entry.name as ReadName)),
+      ),
+
     clear() {
       newestFirst = [];
       return shelf.removeAll('');

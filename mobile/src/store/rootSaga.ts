@@ -1,5 +1,5 @@
 import { fork } from 'typed-redux-saga';
-import { callsSaga } from './calls/saga.ts';
+import { callsSaga, evictVerdictsOnProfileChange } from './calls/saga.ts';
 import type { Saga } from './effects.ts';
 import { liveSaga } from './live/saga.ts';
 import { noticesSaga } from './notices/saga.ts';
@@ -16,6 +16,7 @@ export function* rootSaga(): Saga {
   yield* fork(callsSaga);
   yield* startPreferences();
   yield* sessionSaga([
+    evictVerdictsOnProfileChange,
     positionSaga,
     outboxSaga,
     noticesSaga,

@@ -4,7 +4,7 @@ import type { AppThunk } from '../services.ts';
 import { reads, tagOf, type ReadTag } from './reads.ts';
 
 /** Each of these shows a trail's verdict, pin count and rating. */
-const TRAIL_READS: ReadName[] = [
+export const TRAIL_READS: ReadName[] = [
   'nearbyTrails',
   'trailsInView',
   'trail',

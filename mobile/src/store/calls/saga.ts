@@ -1,12 +1,14 @@
 import type { CallName } from '@evenway/core';
-import { all, call, takeEvery } from 'typed-redux-saga';
+import { all, call, select, takeEvery } from 'typed-redux-saga';
+import type { Account } from '../../offline/account.ts';
 import { runThunk, waitUntil, type Saga } from '../effects.ts';
 import { selectInForeground, selectOnline } from '../phone/slice.ts';
 import type { RootState } from '../rootReducer.ts';
+import { selectMobilityProfile } from '../session/slice.ts';
 import { callAnswered, type AnswerTo } from './actions.ts';
 import { patchLikes, patchNewPin } from './patches.ts';
 import { ALL_READS } from './reads.ts';
-import { refreshAfter, refreshReads } from './refresh.ts';
+import { refreshAfter, refreshReads, TRAIL_READS } from './refresh.ts';
 
 function* showChange({ payload }: AnswerTo<CallName>): Saga {
   if (payload.name === 'likePost' || payload.name === 'unlikePost') {
@@ -23,6 +25,15 @@ function* refreshOnReturn(isPresent: (state: RootState) => boolean): Saga {
     yield* waitUntil(state => !isPresent(state));
     yield* waitUntil(isPresent);
     yield* runThunk(refreshReads(ALL_READS));
+  }
+}
+
+/** A cached verdict holds only for the mobility profile that it was fetched with. */
+export function* evictVerdictsOnProfileChange({ cache }: Account): Saga {
+  while (true) {
+    const profile = yield* select(selectMobilityProfile);
+    yield* waitUntil(state => selectMobilityProfile(state) !== profile);
+    void cache.evictCalls(TRAIL_READS);
   }
 }
 

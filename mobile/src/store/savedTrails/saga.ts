@@ -33,6 +33,13 @@ import {
 } from './slice.ts';
 
 const FRESH_FOR_MS = 10 * 60_000;
+const COMPARED_FIELDS = [
+  'name',
+  'verdict',
+  'openPinCount',
+  'lengthM',
+  'estMinutes',
+] as const;
 
 /** Matches when a screen loads, refreshes or retries the `savedTrails` read. */
 function isSavedTrailsRequest(action: Action): boolean {
@@ -84,17 +91,15 @@ function* fetchStars(account: Account): Saga {
 /** Fetches the trail unless its copy is recent and agrees with the server's summary. */
 function* freshenDetail(
   account: Account,
-  { id: trailId, name, verdict, openPinCount, lengthM }: TrailSummary,
+  summary: TrailSummary,
 ): Saga<TrailDetail | undefined> {
+  const trailId = summary.id;
   const { system } = (yield* getServices()).device;
   const copy = yield* call(account.trails.readSaved, trailId);
   if (
     copy &&
     Math.abs(system.nowMs() - copy.keptAtMs) < FRESH_FOR_MS &&
-    copy.reply.trail.name === name &&
-    copy.reply.trail.verdict === verdict &&
-    copy.reply.trail.openPinCount === openPinCount &&
-    copy.reply.trail.lengthM === lengthM
+    COMPARED_FIELDS.every(field => copy.reply.trail[field] === summary[field])
   ) {
     return copy.reply;
   }

@@ -38,10 +38,13 @@ export const sessionSlice = createSlice({
   selectors: {
     selectUser: session =>
       session.status === 'signedIn' ? session.user : null,
+    selectMobilityProfile: session =>
+      session.status === 'signedIn' ? session.user.mobilityProfile : undefined,
     selectHasProfile: session =>
       session.status === 'signedIn' && session.user.nickname !== null,
   },
 });
 
 export const { signedIn, signedOut } = sessionSlice.actions;
-export const { selectUser, selectHasProfile } = sessionSlice.selectors;
+export const { selectUser, selectMobilityProfile, selectHasProfile } =
+  sessionSlice.selectors;
