@@ -45,7 +45,8 @@ export async function signInUser(
 /** Relaunches `app` with its screens, on React Native's own components. */
 export async function renderApp(app: TestApp, overrides: Partial<Device> = {}) {
   app.kill();
-  const device = createFakeDevice(app.phone, new AbortController().signal);
+  app.killController = new AbortController();
+  const device = createFakeDevice(app.phone, app.killController.signal);
   const App = createApp({ ...device, ...overrides });
   // A browser draws a string outside Text; a phone throws.
   render(<App />, { unstable_validateStringsRenderedWithinText: true });
@@ -58,6 +59,9 @@ export const getButton = (name: string | RegExp) =>
 export const pressButton = (name: string | RegExp) =>
   runAndFlush(() => fireEvent.press(getButton(name)));
 
+export const pressChoice = (role: 'radio' | 'checkbox', name: string) =>
+  runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
+
 export const typeText = (label: string, text: string) =>
   runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
@@ -69,6 +73,13 @@ export const emitFix = ({ phone }: TestApp, eastM: number) =>
       timeMs: phone.getTimeMs(),
     }),
   );
+
+/** Emits a fix every 2 m, one second apart. */
+export async function walkEast(app: TestApp, fromM: number, toM: number) {
+  for (let eastM = fromM; eastM < toM; eastM += 2) {
+    await emitFix(app, eastM);
+  }
+}
 
 export const openTrailLink = ({ phone }: TestApp, trailId: string) =>
   runAndFlush(() => phone.events.emit('link', `evenway://trails/${trailId}`));

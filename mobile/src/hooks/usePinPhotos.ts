@@ -1,8 +1,10 @@
 import { MAX_PIN_PHOTOS } from '@evenway/core';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { PhotoFieldProps } from '../components/pins/PhotoField.tsx';
 import type { LocalFile } from '../ports/files.ts';
+import type { Draft } from '../utils/draft.ts';
 import { useDevice } from './useDevice.ts';
+import { useOnScreenClosed } from './useOnScreenClosed.ts';
 import { usePhotoPicker } from './usePhotoPicker.ts';
 
 interface PinPhotos {
@@ -10,18 +12,21 @@ interface PinPhotos {
   hasChanges: boolean;
   addedFiles: LocalFile[];
   removedUris: string[];
-  /** Call before passing `addedFiles` to the outbox. Otherwise they are deleted on unmount. */
+  /** Call before passing `addedFiles` to the outbox. Otherwise they are deleted when the screen closes. */
   retainFiles(): void;
   /** Undoes `retainFiles` after a failed save. */
   releaseFiles(): void;
 }
 
 /** The photo state of a pin form. `existingUris` are the photos that the pin already has. */
-export function usePinPhotos(existingUris: string[] = []): PinPhotos {
+export function usePinPhotos(
+  { restored, update: updateDraft }: Draft,
+  existingUris: string[] = [],
+): PinPhotos {
   const { photos } = useDevice();
-  const [addedFiles, setAddedFiles] = useState<LocalFile[]>([]);
+  const [addedFiles, setAddedFiles] = useState(restored?.photos ?? []);
   const [removedUris, setRemovedUris] = useState<string[]>([]);
-  const temporaryFiles = useRef(new Set<LocalFile>()).current;
+  const [temporaryFiles] = useState(() => new Set(addedFiles));
   const uris = [
     ...existingUris.filter(uri => !removedUris.includes(uri)),
     ...addedFiles.map(({ uri }) => uri),
@@ -31,14 +36,17 @@ export function usePinPhotos(existingUris: string[] = []): PinPhotos {
     setAddedFiles(previousFiles => [...previousFiles, ...files]);
   });
 
-  useEffect(() => {
-    function discardTemporaryFiles(): void {
-      void Promise.allSettled(
-        Array.from(temporaryFiles, file => photos.discard(file)),
-      );
-    }
-    return discardTemporaryFiles;
+  useEffect(
+    () => updateDraft({ photos: addedFiles }),
+    [updateDraft, addedFiles],
+  );
+
+  const discardTemporaryFiles = useCallback(() => {
+    void Promise.allSettled(
+      Array.from(temporaryFiles, file => photos.discard(file)),
+    );
   }, [photos, temporaryFiles]);
+  useOnScreenClosed(discardTemporaryFiles);
 
   function removePhoto(uri: string): void {
     if (existingUris.includes(uri)) {

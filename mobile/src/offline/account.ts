@@ -1,5 +1,6 @@
 import { userSchema, type CallReply, type User } from '@evenway/core';
 import type { Device } from '../ports/device.ts';
+import { loadDrafts, type Drafts } from './drafts.ts';
 import { outboxEntrySchema } from './outboxEntry.ts';
 import { openReplyCache, type ReplyCache } from './replyCache.ts';
 import { createShelves, type Shelf, type StorageProblem } from './shelf.ts';
@@ -25,6 +26,7 @@ export interface Account {
   cache: ReplyCache;
   trails: TrailCopies;
   journal: WalkJournal;
+  drafts: Drafts;
   outbox: Shelf;
   profile: Shelf;
   erase(): Promise<void>;
@@ -57,6 +59,7 @@ async function openAccount(
     client: createSignedInClient(device, credentials, listener),
     cache: await openReplyCache(shelves.open('cache')),
     journal: openWalkJournal(shelves.open('walks')),
+    drafts: await loadDrafts(shelves.open('drafts'), device.photos),
     profile: shelves.open('profile'),
     trails,
     outbox,
@@ -106,6 +109,7 @@ export function createAccounts(
         account?.client.signOut(),
         account?.profile.remove(['user']),
         account?.cache.clear(),
+        account?.drafts.clear(),
       ]);
     },
   };

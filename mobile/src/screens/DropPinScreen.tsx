@@ -1,30 +1,30 @@
-import { MAX_FIX_ACCURACY_M, type Fix } from '@evenway/core';
+import { MAX_FIX_ACCURACY_M } from '@evenway/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
 import { PinFormPage, type PinForm } from '../components/pins/PinFormPage.tsx';
+import { UnfinishedPinPage } from '../components/pins/UnfinishedPinPage.tsx';
+import { useDevice } from '../hooks/useDevice.ts';
+import { useDraft } from '../hooks/useDraft.ts';
 import { usePinPhotos } from '../hooks/usePinPhotos.ts';
-import { usePinPosition } from '../hooks/usePinPosition.ts';
+import { usePinPosition, type PinPosition } from '../hooks/usePinPosition.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
 import { dropPin } from '../store/outbox/pins.ts';
 import { selectLocationAccess } from '../store/position/slice.ts';
-import type { RootState } from '../store/rootReducer.ts';
-import { selectGuidance, selectWalk } from '../store/walk/selectors.ts';
+import type { Draft } from '../utils/draft.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
 import { LocationBanner } from './parts/map/LocationBanner.tsx';
 
 interface PositionStatusProps {
-  fix: Fix | null;
+  position: PinPosition;
   wasSaveAttempted: boolean;
-  onUpdate(): void;
 }
 
 function PositionStatus({
-  fix,
+  position: { fix, isRestored, updatePosition },
   wasSaveAttempted,
-  onUpdate,
 }: PositionStatusProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -43,6 +43,13 @@ function PositionStatus({
       />
     );
   }
+  if (isRestored) {
+    return (
+      <AppText variant="small" centred>
+        {t('pins.unfinished.position', { age: format.age(fix.timeMs) })}
+      </AppText>
+    );
+  }
   const distance = format.distance(Math.ceil(fix.accuracyM));
   if (fix.accuracyM > MAX_FIX_ACCURACY_M) {
     return (
@@ -50,7 +57,10 @@ function PositionStatus({
         tone="caution"
         icon="crosshairs"
         text={t('pins.form.inaccurate', { distance })}
-        action={{ label: t('pins.form.updatePosition'), onPress: onUpdate }}
+        action={{
+          label: t('pins.form.updatePosition'),
+          onPress: updatePosition,
+        }}
       />
     );
   }
@@ -61,21 +71,16 @@ function PositionStatus({
   );
 }
 
-/** A pin dropped on the way to a trail, before its line is reached, does not belong to it. */
-function selectPinTrailId(state: RootState): string | null {
-  const hasReachedTrail = selectGuidance(state)?.phase !== 'approaching';
-  return hasReachedTrail ? (selectWalk(state)?.trailId ?? null) : null;
-}
-
-export function DropPinScreen({
+function NewPinForm({
   route,
   navigation,
-}: ScreenProps<'DropPin'>): ReactNode {
+  draft,
+}: ScreenProps<'DropPin'> & { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const trailId = useAppSelector(selectPinTrailId);
-  const { fix, updatePosition } = usePinPosition();
-  const photos = usePinPhotos();
+  const position = usePinPosition(draft);
+  const { fix, trailId } = position;
+  const photos = usePinPhotos(draft);
   const [wasSaveAttempted, setSaveAttempted] = useState(false);
 
   async function savePin(
@@ -101,16 +106,41 @@ export function DropPinScreen({
   return (
     <PinFormPage
       title={t('pins.form.dropTitle')}
+      draft={draft}
       photoField={photos.field}
       hasPhotoChanges={photos.hasChanges}
       positionStatus={
         <PositionStatus
-          fix={fix}
+          position={position}
           wasSaveAttempted={wasSaveAttempted}
-          onUpdate={updatePosition}
         />
       }
       onSubmit={savePin}
+    />
+  );
+}
+
+/** Asks before restoring a draft, because the user may now be at a different obstacle. */
+export function DropPinScreen(props: ScreenProps<'DropPin'>): ReactNode {
+  const { photos } = useDevice();
+  const storedDraft = useDraft('pin/new');
+  const { restored } = storedDraft;
+  const [chosenDraft, setChosenDraft] = useState<Draft>();
+
+  if (!restored || chosenDraft) {
+    return <NewPinForm {...props} draft={chosenDraft ?? storedDraft} />;
+  }
+  return (
+    <UnfinishedPinPage
+      content={restored}
+      onContinue={() => setChosenDraft(storedDraft)}
+      onDiscard={() => {
+        storedDraft.clear();
+        void Promise.allSettled(
+          restored.photos.map(file => photos.discard(file)),
+        );
+        setChosenDraft({ ...storedDraft, restored: undefined });
+      }}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { PinFormPage, type PinForm } from '../components/pins/PinFormPage.tsx';
+import { useDraft } from '../hooks/useDraft.ts';
 import { usePin } from '../hooks/usePin.ts';
 import { usePinPhotos } from '../hooks/usePinPhotos.ts';
 import { useAppDispatch } from '../hooks/useStore.ts';
@@ -18,7 +19,8 @@ export function EditPinScreen({ route }: ScreenProps<'EditPin'>): ReactNode {
   const dispatch = useAppDispatch();
   const { pinId } = route.params;
   const { pin, read, unsentPhotos, photoUris } = usePin(pinId);
-  const photos = usePinPhotos(photoUris);
+  const draft = useDraft(`pin/${pinId}`);
+  const photos = usePinPhotos(draft, photoUris);
   const [failure, setFailure] = useState<CallFailure>();
 
   async function savePin(
@@ -60,6 +62,7 @@ export function EditPinScreen({ route }: ScreenProps<'EditPin'>): ReactNode {
     <PinFormPage
       title={t('pins.form.editTitle')}
       initialValues={{ category: pin.category, note: pin.note }}
+      draft={draft}
       photoField={photos.field}
       hasPhotoChanges={photos.hasChanges}
       failure={failure}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
+import { useDraft } from '../hooks/useDraft.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
@@ -19,6 +20,7 @@ export function EditTrailScreen({
   const surface = useMapSurface();
   const read = useRead('trailOriginal', { trailId });
   const update = useWrite('updateTrail');
+  const draft = useDraft(`trail/${trailId}`);
   const lineStrings = read.data?.lines;
   const lines = useMemo(() => lineStrings?.map(fromLineString), [lineStrings]);
 
@@ -35,6 +37,7 @@ export function EditTrailScreen({
       surface={surface}
       untrimmedLines={lines}
       initialValues={read.data.form}
+      draft={draft}
       failure={update.failure}
       onSubmit={async (form, allowLeaving) => {
         const { ok } = await update.send({ trailId, ...form });

@@ -17,11 +17,13 @@ import { FormField } from '../components/common/FormField.tsx';
 import { OfflineBanner } from '../components/common/OfflineBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
+import { useFormDraft } from '../components/common/useFormDraft.tsx';
 import { useLeaveGuard } from '../components/common/useLeaveGuard.tsx';
 import { PhotoGallery } from '../components/pins/PhotoGallery.tsx';
 import { PinHeading } from '../components/pins/PinHeading.tsx';
 import { PinMap } from '../components/pins/PinMap.tsx';
 import { VoteButtons } from '../components/pins/VoteButtons.tsx';
+import { useDraft } from '../hooks/useDraft.ts';
 import { useLiveArea } from '../hooks/useLiveArea.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { usePin } from '../hooks/usePin.ts';
@@ -67,14 +69,16 @@ export function PinDetailScreen({
   const surface = useMapSurface();
   const { pin, read, photoUris, unsentPhotos } = usePin(pinId);
   const { sendComment, sendingAction, failure } = usePinComment(pinId);
-  const { control, handleSubmit, getValues, reset, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(commentFormSchema),
     defaultValues: { body: '' },
   });
+  const { control, handleSubmit, getValues, reset, formState } = form;
+  const draftBanner = useFormDraft(form, useDraft(`newComment/${pinId}`));
   const [editedCommentIds, setEditedCommentIds] = useState<string[]>([]);
   const reply = read.data;
   const { question, allowLeaving } = useLeaveGuard(
-    reply !== undefined && (formState.isDirty || editedCommentIds.length > 0),
+    (formState.isDirty || editedCommentIds.length > 0) && reply !== undefined,
   );
   const closeScreen = useCloseScreen();
   useLiveArea(pin ? padBounds(boundsOf([pin]), LIVE_AREA_RADIUS_M) : null);
@@ -148,6 +152,7 @@ export function PinDetailScreen({
       {reply && (
         <>
           <AppText variant="heading">{t('pins.thread.title')}</AppText>
+          {draftBanner}
           <FormField
             multiline
             control={control}

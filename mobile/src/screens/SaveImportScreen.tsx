@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
 import { useCreation } from '../hooks/useCreation.ts';
+import { useDraft } from '../hooks/useDraft.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 
@@ -13,7 +14,8 @@ export function SaveImportScreen({
   const { t } = useTranslation();
   const surface = useMapSurface();
   const creation = useCreation('createTrail');
-  const { name, path } = route.params.line;
+  const { name, path, lengthM } = route.params.line;
+  const draft = useDraft(`import/${path.coordinates[0]}/${lengthM}`);
   const lines = useMemo(() => [fromLineString(path)], [path]);
   return (
     <TrailFormPage
@@ -21,6 +23,7 @@ export function SaveImportScreen({
       surface={surface}
       untrimmedLines={lines}
       initialValues={{ name }}
+      draft={draft}
       failure={creation.failure}
       onSubmit={async (form, allowLeaving) => {
         const { ok } = await creation.send({ path, ...form });

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MoreMenu } from '../components/common/MoreMenu.tsx';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
+import { useDraft } from '../hooks/useDraft.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
 import { useWalkEnding } from '../hooks/useWalkEnding.ts';
 import { selectTotals, selectWalkedLines } from '../store/walk/selectors.ts';
+import { RECORDING_DRAFT_KEY } from '../utils/draft.ts';
 import { useFormat } from '../utils/useFormat.ts';
 
 export function SaveRecordingScreen(): ReactNode {
@@ -13,6 +15,7 @@ export function SaveRecordingScreen(): ReactNode {
   const format = useFormat();
   const surface = useMapSurface();
   const { finishAndOpenSummary, discardAndOpenMap } = useWalkEnding();
+  const draft = useDraft(RECORDING_DRAFT_KEY);
   const lines = useAppSelector(selectWalkedLines);
   const { distanceM } = useAppSelector(selectTotals);
   return (
@@ -20,6 +23,7 @@ export function SaveRecordingScreen(): ReactNode {
       title={t('trailForm.saveTitle')}
       surface={surface}
       untrimmedLines={lines}
+      draft={draft}
       onSubmit={(form, allowLeaving) => {
         allowLeaving();
         finishAndOpenSummary(form);

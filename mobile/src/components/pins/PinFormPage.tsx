@@ -5,6 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { CallFailure } from '../../ports/backend.ts';
+import type { Draft } from '../../utils/draft.ts';
 import { AppText } from '../common/AppText.tsx';
 import { ChoiceGroup } from '../common/ChoiceGroup.tsx';
 import { FooterFieldError } from '../common/FooterFieldError.tsx';
@@ -12,6 +13,7 @@ import { FormField } from '../common/FormField.tsx';
 import { CATEGORY_ICONS } from '../common/icons.ts';
 import { Page } from '../common/Page.tsx';
 import { SubmitFooter } from '../common/SubmitFooter.tsx';
+import { useFormDraft } from '../common/useFormDraft.tsx';
 import { useLeaveGuard } from '../common/useLeaveGuard.tsx';
 import { PhotoField, type PhotoFieldProps } from './PhotoField.tsx';
 
@@ -20,6 +22,7 @@ export type PinForm = z.infer<typeof pinFormSchema>;
 interface Props {
   title: string;
   initialValues?: PinForm;
+  draft: Draft;
   photoField: PhotoFieldProps;
   hasPhotoChanges: boolean;
   /** Rendered above the save button, since a missing position blocks the save. */
@@ -32,6 +35,7 @@ interface Props {
 export function PinFormPage({
   title,
   initialValues,
+  draft,
   photoField,
   hasPhotoChanges,
   positionStatus,
@@ -39,11 +43,13 @@ export function PinFormPage({
   onSubmit,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(pinFormSchema),
     defaultValues: initialValues ?? { category: undefined, note: '' },
   });
+  const { control, handleSubmit, formState } = form;
   const category = useController({ control, name: 'category' });
+  const draftBanner = useFormDraft(form, draft);
   const { question, allowLeaving } = useLeaveGuard(
     formState.isDirty || hasPhotoChanges,
   );
@@ -58,11 +64,12 @@ export function PinFormPage({
             work={{ busy: formState.isSubmitting, failure }}
             label={t('pins.form.save')}
             disabled={photoField.picker.pendingSource !== undefined}
-            onPress={handleSubmit(form => onSubmit(form, allowLeaving))}
+            onPress={handleSubmit(values => onSubmit(values, allowLeaving))}
           />
         </>
       }
     >
+      {draftBanner}
       <ChoiceGroup
         layout="tiles"
         label={t('pins.form.category')}

@@ -11,6 +11,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CallFailure } from '../../ports/backend.ts';
+import type { Draft } from '../../utils/draft.ts';
 import { AppText } from '../common/AppText.tsx';
 import { ChoiceGroup } from '../common/ChoiceGroup.tsx';
 import { FieldError } from '../common/FieldError.tsx';
@@ -18,6 +19,7 @@ import { FormField } from '../common/FormField.tsx';
 import { Column } from '../common/Layout.tsx';
 import { Page } from '../common/Page.tsx';
 import { SubmitFooter } from '../common/SubmitFooter.tsx';
+import { useFormDraft } from '../common/useFormDraft.tsx';
 import { useLeaveGuard } from '../common/useLeaveGuard.tsx';
 import type { MapSurface } from '../map/MapCanvas.tsx';
 import { TagsField } from './TagsField.tsx';
@@ -29,6 +31,7 @@ interface Props {
   surface: MapSurface;
   untrimmedLines: LatLng[][];
   initialValues?: Partial<TrailForm>;
+  draft: Draft;
   failure?: CallFailure;
   /** Both callbacks call `allowLeaving` before they navigate away from the form. */
   onSubmit(form: TrailForm, allowLeaving: () => void): Promise<void> | void;
@@ -48,18 +51,21 @@ export function TrailFormPage({
   surface,
   untrimmedLines,
   initialValues,
+  draft,
   failure,
   onSubmit,
   renderActions,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(trailFormSchema),
     defaultValues: { ...EMPTY_FORM, ...initialValues },
   });
+  const { control, handleSubmit, formState } = form;
   const tags = useController({ control, name: 'tags' }).field;
   const visibility = useController({ control, name: 'visibility' }).field;
   const trim = useController({ control, name: 'trim' }).field;
+  const draftBanner = useFormDraft(form, draft);
   const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
 
   const untrimmedLengthM = useMemo(
@@ -80,9 +86,9 @@ export function TrailFormPage({
   }
   const shownShapeError = formState.isSubmitted ? getShapeError() : undefined;
 
-  async function submitForm(form: TrailForm): Promise<void> {
+  async function submitForm(values: TrailForm): Promise<void> {
     if (!getShapeError()) {
-      await onSubmit(form, allowLeaving);
+      await onSubmit(values, allowLeaving);
     }
   }
 
@@ -101,6 +107,7 @@ export function TrailFormPage({
         </>
       }
     >
+      {draftBanner}
       <FormField
         control={control}
         name="name"

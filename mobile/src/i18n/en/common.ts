@@ -37,6 +37,7 @@ export const common = {
     denied: 'Evenway isn’t allowed to use the camera or your photos.',
     failed: 'That photo couldn’t be opened. Try another.',
   },
+  draftRestored: 'What you entered earlier is back. It isn’t saved yet.',
   leave: {
     title: 'Leave without saving?',
     message: 'What you entered here will be lost.',

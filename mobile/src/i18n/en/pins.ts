@@ -35,6 +35,12 @@ export const pins = {
     locationDenied:
       'Location is off. A pin needs it, as it marks where you are.',
   },
+  unfinished: {
+    message: 'Evenway closed before you saved this pin.',
+    continue: 'Finish this pin',
+    discard: 'Discard and start a new pin',
+    position: 'The pin goes where you started it, {{age}}.',
+  },
   photos: {
     title: 'Photos',
     counter: '{{used}} of {{max}}',

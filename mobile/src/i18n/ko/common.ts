@@ -38,6 +38,7 @@ export const common = {
     denied: '카메라나 사진을 사용할 권한이 없어요.',
     failed: '사진을 열지 못했어요. 다른 사진을 골라 주세요.',
   },
+  draftRestored: '작성하던 내용을 불러왔어요. 아직 저장되지 않았어요.',
   leave: {
     title: '저장하지 않고 나갈까요?',
     message: '입력한 내용이 사라져요.',

@@ -35,6 +35,12 @@ export const pins = {
     locationDenied:
       '위치가 꺼져 있어요. 핀은 현재 위치에 남기므로 위치가 필요해요.',
   },
+  unfinished: {
+    message: '이 핀을 저장하기 전에 앱이 종료됐어요.',
+    continue: '이어서 작성',
+    discard: '버리고 새 핀 남기기',
+    position: '{{age}} 작성을 시작한 곳에 핀을 남겨요.',
+  },
   photos: {
     title: '사진',
     counter: '{{used}}/{{max}}장',

@@ -2,6 +2,7 @@ import { call, cancel, fork, put, select } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import type { GuidanceProgress } from '../../offline/guidanceProgress.ts';
 import type { WalkChunk, WalkHead } from '../../offline/walkJournal.ts';
+import { RECORDING_DRAFT_KEY } from '../../utils/draft.ts';
 import { runWhile, waitUntil, type Saga } from '../effects.ts';
 import { deliverCues } from './cues.ts';
 import { followTrail } from './following.ts';
@@ -48,6 +49,7 @@ function* serveWalk(
   yield* waitUntil(state => !selectWalk(state));
   yield* cancel(work);
   void account.trails.removeFollowed();
+  account.drafts.open(RECORDING_DRAFT_KEY).clear();
 }
 
 function* reopenWalk(account: Account, head: WalkHead): Saga {

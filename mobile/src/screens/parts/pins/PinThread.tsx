@@ -11,8 +11,10 @@ import type { MenuItem } from '../../../components/common/MoreMenu.tsx';
 import { Panel } from '../../../components/common/Panel.tsx';
 import { SubmitFooter } from '../../../components/common/SubmitFooter.tsx';
 import { TextButton } from '../../../components/common/TextButton.tsx';
+import { useFormDraft } from '../../../components/common/useFormDraft.tsx';
 import { useRowLimit } from '../../../components/common/useRowLimit.tsx';
 import { CommentBubble } from '../../../components/pins/CommentBubble.tsx';
+import { useDraft } from '../../../hooks/useDraft.ts';
 import { useWrite } from '../../../hooks/useWrite.ts';
 
 interface EditorProps {
@@ -23,23 +25,32 @@ interface EditorProps {
 function CommentEditor({ comment, onClose }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const update = useWrite('updateComment');
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(commentFormSchema),
     defaultValues: { body: comment.body },
   });
-  const saveComment = handleSubmit(async ({ body }) => {
+  const draft = useDraft(`comment/${comment.id}`);
+  const draftBanner = useFormDraft(form, draft);
+
+  function closeEditor(): void {
+    draft.clear();
+    onClose();
+  }
+
+  const saveComment = form.handleSubmit(async ({ body }) => {
     const { id: commentId, pinId } = comment;
     const { ok } = await update.send({ pinId, commentId, body });
     if (ok) {
-      onClose();
+      closeEditor();
     }
   });
   return (
     <Panel>
+      {draftBanner}
       <FormField
         autoFocus
         multiline
-        control={control}
+        control={form.control}
         name="body"
         limit="comment"
         label={t('pins.thread.edit')}
@@ -49,7 +60,7 @@ function CommentEditor({ comment, onClose }: EditorProps): ReactNode {
         label={t('common.save')}
         onPress={saveComment}
       />
-      <TextButton label={t('common.cancel')} onPress={onClose} />
+      <TextButton label={t('common.cancel')} onPress={closeEditor} />
     </Panel>
   );
 }
