@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import {
+  emitFix,
   getButton,
   openTrailLink,
   pressButton,
@@ -47,4 +48,17 @@ test('a covered form comes to the front to ask about its text', async () => {
   );
   await pressButton('View');
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a saga error during a recording offers Resume', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await signInUser('mina');
+  await renderApp(app);
+  await emitFix(app, 0);
+  await pressButton('Record');
+  // A push without a payload makes `showNotice` throw.
+  await runAndFlush(() => app.phone.emitPush(undefined));
+  logError.mockRestore();
+  await pressButton('Resume');
+  expect(getButton('Pause')).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ import { rootReducer, type RootState } from './rootReducer.ts';
 import { rootSaga } from './rootSaga.ts';
 import type { Services } from './services.ts';
 import { signInExpired, tokenRenewed } from './session/slice.ts';
+import { superviseSagas } from './superviseSagas.ts';
 
 // A full phone fails every write, and one reminder in a while is enough.
 const REPEAT_STORAGE_NOTICE_MS = 10 * 60_000;
@@ -64,11 +65,15 @@ export function createAppStore(device: Device, i18n: I18n): AppStore {
         serializableCheck: false,
       }).concat(reads.middleware, sagas),
   });
-  const task = sagas.run(rootSaga);
+  const cancelSagas = superviseSagas(
+    () => sagas.run(rootSaga),
+    store,
+    services,
+  );
   return {
     ...store,
     stop() {
-      task.cancel();
+      cancelSagas();
       store.dispatch(reads.util.resetApiState());
     },
   };

@@ -1,4 +1,9 @@
-import { combineSlices, type Reducer } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  createAction,
+  isAnyOf,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import { reads } from './calls/reads.ts';
 import { liveSlice } from './live/slice.ts';
 import { noticesSlice } from './notices/slice.ts';
@@ -25,10 +30,14 @@ const slices = combineSlices(
 
 export type RootState = ReturnType<typeof slices>;
 
-/** Signing out clears every slice but those named here, so nothing passes to the next user. */
+export const sagasCrashed = createAction('root/sagasCrashed');
+
+const isReset = isAnyOf(signedOut, sagasCrashed);
+
+/** A reset clears every slice but those named here, so nothing passes to the next user. */
 export const rootReducer: Reducer<RootState> = (state, action) =>
   slices(
-    state && signedOut.match(action)
+    state && isReset(action)
       ? {
           phone: state.phone,
           preferences: state.preferences,
