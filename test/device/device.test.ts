@@ -3,6 +3,7 @@ import {
   DeviceEventEmitter,
   Linking,
   NativeModules,
+  PermissionsAndroid,
   Share,
   Vibration,
 } from 'react-native';
@@ -212,6 +213,20 @@ describe('system', () => {
       'https://evenway.example/t/1',
     );
   });
+
+  test.each([
+    ['the location switch if the permission is granted', true, 'sendIntent'],
+    ['the app’s page if the permission is denied', false, 'openSettings'],
+  ])(
+    'location settings on Android open %s',
+    async (_, isGranted, expectedMethod) => {
+      startPhone('android');
+      jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
+      device.system.openSettings('location');
+      await jest.advanceTimersByTimeAsync(0);
+      expect(Linking[expectedMethod]).toHaveBeenCalledTimes(1);
+    },
+  );
 
   test('passes on the link that launched the app, then later ones', async () => {
     Linking.getInitialURL.mockResolvedValue('evenway://trails/1');

@@ -1,14 +1,27 @@
 import 'react-native-get-random-values';
-import { Linking, Platform, Share } from 'react-native';
+import { Linking, PermissionsAndroid, Platform, Share } from 'react-native';
 import { v4 as uuidV4 } from 'uuid';
 import type { System } from '../ports/system.ts';
 import { watchForeground } from './foreground.ts';
+
+async function openSettingsPage(topic?: 'location'): Promise<void> {
+  // With the permission granted, the system-wide switch is off, and the app's page does not show it.
+  const needsLocationSwitch =
+    topic === 'location' &&
+    Platform.OS === 'android' &&
+    (await PermissionsAndroid.check(
+      PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION,
+    ));
+  return needsLocationSwitch
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings();
+}
 
 export const system: System = {
   nowMs: () => Date.now(),
   newUuid: () => uuidV4(),
   locale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
-  openSettings: () => void Linking.openSettings(),
+  openSettings: topic => void openSettingsPage(topic),
 
   async shareLink({ title, url }) {
     // Android ignores `url`.

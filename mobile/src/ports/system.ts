@@ -13,7 +13,8 @@ export interface System {
   newUuid(): string;
   /** The phone's language, as a BCP 47 tag. */
   locale(): string;
-  openSettings(): void;
+  /** Opens the app's settings page, or with 'location', the page on which location can be enabled. */
+  openSettings(topic?: 'location'): void;
   shareLink(link: { title: string; url: string }): Promise<void>;
   /** Calls back with each link that opens the app, the one that launched it included. */
   watchLinks(listener: (url: string) => void): () => void;
