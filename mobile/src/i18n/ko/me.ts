@@ -7,8 +7,8 @@ export const me = {
     walks: '산책 횟수',
     minutes: '시간(분)',
     since: '{{month}}부터 Evenway와 함께하고 있어요',
-    streak_one: '연속 1일째',
-    streak_other: '연속 {{count}}일째',
+    streak_one: '1일 연속',
+    streak_other: '{{count}}일 연속',
   },
   chart: {
     title: '최근 7일',
@@ -70,7 +70,7 @@ export const me = {
   },
   walks: {
     title: '산책 기록',
-    untitled: { follow: '산책로 따라 산책', record: '직접 기록한 산책' },
+    untitled: { follow: '산책로 따라가기', record: '직접 기록한 산책' },
     empty: '아직 산책 기록이 없어요',
     emptyHint:
       '산책로를 따라가거나 직접 기록해 보세요. 이 목록은 나만 볼 수 있어요.',
