@@ -43,6 +43,20 @@ test('a connection reset counts as unreachable', async t => {
   assert.deepEqual(result, UNREACHABLE);
 });
 
+for (const [elapsedMs, expected] of [
+  [14_999, { ok: true, reply: {} }],
+  [15_000, UNREACHABLE],
+] as const) {
+  test(`a response after ${elapsedMs} ms gives ok=${expected.ok}`, async t => {
+    t.mock.timers.enable({ apis: ['setTimeout'] });
+    const result = await searchPlaces(t, (_, response) => {
+      t.mock.timers.tick(elapsedMs);
+      response.end('{}');
+    });
+    assert.deepEqual(result, expected);
+  });
+}
+
 test("a proxy's error page gives its status and an empty message", async t => {
   const result = await searchPlaces(t, (_, response) =>
     response.writeHead(502).end('<html>'),
