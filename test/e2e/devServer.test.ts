@@ -8,7 +8,7 @@ import { test, type TestContext } from 'node:test';
 import { dropDatabase } from '../../dev/database.ts';
 import { PROJECT_DIR } from '../../dev/environment.ts';
 import { createPage, launchChromium } from './support/chromium.ts';
-import { buildContextOptions } from './support/phone.ts';
+import { buildPageOptions } from './support/phone.ts';
 
 // On the first request, Vite bundles the dependencies and transforms every source file.
 const PAGE_TIMEOUT_MS = 240_000;
@@ -66,7 +66,7 @@ test('the steps listed on the preview page lead to the end of a guided walk', as
   const { page, errors } = await createPage(
     browser,
     url,
-    buildContextOptions(url, {
+    buildPageOptions({
       viewport: { width: 1280, height: 900 },
       walker: { setsOffByItself: true },
     }),

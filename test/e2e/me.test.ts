@@ -16,15 +16,7 @@ import { pressDialogButton } from './support/dialogs.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import { waitUntil } from './support/waitUntil.ts';
 
-/** Returns a zone where it is about noon, so that the date cannot change during a test. */
-function getMiddayTimeZone() {
-  const hoursWest = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
-}
-
-const evenway = await setUpEvenway({
-  env: { CITY_TIME_ZONE: getMiddayTimeZone() },
-});
+const evenway = await setUpEvenway();
 
 /** The walk moves at 1 m/s and ends a minute before this time of day, `daysAgo` days ago. */
 async function uploadWalk(user: ApiUser, lengthM: number, daysAgo = 0) {

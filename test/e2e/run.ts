@@ -5,8 +5,7 @@ import { join } from 'node:path';
 import '../checkSetup.ts';
 import { buildPage } from './support/pageBuild.ts';
 
-// Each test file runs a server and a software-rendered Chromium.
-const CORES_PER_FILE = 2;
+// Each test file runs a Chromium, and a server with a pool of database connections.
 const MAX_CONCURRENCY = 4;
 
 const args = process.argv.slice(2);
@@ -15,10 +14,7 @@ const selectedFiles = args.filter(arg => !arg.startsWith('--'));
 const allFiles = readdirSync(import.meta.dirname)
   .filter(file => file.endsWith('.test.ts'))
   .map(file => join(import.meta.dirname, file));
-const concurrency = Math.min(
-  Math.ceil(availableParallelism() / CORES_PER_FILE),
-  MAX_CONCURRENCY,
-);
+const concurrency = Math.min(availableParallelism(), MAX_CONCURRENCY);
 
 // Fills the build cache, so that the test processes do not each build the page.
 await buildPage();

@@ -12,6 +12,27 @@ import { DEFAULT_TIMEOUT_MS } from './waitUntil.ts';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each starts a renderer process for every browser context, even when headless.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
+export interface PageOptions extends BrowserContextOptions {
+  /** The entries of localStorage at the first load. */
+  initialStorage?: Record<string, string>;
+}
+
 export function findChromium() {
   const { CHROMIUM_PATH, PATH = '' } = readDeveloperSettings();
   const candidatePaths = CHROMIUM_PATH
@@ -38,20 +59,30 @@ export function launchChromium() {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   });
 }
 
-/** Creates a blank page with its own storage, restricted to the host of `serverUrl`. */
+/** Runs in the page. Playwright's `storageState` would open a second page to do this. */
+function initializeStorage(entries: Record<string, string>) {
+  if (location.protocol === 'http:' && localStorage.length === 0) {
+    Object.assign(localStorage, entries);
+  }
+}
+
+/** Creates a blank page with its own storage, for the app at `serverUrl`. */
 export async function createPage(
   browser: Browser,
   serverUrl: string,
-  options?: BrowserContextOptions,
+  { initialStorage = {}, ...options }: PageOptions = {},
 ) {
   const context = await browser.newContext(options);
   context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
   // tsx wraps named functions in __name(), including those passed to page.evaluate().
   await context.addInitScript('globalThis.__name = target => target');
-  const errors = await collectPageErrors(context, serverUrl);
+  await context.addInitScript(initializeStorage, initialStorage);
+  const errors = collectPageErrors(context, serverUrl);
   return { page: await context.newPage(), errors };
 }

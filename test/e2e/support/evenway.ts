@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, beforeEach, type TestContext } from 'node:test';
+import { getMiddayTimeZone } from '../../support/middayTimeZone.ts';
 import { launchEvenway, type EvenwayOptions } from './launch.ts';
 import { saveScreenshot } from './phone.ts';
 
@@ -7,8 +8,10 @@ import { saveScreenshot } from './phone.ts';
  * Starts one server and one browser for a test file. Pages that a test opens
  * are closed after it, and an uncaught error in one of them fails the test.
  */
-export async function setUpEvenway(options?: EvenwayOptions) {
-  const evenway = await launchEvenway(options);
+export async function setUpEvenway({ env }: EvenwayOptions = {}) {
+  const evenway = await launchEvenway({
+    env: { CITY_TIME_ZONE: getMiddayTimeZone(), ...env },
+  });
   const initialPageCounts: number[] = [];
 
   beforeEach(() => {

@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import {
   signInWithMailedCode,
   signUp,
@@ -14,10 +14,10 @@ import { startBackend } from '../../../dev/backend.ts';
 import type { Environment } from '../../../dev/environment.ts';
 import { startPreview } from '../../../dev/preview/startPreview.ts';
 import { createMigratedDatabase } from '../../support/testDatabase.ts';
-import { createPage, launchChromium } from './chromium.ts';
+import { createPage, launchChromium, type PageOptions } from './chromium.ts';
 import { buildPage } from './pageBuild.ts';
 import {
-  buildContextOptions,
+  buildPageOptions,
   createPhone,
   type Phone,
   type PhoneOptions,
@@ -99,7 +99,7 @@ export async function launchEvenway({ env = {} }: EvenwayOptions = {}) {
     };
   }
 
-  async function openPage(path: string, options?: BrowserContextOptions) {
+  async function openPage(path: string, options?: PageOptions) {
     const { page, errors } = await createPage(browser, url, options);
     pages.push({ page, errors });
     await page.goto(new URL(path, url).href);
@@ -110,7 +110,7 @@ export async function launchEvenway({ env = {} }: EvenwayOptions = {}) {
     const signIn = user && (await signInWithMailedCode(server, user.email));
     const page = await openPage(
       notched ? '/phone.html?notched' : '/phone.html',
-      buildContextOptions(url, options, signIn),
+      buildPageOptions(options, signIn),
     );
     await page.waitForFunction(() => 'simulator' in window);
     return createPhone(page);

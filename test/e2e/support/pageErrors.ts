@@ -2,12 +2,9 @@ import type { BrowserContext } from 'playwright-core';
 
 /**
  * Returns a live array of the uncaught errors in `context`. A request to any
- * host but that of `serverUrl` is aborted and counts as an error.
+ * host but that of `serverUrl` counts as an error.
  */
-export async function collectPageErrors(
-  context: BrowserContext,
-  serverUrl: string,
-) {
+export function collectPageErrors(context: BrowserContext, serverUrl: string) {
   const errors: string[] = [];
   const isExternal = (url: URL) =>
     /^(http|ws)s?:$/.test(url.protocol) && url.host !== new URL(serverUrl).host;
@@ -16,9 +13,10 @@ export async function collectPageErrors(
     const error = webError.error();
     errors.push(error.stack || error.message);
   });
-  await context.route(isExternal, route => {
-    errors.push(`Request to an external host: ${route.request().url()}`);
-    return route.abort();
+  context.on('request', request => {
+    if (isExternal(new URL(request.url()))) {
+      errors.push(`Request to an external host: ${request.url()}`);
+    }
   });
   context.on('page', page =>
     page.on('websocket', socket => {

@@ -1,11 +1,12 @@
 import type { CallReply, LatLng, Notice } from '@evenway/core';
 import { join } from 'node:path';
-import type { BrowserContextOptions, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import type { ApiUser } from '../../../dev/apiUser.ts';
 import type { Cue } from '../../../dev/browser/simulator/output.ts';
 import type { Switches } from '../../../dev/browser/simulator/switches.ts';
 import type { WalkerSettings } from '../../../dev/browser/simulator/walking.ts';
 import { PROJECT_DIR } from '../../../dev/environment.ts';
+import type { PageOptions } from './chromium.ts';
 import { createMapControls, IDLE_POLLING } from './mapControls.ts';
 import { createWalkerControls } from './walkerControls.ts';
 
@@ -33,11 +34,10 @@ const DEFAULT_WALKER_SETTINGS = {
   setsOffByItself: false,
 };
 
-export function buildContextOptions(
-  origin: string,
+export function buildPageOptions(
   options: Omit<PhoneOptions, 'user' | 'notched'>,
   signIn?: CallReply<'signIn'>,
-): BrowserContextOptions {
+): PageOptions {
   const {
     position,
     walker,
@@ -55,19 +55,18 @@ export function buildContextOptions(
     walker: position && { at: position },
     walkerSettings: { ...DEFAULT_WALKER_SETTINGS, ...walker },
   };
-  const localStorage = Object.entries(simulatorState)
-    .filter(([, value]) => value)
-    .map(([name, value]) => ({
-      name: `simulator.${name}`,
-      value: JSON.stringify(value),
-    }));
+  const initialStorage = Object.fromEntries(
+    Object.entries(simulatorState)
+      .filter(([, value]) => value)
+      .map(([name, value]) => [`simulator.${name}`, JSON.stringify(value)]),
+  );
   return {
     colorScheme,
     reducedMotion,
     locale,
     viewport,
     deviceScaleFactor,
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    initialStorage,
   };
 }
 
