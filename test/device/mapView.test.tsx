@@ -8,6 +8,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { NativeMapView } from '../../mobile/src/device/map/NativeMapView.tsx';
+import { setAppState, startPhone } from './phone.ts';
 
 const { MLRNCameraModule, MLRNMapViewModule, RNCNetInfo } = NativeModules;
 const VIEW = { center: [127, 37.5], zoom: 15, bounds: [126, 37, 128, 38] };
@@ -55,7 +56,15 @@ async function mapSends(event, nativeEvent?) {
   await layOut();
 }
 
+async function emitNetworkChange(online) {
+  await act(async () =>
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', network(online)),
+  );
+  await layOut();
+}
+
 beforeEach(async () => {
+  startPhone('ios');
   // The test renderer gives native views no tag.
   jest
     .spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get')
@@ -134,12 +143,20 @@ test('draws overlays on plain land until the style can be had', async () => {
   });
   expect(propsOf(Layer).map(({ id }) => id)).toEqual(['discs']);
 
-  await act(async () =>
-    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', network(true)),
-  );
-  await layOut();
+  await emitNetworkChange(true);
   expect(mapProps().mapStyle).toBe(props.styleUrl);
   expect(propsOf(Layer).map(({ id }) => id)).toEqual(['discs', 'icons']);
+});
+
+test('retries a style that failed while online on return to the foreground', async () => {
+  await mapSends('onDidFailLoadingMap');
+  await emitNetworkChange(true);
+  await mapSends('onDidFailLoadingMap');
+  expect(mapProps().mapStyle).not.toBe(props.styleUrl);
+
+  await act(async () => ['background', 'active'].forEach(setAppState));
+  await layOut();
+  expect(mapProps().mapStyle).toBe(props.styleUrl);
 });
 
 test('keeps a cached style whose refresh fails', async () => {

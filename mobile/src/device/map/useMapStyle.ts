@@ -1,6 +1,7 @@
 import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 import { useEffect, useState } from 'react';
 import { watchOnline } from '../connectivity.ts';
+import { watchForeground } from '../foreground.ts';
 
 interface MapStyle {
   /** Changes whenever `style` does. */
@@ -9,7 +10,10 @@ interface MapStyle {
   fallBack(): void;
 }
 
-/** MapLibre draws no overlay without a style, so plain land stands in until the network is back. */
+/**
+ * MapLibre draws no overlay without a style, so plain land is the fallback.
+ * `styleUrl` is retried on reconnection and on each return to the foreground.
+ */
 export function useMapStyle(styleUrl: string, landColor: string): MapStyle {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const failed = failedUrl === styleUrl;
@@ -19,12 +23,22 @@ export function useMapStyle(styleUrl: string, landColor: string): MapStyle {
       return;
     }
     let wasOffline = false;
-    return watchOnline(online => {
+    const stopWatchingOnline = watchOnline(online => {
       if (online && wasOffline) {
         setFailedUrl(null);
       }
       wasOffline = !online;
     });
+    // Android reports no change of connectivity when only the server was down.
+    const stopWatchingForeground = watchForeground(inForeground => {
+      if (inForeground && !wasOffline) {
+        setFailedUrl(null);
+      }
+    });
+    return () => {
+      stopWatchingOnline();
+      stopWatchingForeground();
+    };
   }, [failed]);
 
   const plainLand: StyleSpecification = {
