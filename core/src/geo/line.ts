@@ -34,7 +34,7 @@ export function lineLengthM(points: readonly LatLng[]): number {
 }
 
 /** The index of the point that starts the hop holding this distance. */
-export function hopAt(line: MeasuredLine, atM: number): number {
+function findHopIndex(line: MeasuredLine, atM: number): number {
   let low = 0;
   let high = line.points.length - 2;
   while (low < high) {
@@ -56,7 +56,7 @@ export function pointAlong(line: MeasuredLine, atM: number): LatLng {
   if (atM >= line.lengthM) {
     return points[points.length - 1];
   }
-  const hop = hopAt(line, atM);
+  const hop = findHopIndex(line, atM);
   const share = (atM - alongM[hop]) / (alongM[hop + 1] - alongM[hop]);
   return pointBetween(points[hop], points[hop + 1], share);
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { Device } from '../ports/device.ts';
 import { parseJson } from '../utils/parseJson.ts';
+import { createSerialQueue } from '../utils/serialQueue.ts';
 import { splitIntoBatches } from './batches.ts';
 
 const FORMAT_VERSION = 1;
@@ -35,25 +36,27 @@ export function createShelves(
   onProblem: (problem: StorageProblem) => void,
 ): Shelves {
   const root = `v${FORMAT_VERSION}/${owner}/`;
-  let lastStep: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
   let wiped = false;
 
-  function inTurn<Result>(
+  function enqueueStep<Result>(
     problem: StorageProblem,
     step: () => Promise<Result>,
   ): Promise<Result | null> {
-    const result = lastStep
-      .then(() => (wiped ? null : step()))
-      .catch(() => {
-        onProblem(problem);
-        return null;
-      });
-    lastStep = result;
-    return result;
+    return enqueue(async () => (wiped ? null : step())).catch(() => {
+      onProblem(problem);
+      return null;
+    });
   }
 
   async function change(step: () => Promise<void>): Promise<void> {
-    await inTurn('unwritable', step);
+    await enqueueStep('unwritable', step);
+  }
+
+  async function removeInBatches(keys: string[]): Promise<void> {
+    for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
+      await storage.removeMany(batch);
+    }
   }
 
   async function setAside(key: string, text: string): Promise<void> {
@@ -97,19 +100,17 @@ export function createShelves(
 
     async function removeKeys(keys: string[]): Promise<void> {
       keys.forEach(key => unwritten.delete(key));
-      for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
-        await storage.removeMany(batch);
-      }
+      await removeInBatches(keys);
     }
 
     return {
       read: (name, schema) =>
-        inTurn('unreadable', async () => {
+        enqueueStep('unreadable', async () => {
           const [value] = await readKeys([keyOf(name)], schema);
           return value ?? null;
         }),
       readAll: (prefix, schema) =>
-        inTurn('unreadable', async () => {
+        enqueueStep('unreadable', async () => {
           const values = [];
           const keys = await keysUnder(prefix);
           for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
@@ -141,9 +142,7 @@ export function createShelves(
         const keys = (await storage.getAllKeys()).filter(key =>
           key.startsWith(root),
         );
-        for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
-          await storage.removeMany(batch);
-        }
+        await removeInBatches(keys);
       }),
   };
 }

@@ -8,7 +8,7 @@ import { Sheet } from './Sheet.tsx';
 
 interface Props {
   title: string;
-  message: string;
+  message?: string;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
@@ -16,6 +16,8 @@ interface Props {
   failure?: CallFailure;
   onConfirm(): void;
   onCancel(): void;
+  /** Rendered below `message`. */
+  children?: ReactNode;
 }
 
 /** Cancel sits lowest, so a second stray touch on a footer button lands on it. */
@@ -29,11 +31,13 @@ export function ConfirmSheet({
   failure,
   onConfirm,
   onCancel,
+  children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet title={title} onClose={onCancel}>
-      <AppText>{message}</AppText>
+      {message !== undefined && <AppText>{message}</AppText>}
+      {children}
       <FailureBanner failure={failure} />
       <Button
         large

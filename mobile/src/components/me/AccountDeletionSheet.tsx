@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { CallFailure } from '../../ports/backend.ts';
 import { AppText } from '../common/AppText.tsx';
 import { Banner } from '../common/Banner.tsx';
-import { Button } from '../common/Button.tsx';
-import { FailureBanner } from '../common/FailureBanner.tsx';
+import { ConfirmSheet } from '../common/ConfirmSheet.tsx';
 import { Column } from '../common/Layout.tsx';
-import { Sheet } from '../common/Sheet.tsx';
 
 interface Props {
   busy: boolean;
@@ -15,15 +13,15 @@ interface Props {
   onCancel(): void;
 }
 
-export function AccountDeletionSheet({
-  busy,
-  failure,
-  onConfirm,
-  onCancel,
-}: Props): ReactNode {
+export function AccountDeletionSheet(props: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('preferences.deletion.title')} onClose={onCancel}>
+    <ConfirmSheet
+      destructive
+      title={t('preferences.deletion.title')}
+      confirmLabel={t('preferences.deletion.confirm')}
+      {...props}
+    >
       <Column accessible>
         <AppText variant="strong">
           {t('preferences.deletion.removedTitle')}
@@ -42,20 +40,6 @@ export function AccountDeletionSheet({
         icon="alert"
         text={t('preferences.deletion.warning')}
       />
-      <FailureBanner failure={failure} />
-      <Button
-        large
-        kind="danger"
-        label={t('preferences.deletion.confirm')}
-        busyLabel={busy && t('common.working')}
-        onPress={onConfirm}
-      />
-      <Button
-        large
-        kind="outline"
-        label={t('common.cancel')}
-        onPress={onCancel}
-      />
-    </Sheet>
+    </ConfirmSheet>
   );
 }

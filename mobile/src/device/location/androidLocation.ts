@@ -3,7 +3,7 @@ import Geolocation from '@react-native-community/geolocation';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import type { Location, LocationAccess } from '../../ports/location.ts';
-import { createSerialQueue } from '../serialQueue.ts';
+import { createSerialQueue } from '../../utils/serialQueue.ts';
 import { createPositionWatch } from './positionWatch.ts';
 
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, POST_NOTIFICATIONS } =

@@ -4,7 +4,7 @@ import {
   type OfflinePack,
 } from '@maplibre/maplibre-react-native';
 import { MAP_ZOOM, type MapPacks } from '../../ports/mapView.ts';
-import { createSerialQueue } from '../serialQueue.ts';
+import { createSerialQueue } from '../../utils/serialQueue.ts';
 
 const POLL_EVERY_MS = 500;
 const GIVE_UP_AFTER_MS = 30_000;
