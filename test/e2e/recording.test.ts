@@ -71,7 +71,7 @@ test('check 6: a 50 m recording is refused with the "at least 100 m" message', a
 
   await phone.pressButton('Stop');
 
-  await phone.getText(/at least 100 m/).waitFor();
+  await phone.getText(/at least 100\sm/).waitFor();
   assert.equal(await phone.getButton('Stop and save').count(), 0);
 });
 

@@ -134,7 +134,7 @@ test('spoken distances use the selected units', async () => {
   const { app, phone } = await startFollowingApp([80]);
   app.dispatch(preferencesChanged({ units: 'mi' }));
   await app.walkEast(0, 40);
-  assert.match(phone.spokenTexts.join(), /^Step reported 1[67]0 feet ahead\.$/);
+  assert.match(phone.spokenTexts.join(), /^Step reported 150 feet ahead\.$/);
 });
 
 test('muting the voice keeps the vibration', async () => {

@@ -176,7 +176,7 @@ test('turnedBack guides to the start, and arrival does not finish the walk', asy
   await app.walkEast(80, 0);
   assert.deepEqual(phone.spokenTexts, [
     'Now turn around.',
-    'You’ve reached the end of the route.',
+    'You’re back at the start.',
   ]);
   assert.equal(app.select(selectWalk)?.status, 'walking');
 });
@@ -188,4 +188,36 @@ test('a walk is stored without its trailId if the trail was deleted during it', 
   await app.dispatch(finishWalk());
   await flushPromises();
   assert.equal(app.backend.db.walks[0].trailId, null);
+});
+
+test('a walk started away from the trail speaks the way to it', async () => {
+  const { app, phone } = await startFollowingApp();
+  await app.walkAlong([toPoint(0, -120), toPoint(0)], { noise: 'none' });
+  assert.deepEqual(phone.spokenTexts, [
+    'The route is 120 metres to the north.',
+    'The route is 70 metres ahead of you.',
+    'You’re on the route.',
+  ]);
+});
+
+test('following a long trail writes under 600 bytes per fix', async () => {
+  const points = Array.from({ length: 1000 }, (_, index) =>
+    toPoint(index * 6, (index % 2) * 3),
+  );
+  const { app, phone } = await startFollowingApp([], points);
+  const fixCount = 180;
+  phone.bytesWritten = 0;
+  await app.walkEast(0, fixCount);
+  assert.ok(phone.bytesWritten / fixCount < 600, `${phone.bytesWritten} bytes`);
+});
+
+test('a refetch that finds the trail unchanged updates the age of its stored copy', async () => {
+  const { app, trailId, phone } = await startFollowingApp();
+  const startMs = phone.getTimeMs();
+  await app.walkEast(0, 70);
+  phone.setOnline(false);
+  app.findStorageKeys('/cache/').forEach(key => phone.storage.delete(key));
+  await app.launch();
+  const { keptAtMs } = await app.fetchRead('trail', { trailId });
+  assert.equal(keptAtMs, startMs + 60_000);
 });

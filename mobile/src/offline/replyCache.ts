@@ -100,6 +100,8 @@ function withinLimits(newestFirst: Entry[]): Entry[] {
 
 export async function openReplyCache(shelf: Shelf): Promise<ReplyCache> {
   let newestFirst = (await shelf.read('index', z.array(entrySchema))) ?? [];
+  // A walk refetches its trail every minute, and an unchanged reply is not written again.
+  const lastWrites = new Map<string, { key: string; json: string }>();
 
   async function replaceIndex(entries: Entry[], replies = {}): Promise<void> {
     const keys = new Set(entries.map(keyOf));
@@ -120,14 +122,23 @@ export async function openReplyCache(shelf: Shelf): Promise<ReplyCache> {
   return {
     keep(request, { reply, keptAtMs }) {
       const address = addressOf(request);
-      const characters = JSON.stringify(reply).length;
+      const key = keyOf(address);
+      const json = JSON.stringify(reply);
+      const characters = json.length;
       if (characters > MAX_CHARACTERS_PER_REPLY) {
         return replaceIndex(allBut(address));
       }
       const entry = { ...address, characters, keptAtMs };
-      return replaceIndex(withinLimits([entry, ...allBut(address)]), {
-        [keyOf(address)]: reply,
-      });
+      const lastWrite = lastWrites.get(request.name);
+      const isUnchanged =
+        lastWrite?.key === key &&
+        lastWrite.json === json &&
+        newestFirst.some(stored => keyOf(stored) === key);
+      lastWrites.set(request.name, { key, json });
+      return replaceIndex(
+        withinLimits([entry, ...allBut(address)]),
+        isUnchanged ? {} : { [key]: reply },
+      );
     },
     async find(request) {
       const { name, question, place } = addressOf(request);

@@ -39,6 +39,8 @@ export interface TrailCopies {
   removeSaved(trailId: string): Promise<void>;
   readFollowed(trailId: string): Promise<Kept<TrailDetail> | null>;
   keepFollowed(copy: Kept<TrailDetail>): Promise<void>;
+  /** Records that the stored copy was found unchanged at `keptAtMs`, without rewriting its line. */
+  touchFollowed(trailId: string, keptAtMs: number): Promise<void>;
   removeFollowed(): Promise<void>;
 }
 
@@ -114,9 +116,20 @@ export function openTrailCopies(shelf: Shelf): TrailCopies {
         shelf.remove([`record/${trailId}`]),
       ]);
     },
-    readFollowed: trailId => readCopy(shelf, `followed/${trailId}`),
+    async readFollowed(trailId) {
+      const copy = await readCopy(shelf, `followed/${trailId}`);
+      const checkedAtMs = await shelf.read(
+        `followed/${trailId}/checkedAtMs`,
+        z.number(),
+      );
+      return (
+        copy && { ...copy, keptAtMs: Math.max(copy.keptAtMs, checkedAtMs ?? 0) }
+      );
+    },
     keepFollowed: copy =>
       shelf.write(splitCopyIntoRows(`followed/${copy.reply.trail.id}`, copy)),
+    touchFollowed: (trailId, keptAtMs) =>
+      shelf.write({ [`followed/${trailId}/checkedAtMs`]: keptAtMs }),
     removeFollowed: () => shelf.removeAll('followed/'),
   };
 }

@@ -1,6 +1,6 @@
-import { fixSchema, idField, type Fix } from '@evenway/core';
+import { fixSchema, idField, pinSchema, type Fix } from '@evenway/core';
 import { z } from 'zod';
-import { guidanceProgressSchema } from './guidanceProgress.ts';
+import { encodeProgress, guidanceProgressSchema } from './guidanceProgress.ts';
 import type { Shelf } from './shelf.ts';
 
 const headSchema = z.object({
@@ -16,6 +16,17 @@ const headSchema = z.object({
   /** Guidance can find the walker again, so losing it must not cost the walk. */
   guidance: guidanceProgressSchema.nullable().catch(null),
   questionPinIds: z.array(idField),
+  droppedPins: z
+    .array(
+      pinSchema.pick({
+        id: true,
+        lat: true,
+        lng: true,
+        accuracyM: true,
+        category: true,
+      }),
+    )
+    .default([]),
 });
 export type WalkHead = z.infer<typeof headSchema>;
 
@@ -40,7 +51,10 @@ export function openWalkJournal(shelf: Shelf): WalkJournal {
     listHeads: async () => (await shelf.readAll('head/', headSchema)) ?? [],
     write: (head, chunk) =>
       shelf.write({
-        [`head/${head.id}`]: head,
+        [`head/${head.id}`]: {
+          ...head,
+          guidance: head.guidance && encodeProgress(head.guidance),
+        },
         ...(chunk && {
           [`fixes/${head.id}/${String(chunk.number).padStart(6, '0')}`]: chunk,
         }),

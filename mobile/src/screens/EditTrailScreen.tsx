@@ -6,6 +6,7 @@ import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
 import { useDraft } from '../hooks/useDraft.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
+import { usePinsAround } from '../hooks/usePinsAround.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import type { ScreenProps } from '../utils/routes.ts';
@@ -23,6 +24,7 @@ export function EditTrailScreen({
   const draft = useDraft(`trail/${trailId}`);
   const lineStrings = read.data?.lines;
   const lines = useMemo(() => lineStrings?.map(fromLineString), [lineStrings]);
+  const pins = usePinsAround(lines);
 
   if (!read.data || !lines) {
     return (
@@ -36,6 +38,7 @@ export function EditTrailScreen({
       title={t('trailForm.editTitle')}
       surface={surface}
       untrimmedLines={lines}
+      pins={pins}
       initialValues={read.data.form}
       draft={draft}
       failure={update.failure}

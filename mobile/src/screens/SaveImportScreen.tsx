@@ -5,6 +5,7 @@ import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
 import { useCreation } from '../hooks/useCreation.ts';
 import { useDraft } from '../hooks/useDraft.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
+import { usePinsAround } from '../hooks/usePinsAround.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 
 export function SaveImportScreen({
@@ -17,11 +18,13 @@ export function SaveImportScreen({
   const { name, path, lengthM } = route.params.line;
   const draft = useDraft(`import/${path.coordinates[0]}/${lengthM}`);
   const lines = useMemo(() => [fromLineString(path)], [path]);
+  const pins = usePinsAround(lines);
   return (
     <TrailFormPage
       title={t('trailForm.saveTitle')}
       surface={surface}
       untrimmedLines={lines}
+      pins={pins}
       initialValues={{ name }}
       draft={draft}
       failure={creation.failure}

@@ -4,6 +4,7 @@ import { MoreMenu } from '../components/common/MoreMenu.tsx';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
 import { useDraft } from '../hooks/useDraft.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
+import { usePinsAround } from '../hooks/usePinsAround.ts';
 import { useAppSelector } from '../hooks/useStore.ts';
 import { useWalkEnding } from '../hooks/useWalkEnding.ts';
 import { selectTotals, selectWalkedLines } from '../store/walk/selectors.ts';
@@ -18,11 +19,13 @@ export function SaveRecordingScreen(): ReactNode {
   const draft = useDraft(RECORDING_DRAFT_KEY);
   const lines = useAppSelector(selectWalkedLines);
   const { distanceM } = useAppSelector(selectTotals);
+  const pins = usePinsAround(lines);
   return (
     <TrailFormPage
       title={t('trailForm.saveTitle')}
       surface={surface}
       untrimmedLines={lines}
+      pins={pins}
       draft={draft}
       onSubmit={(form, allowLeaving) => {
         allowLeaving();

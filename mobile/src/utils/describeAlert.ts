@@ -76,6 +76,10 @@ export function describeAlert(
         : t('cues.trailBlocked');
     case 'turn':
       return describeTurn(t, alert, units);
+    case 'approaching':
+      return describeWayToLine(t, alert.wayToLine, units);
+    case 'arrived':
+      return t(alert.returned ? 'cues.returned' : 'cues.arrived');
     case 'offRoute':
       return t('cues.offRoute', {
         wayBack: describeWayToLine(t, alert.wayToLine, units),

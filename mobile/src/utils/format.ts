@@ -9,17 +9,34 @@ export const METRES_PER_UNIT: Record<Units, number> = {
   mi: 1609.344,
 };
 
-/** Rounds down, so that 99.6 m never reads as the 100 m that a trail needs. */
-function measure(
-  metres: number,
-  units: Units,
-): { unit: 'm' | 'ft' | Units; count: number } {
-  const small = Math.floor(units === 'km' ? metres : metres / METRES_PER_FOOT);
-  if (small < 1000) {
-    return { unit: units === 'km' ? 'm' : 'ft', count: small };
+/** Shorter distances are given in feet. */
+const MIN_MILES = 0.1;
+
+interface Quantity {
+  unit: 'm' | 'ft' | Units;
+  count: number;
+}
+
+function roundToMultiple(value: number, multiple: number): number {
+  return Math.round(value / multiple) * multiple;
+}
+
+/** Metres round down, so that 99.6 m never reads as the 100 m that a trail needs. */
+function toSmallUnit(metres: number, units: Units): Quantity {
+  if (units === 'km') {
+    return { unit: 'm', count: Math.floor(metres) };
   }
-  const large = metres / METRES_PER_UNIT[units];
-  return { unit: units, count: Number(large.toFixed(large < 10 ? 2 : 1)) };
+  const feet = metres / METRES_PER_FOOT;
+  return { unit: 'ft', count: roundToMultiple(feet, feet < 50 ? 5 : 10) };
+}
+
+function toQuantity(metres: number, units: Units): Quantity {
+  const count = metres / METRES_PER_UNIT[units];
+  if (count < (units === 'km' ? 1 : MIN_MILES)) {
+    return toSmallUnit(metres, units);
+  }
+  const decimalCount = units === 'km' && count < 10 ? 2 : 1;
+  return { unit: units, count: Number(count.toFixed(decimalCount)) };
 }
 
 export function formatDistance(
@@ -27,7 +44,17 @@ export function formatDistance(
   metres: number,
   units: Units,
 ): string {
-  const { unit, count } = measure(metres, units);
+  const { unit, count } = toQuantity(metres, units);
+  return t(`units.short.${unit}`, { value: count });
+}
+
+/** Always in metres or feet, for a value that changes in steps under a tenth of a mile. */
+export function formatShortDistance(
+  t: TFunction,
+  metres: number,
+  units: Units,
+): string {
+  const { unit, count } = toSmallUnit(metres, units);
   return t(`units.short.${unit}`, { value: count });
 }
 
@@ -37,11 +64,12 @@ export function speakDistance(
   metres: number,
   units: Units,
 ): string {
-  const { unit, count } = measure(metres, units);
+  const { unit, count } = toQuantity(metres, units);
+  const multiple = unit === 'ft' && count > 100 ? 50 : 10;
   const rounded =
     unit === units
       ? Number(count.toFixed(1))
-      : Math.max(5, Math.round(count / 10) * 10);
+      : Math.max(5, roundToMultiple(count, multiple));
   return t(`units.spoken.${unit}`, { count: rounded });
 }
 
@@ -59,9 +87,12 @@ export function formatSpeed(
 export function formatMinutes(t: TFunction, total: number): string {
   const hours = Math.floor(total / 60);
   const minutes = total % 60;
-  return hours > 0
-    ? t('units.hoursAndMinutes', { hours, minutes })
-    : t('units.minutes', { minutes });
+  if (hours === 0) {
+    return t('units.minutes', { minutes });
+  }
+  return minutes === 0
+    ? t('units.hours', { hours })
+    : t('units.hoursAndMinutes', { hours, minutes });
 }
 
 /** As a stopwatch shows it: 4:05, or 1:04:05. */

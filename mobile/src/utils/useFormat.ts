@@ -4,12 +4,14 @@ import {
   formatAge,
   formatDistance,
   formatMinutes,
+  formatShortDistance,
   formatSpeed,
 } from './format.ts';
 import { useSurroundings } from './surroundings.ts';
 
 export interface Format {
   distance(metres: number): string;
+  shortDistance(metres: number): string;
   speed(metres: number, seconds: number): string;
   minutes(total: number): string;
   age(time: string | number): string;
@@ -22,6 +24,7 @@ export function useFormat(): Format {
   return useMemo(
     () => ({
       distance: metres => formatDistance(t, metres, units),
+      shortDistance: metres => formatShortDistance(t, metres, units),
       speed: (metres, seconds) => formatSpeed(t, metres, seconds, units),
       minutes: total => formatMinutes(t, total),
       age: time => formatAge(t, nowMs() - new Date(time).getTime()),

@@ -46,6 +46,19 @@ export function hasArrived(
   );
 }
 
+/** For an arrival: true where the walker joined the line, or at its first point after Turn back. */
+export function hasReturned(
+  course: Course,
+  { joinedAtM, turnedBack }: GuidanceState,
+  at: Progress,
+): boolean {
+  const toleranceM = Math.min(ARRIVAL_EXIT_M, course.lengthM / 4);
+  return (
+    (turnedBack && at.direction < 0) ||
+    (joinedAtM !== null && Math.abs(at.alongM - joinedAtM) <= toleranceM)
+  );
+}
+
 /** True for a walker who reached the first point along less than half of the line, without Turn back. */
 export function isBackAtStart(
   course: Course,

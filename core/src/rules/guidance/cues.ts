@@ -1,6 +1,11 @@
 import type { Fix } from '../../contract/walks.ts';
 import { claim, forgetOldPasses, type Draft } from './announced.ts';
-import { hasArrived, isBackAtStart, restartFromStart } from './arrival.ts';
+import {
+  hasArrived,
+  hasReturned,
+  isBackAtStart,
+  restartFromStart,
+} from './arrival.ts';
 import { turnFacing, upcoming, type Course, type Progress } from './course.ts';
 import { areMirrored, estimateProgress } from './estimate.ts';
 import {
@@ -56,7 +61,8 @@ export function addLineAlerts(
   }
   cuePassedPins(course, draft, at);
   if (state.arrived && !wasAtEnd) {
+    state.returned = hasReturned(course, state, at);
     state.turnedBack = false;
-    alerts.push({ kind: 'arrived' });
+    alerts.push({ kind: 'arrived', returned: state.returned });
   }
 }

@@ -22,11 +22,17 @@ export interface GuidanceState {
   /** The likeliest first, as of `matchedFix`. Empty until the line is reached. */
   guesses: Guess[];
   matchedFix: Fix | null;
+  /** The distance to the line in the last `approaching` alert. Null if there was none. */
+  approachAlertM: number | null;
+  /** Where along the line the walker first reached it. */
+  joinedAtM: number | null;
   /** Since when every fix has been beyond the off-route distance. */
   awaySinceMs: number | null;
   /** Off route was announced, and the walker is not yet well back. */
   departed: boolean;
   arrived: boolean;
+  /** The last arrival was back at the start. */
+  returned: boolean;
   turnedBack: boolean;
   /** Only those still nearby. */
   announced: Announced[];
@@ -42,9 +48,12 @@ export function startGuidance(): GuidanceState {
     stride: null,
     guesses: [],
     matchedFix: null,
+    approachAlertM: null,
+    joinedAtM: null,
     awaySinceMs: null,
     departed: false,
     arrived: false,
+    returned: false,
     turnedBack: false,
     announced: [],
     passedPinIds: [],

@@ -5,6 +5,7 @@ import {
   MAX_FIX_ACCURACY_M,
   OFF_ROUTE_DISTANCE_M,
 } from '../limits.ts';
+import { addApproachAlerts } from './approach.ts';
 import type { Course } from './course.ts';
 import { addLineAlerts } from './cues.ts';
 import { firstGuesses, nextGuesses, turnedGuesses } from './matcher.ts';
@@ -132,6 +133,9 @@ export function stepGuidance(
         : null,
   };
 
+  if (isTrusted && !hadJoined) {
+    addApproachAlerts(course, { state, alerts }, fix);
+  }
   if (isOffRoute(state) && !state.departed) {
     state.departed = true;
     alerts.push({ kind: 'offRoute', wayToLine: wayToLine(course, state, fix) });

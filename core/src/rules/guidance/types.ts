@@ -68,10 +68,12 @@ export type GuidanceAlert =
   | { kind: 'hazard'; hazard: Hazard; distanceM: number }
   | { kind: 'pinPassed'; pin: Pin }
   | { kind: 'turn'; turn: Turn; distanceM: number }
+  | { kind: 'approaching'; wayToLine: WayToLine }
+  | { kind: 'joinedRoute' }
   | { kind: 'offRoute'; wayToLine: WayToLine }
   | { kind: 'backOnRoute' }
   | { kind: 'reachedStart' }
-  | { kind: 'arrived' };
+  | { kind: 'arrived'; returned: boolean };
 
 export type GuidancePhase = 'approaching' | 'onRoute' | 'offRoute' | 'arrived';
 
@@ -84,6 +86,8 @@ export interface GuidanceView {
   covered: LineRange | null;
   /** Heading for the line's first point. */
   reversed: boolean;
+  /** Arrived back at the start, not at the far end. */
+  returned: boolean;
   toEndM: number;
   nextHazard: { hazard: Hazard; distanceM: number } | null;
   /** The nearest hazard ahead that blocks this walker. May equal `nextHazard`. */

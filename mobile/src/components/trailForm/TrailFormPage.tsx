@@ -1,18 +1,22 @@
 import {
+  hasStepPin,
   MIN_TRAIL_LENGTH_M,
   shapeTrail,
   trailFormSchema,
   VISIBILITIES,
   type LatLng,
+  type PinMarker,
   type TrailForm,
 } from '@evenway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CallFailure } from '../../ports/backend.ts';
 import type { Draft } from '../../utils/draft.ts';
+import { useFormat } from '../../utils/useFormat.ts';
 import { AppText } from '../common/AppText.tsx';
+import { Banner } from '../common/Banner.tsx';
 import { ChoiceGroup } from '../common/ChoiceGroup.tsx';
 import { FieldError } from '../common/FieldError.tsx';
 import { FormField } from '../common/FormField.tsx';
@@ -22,6 +26,7 @@ import { SubmitFooter } from '../common/SubmitFooter.tsx';
 import { useFormDraft } from '../common/useFormDraft.tsx';
 import { useLeaveGuard } from '../common/useLeaveGuard.tsx';
 import type { MapSurface } from '../map/MapCanvas.tsx';
+import { StepFreeSheet } from './StepFreeSheet.tsx';
 import { TagsField } from './TagsField.tsx';
 import { TrailPreview } from './TrailPreview.tsx';
 import { isTrimmed, TrimField } from './TrimField.tsx';
@@ -30,6 +35,8 @@ interface Props {
   title: string;
   surface: MapSurface;
   untrimmedLines: LatLng[][];
+  /** Open pins, which may contradict the step-free tag. */
+  pins: PinMarker[];
   initialValues?: Partial<TrailForm>;
   draft: Draft;
   failure?: CallFailure;
@@ -50,6 +57,7 @@ export function TrailFormPage({
   title,
   surface,
   untrimmedLines,
+  pins,
   initialValues,
   draft,
   failure,
@@ -57,6 +65,7 @@ export function TrailFormPage({
   renderActions,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const form = useForm({
     resolver: zodResolver(trailFormSchema),
     defaultValues: { ...EMPTY_FORM, ...initialValues },
@@ -76,20 +85,38 @@ export function TrailFormPage({
     () => shapeTrail(untrimmedLines, trim.value),
     [untrimmedLines, trim.value],
   );
+  const isTaggedStepFree = tags.value.includes('stepFree');
+  const hasTagConflict = useMemo(
+    () => isTaggedStepFree && hasStepPin(shape.points, pins),
+    [isTaggedStepFree, shape, pins],
+  );
+  const [isConfirmingTag, setConfirmingTag] = useState(false);
   const isShared = visibility.value !== 'private';
 
   function getShapeError(): string | undefined {
     if (shape.lengthM < MIN_TRAIL_LENGTH_M) {
-      return t('trailForm.tooShort', { minLength: MIN_TRAIL_LENGTH_M });
+      return t('trailForm.tooShort', {
+        minLength: format.distance(MIN_TRAIL_LENGTH_M),
+      });
     }
     return isShared && !trim.value ? t('trailForm.trim.required') : undefined;
   }
   const shownShapeError = formState.isSubmitted ? getShapeError() : undefined;
 
   async function submitForm(values: TrailForm): Promise<void> {
-    if (!getShapeError()) {
+    if (getShapeError()) {
+      return;
+    }
+    if (hasTagConflict) {
+      setConfirmingTag(true);
+    } else {
       await onSubmit(values, allowLeaving);
     }
+  }
+
+  function submitConfirmedForm(): void {
+    setConfirmingTag(false);
+    void handleSubmit(values => onSubmit(values, allowLeaving))();
   }
 
   return (
@@ -144,6 +171,13 @@ export function TrailFormPage({
         />
       )}
       <TagsField value={tags.value} onChange={tags.onChange} />
+      {hasTagConflict && (
+        <Banner
+          tone="alert"
+          icon="stairs"
+          text={t('trailForm.stepPin.warning')}
+        />
+      )}
       <FormField
         multiline
         control={control}
@@ -153,6 +187,16 @@ export function TrailFormPage({
         hint={t('trailForm.descriptionHint')}
       />
       {question}
+      {isConfirmingTag && (
+        <StepFreeSheet
+          onKeepTag={submitConfirmedForm}
+          onRemoveTag={() => {
+            tags.onChange(tags.value.filter(tag => tag !== 'stepFree'));
+            submitConfirmedForm();
+          }}
+          onCancel={() => setConfirmingTag(false)}
+        />
+      )}
     </Page>
   );
 }

@@ -74,7 +74,7 @@ export function TrimField({
           <Stepper
             key={end}
             label={t(`trailForm.trim.${end}`)}
-            valueText={format.distance(value[end])}
+            valueText={format.shortDistance(value[end])}
             onStep={direction => stepTrim(value, end, direction)}
           />
         ))}

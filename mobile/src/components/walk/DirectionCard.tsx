@@ -32,13 +32,13 @@ const TURN_ICONS: Record<Turn['sharpness'], Record<Turn['side'], IconName>> = {
 
 function getDirection(
   t: TFunction,
-  { phase, wayToLine, nextTurn }: GuidanceView,
+  { phase, returned, wayToLine, nextTurn }: GuidanceView,
   units: Units,
 ): Direction | null {
   if (phase === 'arrived') {
     return {
       icon: 'flag-checkered',
-      text: t('cues.arrived'),
+      text: describeAlert(t, { kind: 'arrived', returned }, units),
       background: 'good',
     };
   }

@@ -48,10 +48,12 @@ export const cues = {
     w: 'to the west',
     nw: 'to the north-west',
   },
+  joinedRoute: 'You’re on the route.',
   backOnRoute: 'You’re back on the route.',
   trailBlocked: 'This trail is now reported blocked.',
   reachedStart: 'You’re at the start of the route.',
   arrived: 'You’ve reached the end of the route.',
+  returned: 'You’re back at the start.',
   signalLost:
     'GPS can’t place you. Distance and warnings are on hold until it can.',
   signalBack: 'GPS has found you again.',

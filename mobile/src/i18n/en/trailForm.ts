@@ -7,6 +7,13 @@ export const trailForm = {
   tags: 'What is true of the whole trail?',
   tagsHint:
     'Choose Step-free only if there isn’t a single step. Wheelchair users will rely on it.',
+  stepPin: {
+    title: 'Is it really step-free?',
+    warning:
+      'A step or a missing ramp is pinned on this trail. Keep Step-free only if the trail goes around it.',
+    keepTag: 'Save as Step-free',
+    removeTag: 'Save without Step-free',
+  },
   visibility: 'Who can see it?',
   visibilityHint: {
     private: 'Only you.',
@@ -20,7 +27,7 @@ export const trailForm = {
     'One stretch wasn’t recorded. It will be dotted on the map and marked as unchecked.',
   gaps_other:
     '{{count}} stretches weren’t recorded. They will be dotted on the map and marked as unchecked.',
-  tooShort: 'A trail must be at least {{minLength}} m long.',
+  tooShort: 'A trail must be at least {{minLength}} long.',
   trim: {
     question: 'Does it start or end at your home?',
     required: 'Choose whether to hide or keep the ends of the trail.',

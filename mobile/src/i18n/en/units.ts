@@ -17,6 +17,7 @@ export const units = {
   },
   speed: { km: '{{value}} km/h', mi: '{{value}} mph' },
   minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   ago: {
     now: 'just now',

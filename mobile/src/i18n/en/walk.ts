@@ -50,7 +50,7 @@ export const walk = {
     tooShort: {
       title: 'Too short to save',
       message:
-        'A trail must be at least {{minLength}} m long, with {{minPoints}} or more GPS points. You’ve recorded {{distance}}.',
+        'A trail must be at least {{minLength}} long, with {{minPoints}} or more GPS points. You’ve recorded {{distance}}.',
     },
     interrupted: {
       title: 'Carry on with your walk?',

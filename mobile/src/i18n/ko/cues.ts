@@ -47,10 +47,12 @@ export const cues = {
     w: '서쪽',
     nw: '북서쪽',
   },
+  joinedRoute: '경로에 들어섰어요.',
   backOnRoute: '경로로 돌아왔어요.',
   trailBlocked: '이 산책로에 통행 불가 제보가 들어왔어요.',
   reachedStart: '경로 시작점에 왔어요.',
   arrived: '경로 끝에 도착했어요.',
+  returned: '출발 지점으로 돌아왔어요.',
   signalLost:
     'GPS로 위치를 찾을 수 없어요. 다시 찾을 때까지 거리 측정과 경고가 멈춰요.',
   signalBack: 'GPS로 위치를 다시 찾았어요.',

@@ -7,6 +7,13 @@ export const trailForm = {
   tags: '산책로 전체에 해당하는 것은?',
   tagsHint:
     '계단이나 턱이 하나도 없을 때만 ‘계단 없음’을 골라 주세요. 휠체어 이용자가 이 정보를 믿고 가요.',
+  stepPin: {
+    title: '정말 계단이나 턱이 없나요?',
+    warning:
+      '이 산책로에 계단·턱이나 경사로 없음 핀이 있어요. 그곳을 피해 가는 길일 때만 ‘계단 없음’을 남겨 주세요.',
+    keepTag: '‘계단 없음’으로 저장',
+    removeTag: '‘계단 없음’ 빼고 저장',
+  },
   visibility: '누가 볼 수 있나요?',
   visibilityHint: {
     private: '나만 볼 수 있어요.',
@@ -20,7 +27,7 @@ export const trailForm = {
     '기록되지 않은 구간이 1곳 있어요. 지도에 점선과 함께 미확인으로 표시돼요.',
   gaps_other:
     '기록되지 않은 구간이 {{count}}곳 있어요. 지도에 점선과 함께 미확인으로 표시돼요.',
-  tooShort: '산책로는 {{minLength}} m 이상이어야 해요.',
+  tooShort: '산책로는 {{minLength}} 이상이어야 해요.',
   trim: {
     question: '집에서 시작하거나 끝나나요?',
     required: '산책로의 양 끝을 숨길지 그대로 둘지 골라 주세요.',

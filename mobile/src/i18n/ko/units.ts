@@ -17,6 +17,7 @@ export const units = {
   },
   speed: { km: '{{value}} km/h', mi: '{{value}} mph' },
   minutes: '{{minutes}}분',
+  hours: '{{hours}}시간',
   hoursAndMinutes: '{{hours}}시간 {{minutes}}분',
   ago: {
     now: '방금',

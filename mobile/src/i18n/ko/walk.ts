@@ -39,7 +39,7 @@ export const walk = {
       title: '산책을 마칠까요?',
       message: '지금까지 {{distance}} 이동했어요.',
       save: '산책 마치기',
-      continue: '계속 걷기',
+      continue: '산책 계속',
     },
     record: {
       title: '기록을 종료할까요?',
@@ -50,7 +50,7 @@ export const walk = {
     tooShort: {
       title: '저장하기에는 너무 짧아요',
       message:
-        '산책로는 {{minLength}} m 이상이고 GPS 지점이 {{minPoints}}개 이상이어야 해요. 지금까지 {{distance}} 기록했어요.',
+        '산책로는 {{minLength}} 이상이고 GPS 지점이 {{minPoints}}개 이상이어야 해요. 지금까지 {{distance}} 기록했어요.',
     },
     interrupted: {
       title: '산책을 이어 할까요?',

@@ -42,6 +42,7 @@ export function startWalk(
         },
         followed,
         questionPinIds: [],
+        droppedPins: [],
       }),
     );
   };

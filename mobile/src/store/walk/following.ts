@@ -79,11 +79,12 @@ function* applyTrailUpdate(
     return;
   }
   const keptAtMs = (yield* getServices()).device.system.nowMs();
-  void account.trails.keepFollowed({ reply: fetched, keptAtMs });
   const detail = copyWithStructuralSharing(before, fetched);
   if (detail === before) {
+    void account.trails.touchFollowed(fetched.trail.id, keptAtMs);
     return;
   }
+  void account.trails.keepFollowed({ reply: fetched, keptAtMs });
   if (detail.trail.path !== before.trail.path) {
     // The owner trimmed the line, so distances along the old one mean nothing.
     const { passedPinIds, ownPins } = guide.state;

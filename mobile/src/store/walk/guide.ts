@@ -7,7 +7,7 @@ import {
   type TrailDetail,
 } from '@evenway/core';
 import {
-  guidanceProgressSchema,
+  pickProgress,
   type GuidanceProgress,
 } from '../../offline/guidanceProgress.ts';
 
@@ -35,6 +35,6 @@ export function resumeGuidance(
 ): GuidanceState {
   return {
     ...startGuidance(),
-    ...guidanceProgressSchema.safeParse(progress).data,
+    ...(progress && pickProgress(progress)),
   };
 }

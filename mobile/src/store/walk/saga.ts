@@ -1,9 +1,10 @@
-import { call, cancel, fork, put, select } from 'typed-redux-saga';
+import { call, cancel, fork, put, select, takeEvery } from 'typed-redux-saga';
 import type { Account } from '../../offline/account.ts';
 import type { GuidanceProgress } from '../../offline/guidanceProgress.ts';
 import type { WalkChunk, WalkHead } from '../../offline/walkJournal.ts';
 import { RECORDING_DRAFT_KEY } from '../../utils/draft.ts';
 import { runWhile, waitUntil, type Saga } from '../effects.ts';
+import { entriesKept } from '../outbox/slice.ts';
 import { deliverCues } from './cues.ts';
 import { followTrail } from './following.ts';
 import { buildTrailCourse, resumeGuidance } from './guide.ts';
@@ -39,6 +40,12 @@ function* serveWalk(
       yield* fork(followTrail, account, guide, followed);
     }
     yield* fork(runWhile, selectIsWalking, () => trackSegment(walk));
+    // A pin can be dropped during a pause, when no fix writes the journal.
+    yield* takeEvery(entriesKept, function* ({ payload: entries }) {
+      if (entries.some(({ kind }) => kind === 'pin')) {
+        yield* writeJournal(walk);
+      }
+    });
     yield* fork(warnOfNearbyPins);
     yield* fork(runWhile, selectIsUnderWay, keepDeviceAwake);
     yield* runWhile(
@@ -75,6 +82,7 @@ function* reopenWalk(account: Account, head: WalkHead): Saga {
       },
       followed: copy?.reply ?? null,
       questionPinIds,
+      droppedPins: head.droppedPins,
     }),
   );
   yield* serveWalk(account, chunks, head.guidance);

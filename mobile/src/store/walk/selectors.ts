@@ -3,6 +3,7 @@ import type {
   GuidanceView,
   LatLng,
   Pin,
+  PinMarker,
   TrackTotals,
   TrailDetail,
 } from '@evenway/core';
@@ -28,6 +29,8 @@ export const selectSignal: Selector<Signal> = ({ walk }) => walk.signal;
 export const selectOnlyWhileOpen: Selector<boolean> = ({ walk }) =>
   walk.onlyWhileOpen;
 export const selectAlerts: Selector<ShownAlert[]> = ({ walk }) => walk.alerts;
+export const selectDroppedPins: Selector<PinMarker[]> = ({ walk }) =>
+  walk.droppedPins;
 
 export function selectIsWalking(state: RootState): boolean {
   return selectWalk(state)?.status === 'walking';

@@ -2,6 +2,7 @@ import type {
   GuidanceView,
   LatLng,
   Pin,
+  PinMarker,
   TrackTotals,
   TrailDetail,
 } from '@evenway/core';
@@ -12,6 +13,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { DrawnTrack, Signal, WalkAlert } from '../../utils/walkTypes.ts';
 import { answerTo } from '../calls/actions.ts';
+import { entriesKept } from '../outbox/slice.ts';
 
 /** `stopped` awaits the trail form; `interrupted` was found at launch. */
 export type WalkStatus = 'walking' | 'paused' | 'stopped' | 'interrupted';
@@ -59,11 +61,16 @@ interface WalkState extends WalkProgress {
   /** Passed pins that await an answer to "Still there?". */
   questionPinIds: string[];
   askedPinId: string | null;
+  /** The user's pins of this walk, which the trail form must know even offline. */
+  droppedPins: PinMarker[];
   finished: FinishedWalk | null;
   summaryOpen: boolean;
 }
 
-type Opening = Pick<WalkState, 'current' | 'followed' | 'questionPinIds'>;
+type Opening = Pick<
+  WalkState,
+  'current' | 'followed' | 'questionPinIds' | 'droppedPins'
+>;
 
 const initialState: WalkState = {
   current: null,
@@ -78,6 +85,7 @@ const initialState: WalkState = {
   lastAlertId: 0,
   questionPinIds: [],
   askedPinId: null,
+  droppedPins: [],
   finished: null,
   summaryOpen: false,
 };
@@ -85,6 +93,8 @@ const initialState: WalkState = {
 /** A newer alert on a topic replaces the older. Hazards stand side by side. */
 const TOPICS: Partial<Record<WalkAlert['kind'], string>> = {
   turn: 'way',
+  approaching: 'way',
+  joinedRoute: 'way',
   offRoute: 'way',
   backOnRoute: 'way',
   reachedStart: 'way',
@@ -103,6 +113,20 @@ function addOwnPin({ followed }: WalkState, pin: Pin): void {
     !followed.pins.some(({ id }) => id === pin.id)
   ) {
     followed.pins.push(pin);
+  }
+}
+
+function removeDroppedPin(state: WalkState, pinId: string): void {
+  state.droppedPins = state.droppedPins.filter(({ id }) => id !== pinId);
+}
+
+function setDroppedPin(
+  state: WalkState,
+  { id, lat, lng, accuracyM, category }: PinMarker,
+): void {
+  if (state.current) {
+    removeDroppedPin(state, id);
+    state.droppedPins.push({ id, lat, lng, accuracyM, category });
   }
 }
 
@@ -167,6 +191,7 @@ export const walkSlice = createSlice({
     /** With null, the walk was discarded. */
     walkEnded(state, { payload }: PayloadAction<FinishedWalk | null>) {
       state.current = null;
+      state.droppedPins = [];
       state.finished = payload;
       state.summaryOpen = payload !== null;
     },
@@ -176,6 +201,21 @@ export const walkSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(entriesKept, (state, { payload: entries }) => {
+        for (const entry of entries) {
+          if (entry.kind === 'pin') {
+            setDroppedPin(state, { ...entry.pin, id: entry.id });
+          } else if (entry.kind === 'pinRemoval') {
+            removeDroppedPin(state, entry.id);
+          }
+        }
+      })
+      .addMatcher(answerTo('updatePin'), (state, { payload }) =>
+        setDroppedPin(state, payload.reply.pin),
+      )
+      .addMatcher(answerTo('deletePin'), (state, { payload }) =>
+        removeDroppedPin(state, payload.input.pinId),
+      )
       .addMatcher(answerTo('createPin'), (state, { payload }) =>
         addOwnPin(state, payload.reply.pin),
       )

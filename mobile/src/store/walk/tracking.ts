@@ -37,7 +37,7 @@ interface OpenWalk {
 
 export function* writeJournal({ account, recorder, guide }: OpenWalk): Saga {
   const nowMs = (yield* getServices()).device.system.nowMs();
-  const { current, questionPinIds } = yield* select(
+  const { current, questionPinIds, droppedPins } = yield* select(
     (state: RootState) => state.walk,
   );
   if (!current) {
@@ -55,6 +55,7 @@ export function* writeJournal({ account, recorder, guide }: OpenWalk): Saga {
       stopped: status === 'stopped',
       guidance: guide?.state ?? null,
       questionPinIds,
+      droppedPins,
     },
     recorder.takeChunk(),
   );

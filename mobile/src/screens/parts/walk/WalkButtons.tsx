@@ -35,7 +35,7 @@ function EndDialog({ kind, totals, onClose }: EndDialogProps): ReactNode {
       title={t(`walk.end.${variant}.title`)}
       message={t(`walk.end.${variant}.message`, {
         distance: format.distance(totals.distanceM),
-        minLength: MIN_TRAIL_LENGTH_M,
+        minLength: format.distance(MIN_TRAIL_LENGTH_M),
         minPoints: MIN_RECORDING_POINTS,
       })}
       distanceM={totals.distanceM}
