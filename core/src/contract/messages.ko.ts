@@ -14,7 +14,7 @@ export const fieldProblemsKo: Record<FieldProblem, string> = {
   pinNote: `메모는 ${LIMITS.pinNote.max}자까지 쓸 수 있어요.`,
   comment: `댓글은 ${LIMITS.comment.max}자까지 쓸 수 있어요.`,
   review: `후기는 ${LIMITS.review.max}자까지 쓸 수 있어요.`,
-  caption: `소개 글은 ${LIMITS.caption.max}자까지 쓸 수 있어요.`,
+  caption: `한마디는 ${LIMITS.caption.max}자까지 쓸 수 있어요.`,
   reportNote: `자세한 내용은 ${LIMITS.reportNote.max}자까지 쓸 수 있어요.`,
   search: `검색어를 ${LIMITS.search.min}~${LIMITS.search.max}자로 입력해 주세요.`,
   characters:

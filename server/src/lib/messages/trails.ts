@@ -16,8 +16,8 @@ export const trailRefusals = {
   },
   trailTooShort: {
     status: 400,
-    en: `A trail must be at least ${MIN_TRAIL_LENGTH_M} m long, after any trimming.`,
-    ko: `산책로는 양 끝을 잘라 낸 뒤에도 ${MIN_TRAIL_LENGTH_M} m 이상이어야 해요.`,
+    en: `A trail must be at least ${MIN_TRAIL_LENGTH_M} m long, not counting hidden ends.`,
+    ko: `산책로는 양 끝을 숨긴 뒤에도 ${MIN_TRAIL_LENGTH_M} m 이상이어야 해요.`,
   },
   trailTooLong: {
     status: 400,
@@ -31,8 +31,8 @@ export const trailRefusals = {
   },
   trimNeeded: {
     status: 400,
-    en: "Choose whether to trim or keep the trail's ends before sharing it.",
-    ko: '공유하기 전에 산책로의 양 끝을 자를지 그대로 둘지 골라 주세요.',
+    en: "Choose whether to hide or keep the trail's ends before sharing it.",
+    ko: '공유하기 전에 산책로의 양 끝을 숨길지 그대로 둘지 골라 주세요.',
   },
   cityTrailReadOnly: {
     status: 403,
