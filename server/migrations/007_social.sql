@@ -71,21 +71,46 @@ ON friendship (least(requester_id, addressee_id), greatest(requester_id, address
 CREATE INDEX ON friendship (requester_id, status);
 CREATE INDEX ON friendship (addressee_id, status);
 
--- Each accepted friendship from both sides, so that one index scan lists a person's friends.
-CREATE TABLE friend (
-  user_id uuid,
-  friend_id uuid,
-  PRIMARY KEY (user_id, friend_id)
+CREATE TABLE block (
+  blocker_id uuid REFERENCES account ON DELETE CASCADE,
+  blocked_id uuid REFERENCES account ON DELETE CASCADE,
+  PRIMARY KEY (blocker_id, blocked_id)
 );
+CREATE INDEX ON block (blocked_id, blocker_id);
+
+-- A copy of `friendship` and `block`, so that an access check reads one row.
+CREATE TABLE account_relations (
+  user_id uuid PRIMARY KEY,
+  friend_ids uuid[] NOT NULL DEFAULT '{}',
+  blocked_ids uuid[] NOT NULL DEFAULT '{}',
+  blocker_ids uuid[] NOT NULL DEFAULT '{}'
+);
+
+-- A foreign key would fail while an account's deletion cascades to its friendships, which update its row.
+CREATE FUNCTION mirror_account() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'INSERT' THEN
+    INSERT INTO account_relations VALUES (NEW.id);
+  ELSE
+    DELETE FROM account_relations WHERE user_id = OLD.id;
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER mirror_account AFTER INSERT OR DELETE ON account
+FOR EACH ROW EXECUTE FUNCTION mirror_account();
 
 CREATE FUNCTION mirror_friendship() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF OLD.status = 'accepted' THEN
-    DELETE FROM friend WHERE (user_id, friend_id) IN
-      ((OLD.requester_id, OLD.addressee_id), (OLD.addressee_id, OLD.requester_id));
+    UPDATE account_relations
+    SET friend_ids = array_remove(array_remove(friend_ids, OLD.requester_id), OLD.addressee_id)
+    WHERE user_id IN (OLD.requester_id, OLD.addressee_id);
   END IF;
   IF NEW.status = 'accepted' THEN
-    INSERT INTO friend VALUES (NEW.requester_id, NEW.addressee_id), (NEW.addressee_id, NEW.requester_id);
+    UPDATE account_relations
+    SET friend_ids = friend_ids || array_remove(ARRAY[NEW.requester_id, NEW.addressee_id], user_id)
+    WHERE user_id IN (NEW.requester_id, NEW.addressee_id);
   END IF;
   RETURN NULL;
 END $$;
@@ -93,12 +118,25 @@ END $$;
 CREATE TRIGGER mirror_friendship AFTER INSERT OR UPDATE OR DELETE ON friendship
 FOR EACH ROW EXECUTE FUNCTION mirror_friendship();
 
-CREATE TABLE block (
-  blocker_id uuid REFERENCES account ON DELETE CASCADE,
-  blocked_id uuid REFERENCES account ON DELETE CASCADE,
-  PRIMARY KEY (blocker_id, blocked_id)
-);
-CREATE INDEX ON block (blocked_id, blocker_id);
+CREATE FUNCTION mirror_block() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP <> 'INSERT' THEN
+    UPDATE account_relations SET
+      blocked_ids = array_remove(blocked_ids, OLD.blocked_id),
+      blocker_ids = array_remove(blocker_ids, OLD.blocker_id)
+    WHERE user_id IN (OLD.blocker_id, OLD.blocked_id);
+  END IF;
+  IF TG_OP <> 'DELETE' THEN
+    UPDATE account_relations SET
+      blocked_ids = blocked_ids || array_remove(ARRAY[NEW.blocked_id], user_id),
+      blocker_ids = blocker_ids || array_remove(ARRAY[NEW.blocker_id], user_id)
+    WHERE user_id IN (NEW.blocker_id, NEW.blocked_id);
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER mirror_block AFTER INSERT OR UPDATE OR DELETE ON block
+FOR EACH ROW EXECUTE FUNCTION mirror_block();
 
 CREATE TABLE review (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -140,6 +178,7 @@ CREATE TABLE post (
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
+CREATE INDEX ON post (created_at, id);
 CREATE INDEX ON post (created_at, id) WHERE audience = 'public';
 CREATE INDEX ON post (user_id, audience, created_at, id);
 CREATE INDEX ON post (trail_id);

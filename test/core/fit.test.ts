@@ -258,6 +258,18 @@ test('adding a hazard never improves a verdict', () => {
   );
 });
 
+// The database's `has_hazard` index relies on this.
+test('a trail with any hazard never suits', () => {
+  assertProperty(
+    fc.property(anyProfile, anyEvidence, (profile, evidence) =>
+      listAddedHazards(evidence).every(
+        hazard => verdictFor(profile, { ...evidence, ...hazard }) !== 'suits',
+      ),
+    ),
+    2000,
+  );
+});
+
 test('without positive evidence a trail is blocked or not known, for every profile', () => {
   assertProperty(
     fc.property(anyProfile, anyEvidence, (profile, evidence) => {

@@ -94,6 +94,18 @@ test('paging returns every visible post once, newest first, in full pages', asyn
   );
 });
 
+test("a friend's post is found behind 1,000 newer invisible posts", async () => {
+  const [friendPost] = await replacePosts(
+    Array.from({ length: 1001 }, (_, timeS) => ({
+      userId: timeS === 0 ? friend.id : stranger.id,
+      trailId: visibleTrail.id,
+      audience: 'friends',
+      timeS,
+    })),
+  );
+  assert.deepEqual(await readPages(), [[friendPost.id]]);
+});
+
 test('posts added or deleted between pages do not shift the next page', async () => {
   const [oldestPost] = await replacePosts(
     Array.from({ length: PAGE_SIZE + 1 }, (_, timeS) => ({

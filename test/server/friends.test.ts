@@ -193,6 +193,17 @@ test('a blocked user gets 404 for requests until the blocker unblocks them', asy
   await sendRequest(blocked, blocker);
 });
 
+test("lifting one of two mutual blocks leaves the other's block in force", async () => {
+  const [first, second] = await signUpUsers(server, 2);
+  await first.call('block', { userId: second.id });
+  await second.call('block', { userId: first.id });
+  await first.call('unblock', { userId: second.id });
+  assert.equal(
+    (await first.refusal('requestFriend', { userId: second.id })).status,
+    404,
+  );
+});
+
 test('a user without a nickname cannot send requests', async () => {
   const unnamed = await server.signUp({ nickname: null });
   const { id: userId } = await server.signUp();

@@ -53,6 +53,12 @@ test('trailId is withheld from users who cannot see the trail', async () => {
   assert.equal((await viewer.call('pin', { pinId })).pin.trailId, null);
 });
 
+test('a note keeps its separators, quotes and line breaks', async () => {
+  const note = ';Two steps; "no ramp",\n계단 \\ 2개;;';
+  const { id: pinId } = await createPin(author, position, { note });
+  assert.equal((await viewer.call('pin', { pinId })).pin.note, note);
+});
+
 test('no reply identifies the author or a voter', async () => {
   const trailId = await insertCityTrail(server, buildEastwardLine(position));
   const photoUrls = [await uploadPhoto(author)];

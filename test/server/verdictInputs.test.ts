@@ -132,6 +132,45 @@ test("the verdict follows a pin's status", async () => {
   assert.equal(await getVerdict(trailId), 'blocked');
 });
 
+test("the suits filter follows a pin's status", async () => {
+  const line = buildEastwardLine(allocatePosition());
+  const pin = await createPin(generalUser, line[0]);
+  const trailId = await insertCityTrail(server, line);
+  async function findSuitableIds() {
+    const { trails } = await viewer.call('nearbyTrails', {
+      ...line[0],
+      verdict: 'suits',
+    });
+    return getIds(trails);
+  }
+  assert.deepEqual(await findSuitableIds(), []);
+  await postComment(generalUser, pin.id, 'resolve');
+  await postComment(viewer, pin.id, 'resolve');
+  assert.deepEqual(await findSuitableIds(), [trailId]);
+});
+
+test('concurrent pin writes keep the counters of parallel trails exact', async () => {
+  const start = allocatePosition();
+  const nearTrailId = await insertCityTrail(server, buildEastwardLine(start));
+  const farTrailId = await insertCityTrail(
+    server,
+    buildEastwardLine(offsetBy(start, 0, 20)),
+  );
+  await createPin(generalUser, offsetBy(start, 0, 20));
+  await runConcurrently(10, async () => {
+    const pin = await createPin(generalUser, start);
+    await generalUser.call('deletePin', { pinId: pin.id });
+  });
+  const { trails } = await viewer.call('nearbyTrails', start);
+  assert.deepEqual(
+    trails.map(({ id, openPinCount, verdict }) => [id, openPinCount, verdict]),
+    [
+      [nearTrailId, 1, 'caution'],
+      [farTrailId, 1, 'blocked'],
+    ],
+  );
+});
+
 test("the verdict follows a pin's category", async () => {
   const line = buildEastwardLine(allocatePosition());
   const trailId = await insertCityTrail(server, line);

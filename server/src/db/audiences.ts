@@ -1,4 +1,8 @@
-import { blockedIds, canSeeTrail, friendIds } from './access.ts';
+import {
+  canSeeTrail,
+  selectBlockedIds,
+  selectViewerAndFriendIds,
+} from './access.ts';
 import type { Queryable } from './database.ts';
 
 /** Tests whether `userId` may receive an event. One query serves any number of sockets. */
@@ -7,7 +11,7 @@ export type Audience = (userId: string) => boolean;
 // Visibility differs from the default only for the owner, their friends and blocked users.
 const TRAIL_AUDIENCE = `
   SELECT visible_by_default AS "visibleByDefault", ARRAY(
-    SELECT candidate_id FROM unnest(t.owner_id || ${friendIds('t.owner_id')} || ${blockedIds('t.owner_id')}) candidate_id
+    SELECT candidate_id FROM unnest(${selectViewerAndFriendIds('t.owner_id')} || ${selectBlockedIds('t.owner_id')}) candidate_id
     WHERE (${canSeeTrail('t', 'candidate_id')} IS TRUE) <> visible_by_default) AS exceptions
   FROM trail t, LATERAL (SELECT ${canSeeTrail('t', 'NULL')} IS TRUE AS visible_by_default) rule
   WHERE t.id = $1`;
@@ -24,13 +28,15 @@ export async function findTrailAudience(
   return userId => exceptions.has(userId) !== (rule?.visibleByDefault ?? false);
 }
 
-const BLOCKED_IDS = `SELECT ${blockedIds('$1')} AS ids`;
+const BLOCKED_IDS = `SELECT ${selectBlockedIds('$1')} AS ids`;
 
 export async function findAuthorAudience(
   db: Queryable,
   authorId: string,
 ): Promise<Audience> {
-  const [{ ids }] = await db.rows<{ ids: string[] }>(BLOCKED_IDS, [authorId]);
+  const [{ ids }] = await db.rows<{ ids: string[] | null }>(BLOCKED_IDS, [
+    authorId,
+  ]);
   const blocked = new Set(ids);
   return userId => !blocked.has(userId);
 }

@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { codeOf } from '../lib/errorCode.ts';
 import type { Log } from '../lib/log.ts';
+import type { RefusalCode } from '../lib/messages/index.ts';
 import { Refusal } from '../lib/refusal.ts';
 
 /**
@@ -29,7 +30,11 @@ const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
-const DELETED_ID = 'EW410';
+/** The SQLSTATE codes that the schema's triggers raise. */
+const TRIGGER_REFUSALS = new Map<string, RefusalCode>([
+  ['EW403', 'accountHidden'],
+  ['EW410', 'deleted'],
+]);
 /** Connection faults, exhausted resources, shutdowns, I/O errors, and a standby after a failover. */
 const OUTAGE_CODES = /^(08|53|57|58|25006)/;
 
@@ -82,7 +87,8 @@ function explainQueryError(error: unknown): never {
   ) {
     refuseAsOutage(error);
   }
-  throw error.code === DELETED_ID ? new Refusal('deleted') : error;
+  const refusalCode = TRIGGER_REFUSALS.get(codeOf(error));
+  throw refusalCode ? new Refusal(refusalCode) : error;
 }
 
 const statementNames = new Map<string, string>();

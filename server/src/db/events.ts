@@ -1,7 +1,6 @@
-import type { LatLng, Notice, Pin, PinComment } from '@evenway/core';
+import type { LatLng, Notice, PinComment } from '@evenway/core';
+import type { PinRow } from './pinRows.ts';
 
-/** What `pin_json()` gives. */
-export type PinJson = Omit<Pin, 'trailId' | 'photoUrls'> & { photos: string[] };
 /** What `comment_json()` gives. */
 export type CommentJson = Omit<PinComment, 'mine'>;
 
@@ -10,7 +9,7 @@ export type CommentJson = Omit<PinComment, 'mine'>;
  * event holds one bounded text at most and never a list of people.
  */
 export type DatabaseEvent =
-  | { type: 'pin'; pin: PinJson; trailId: string | null }
+  | ({ type: 'pin' } & PinRow)
   | ({ type: 'pinRemoved'; pinId: string } & LatLng)
   | ({
       type: 'comment';

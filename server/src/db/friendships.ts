@@ -32,7 +32,7 @@ const RELATIONS = `
     SELECT 'incoming', requester_id, id, created_at
     FROM friendship WHERE addressee_id = $1 AND status = 'pending'
     UNION ALL
-    SELECT 'friends', friend_id, NULL, NULL FROM friend WHERE user_id = $1
+    SELECT 'friends', unnest(friend_ids), NULL, NULL FROM account_relations WHERE user_id = $1
     UNION ALL
     SELECT 'blocked', blocked_id, NULL, NULL FROM block WHERE blocker_id = $1
   ) relation, LATERAL (SELECT * FROM account WHERE id = other_id OFFSET 0) a
@@ -69,7 +69,7 @@ export async function countFriendsAndSentRequests(
   userId: string,
 ): Promise<number> {
   const [{ count }] = await db.rows<{ count: number }>(
-    `SELECT (SELECT count(*) FROM friend WHERE user_id = $1)
+    `SELECT (SELECT cardinality(friend_ids) FROM account_relations WHERE user_id = $1)
        + (SELECT count(*) FROM friendship WHERE requester_id = $1 AND status = 'pending') AS count`,
     [userId],
   );

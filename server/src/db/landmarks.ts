@@ -54,8 +54,8 @@ const STORE = `
   WHERE landmark_id = ANY (ARRAY(SELECT id FROM gone UNION ALL SELECT id FROM written))
   UNION
   SELECT trail_id FROM written, LATERAL (
-    SELECT trail_id FROM trail_line
-    WHERE line && ST_Expand(shape, map_units(${LONGEST_REACH_M}, shape)) OFFSET 0) near`;
+    SELECT trail_id FROM trail_section
+    WHERE section && ST_Expand(shape, map_units(${LONGEST_REACH_M}, shape)) OFFSET 0) near`;
 
 /** Makes these the only landmarks from their source. Gives the trails that may be affected. */
 export async function storeLandmarks(
@@ -79,22 +79,22 @@ export async function storeLandmarks(
 
 const SURROUNDINGS = `
   SELECT t.id AS "trailId", t.origin, p.path, p.gaps, near.landmarks
-  FROM trail_line tl
+  FROM trail t
   CROSS JOIN LATERAL (
     SELECT json_agg(json_build_object(
       'id', id, 'kind', kind,
       'positions', ST_AsGeoJSON(ST_Points(ST_Transform(shape, 4326)))::json -> 'coordinates')) AS landmarks
     FROM (
-      SELECT DISTINCT ON (id) candidate.* FROM split_line(tl.line) section, LATERAL (
+      SELECT DISTINCT ON (id) candidate.* FROM trail_section s, LATERAL (
         SELECT id, kind, shape FROM landmark
         WHERE shape && ST_Expand(section, map_units(${LONGEST_REACH_M}, section))
           AND ST_DWithin(section, shape, map_units(($2::jsonb ->> kind)::float8, shape))
         OFFSET 0) candidate
+      WHERE s.trail_id = t.id
     ) within_reach
   ) near
-  JOIN trail t ON t.id = tl.trail_id
-  JOIN trail_path p ON p.trail_id = tl.trail_id
-  WHERE tl.trail_id = ANY ($1) AND near.landmarks IS NOT NULL`;
+  JOIN trail_path p ON p.trail_id = t.id
+  WHERE t.id = ANY ($1) AND near.landmarks IS NOT NULL`;
 
 /** Those of the trails that have any landmark within reach. */
 export function readSurroundings(

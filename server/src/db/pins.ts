@@ -7,17 +7,14 @@ import {
   type Pin,
   type PinTally,
 } from '@evenway/core';
-import type { Media } from '../lib/media.ts';
-import { canSeeTrail } from './access.ts';
 import type { Queryable } from './database.ts';
-import type { PinJson } from './events.ts';
 import { toEnvelope, toGeometry } from './geometry.ts';
 import { PAGE_LIMIT, readCursor } from './paging.ts';
-
-export interface PinRow {
-  pin: PinJson;
-  trailId: string | null;
-}
+import {
+  selectPinColumns,
+  selectVisibleTrailId,
+  type PinRow,
+} from './pinRows.ts';
 
 /** Adds the columns that must never be sent to a client. */
 export interface PinRecord extends PinRow {
@@ -26,44 +23,13 @@ export interface PinRecord extends PinRow {
   hidden: boolean;
 }
 
-type NewPin = Pick<
-  PinJson,
-  | 'id'
-  | 'lat'
-  | 'lng'
-  | 'accuracyM'
-  | 'category'
-  | 'note'
-  | 'photos'
-  | 'createdAt'
-> & { trailId: string | null };
-
-function selectVisibleTrailId(trailId: string, viewer: string): string {
-  return `(SELECT id FROM trail followed
-    WHERE followed.id = ${trailId} AND ${canSeeTrail('followed', viewer)})`;
+export interface PinContent extends Pick<Pin, 'category' | 'note'> {
+  /** Names, not URLs. */
+  photos: string[];
 }
 
-/** The columns of a `PinRow`, from the pin `p`. */
-export function selectPinColumns(viewer: string): string {
-  return `pin_json(p) AS pin, ${selectVisibleTrailId('p.trail_id', viewer)} AS "trailId"`;
-}
-
-export function toPin({ pin, trailId }: PinRow, media: Media): Pin {
-  return {
-    id: pin.id,
-    trailId,
-    lat: pin.lat,
-    lng: pin.lng,
-    accuracyM: pin.accuracyM,
-    category: pin.category,
-    note: pin.note,
-    photoUrls: pin.photos.map(media.urlOf),
-    status: pin.status,
-    resolveCount: pin.resolveCount,
-    lastConfirmedAt: pin.lastConfirmedAt,
-    createdAt: pin.createdAt,
-  };
-}
+type NewPin = PinContent &
+  Pick<Pin, 'id' | 'trailId' | 'lat' | 'lng' | 'accuracyM' | 'createdAt'>;
 
 const PINS_IN_VIEW = `
   SELECT ${selectPinColumns('$1')} FROM pin p
@@ -135,7 +101,7 @@ const INSERT_PIN = `
     photos, trail_reach_m, blocking_reach_m, created_at, last_confirmed_at)
   VALUES ($1, $2, ${selectVisibleTrailId('$3', '$1')}, $4, $5, $6::geometry, $7, $8, $9, $10, $11, $12, $13, $13)
   ON CONFLICT (id) DO NOTHING
-  RETURNING pin_json(p) AS pin, trail_id AS "trailId", is_pin_badge_due($1) AS "isBadgeDue"`;
+  RETURNING pin_fields(p) AS fields, trail_id AS "trailId", is_pin_badge_due($1) AS "isBadgeDue"`;
 
 /**
  * Returns undefined if `pin.id` already exists. A `trailId` not visible to the author is stored as null.
@@ -165,7 +131,7 @@ export function insertPin(
 
 export async function updatePinContent(
   tx: Queryable,
-  pin: PinJson,
+  pin: PinContent & Pick<Pin, 'id' | 'accuracyM'>,
 ): Promise<void> {
   await tx.run(
     `UPDATE pin SET category = $2, note = $3, photos = $4, trail_reach_m = $5, blocking_reach_m = $6
@@ -186,13 +152,13 @@ export async function updatePinTally(
   pinId: string,
   { resolverIds, status }: PinTally,
   confirmedAt: Date | null,
-): Promise<PinJson> {
-  const [{ pin }] = await tx.rows<{ pin: PinJson }>(
+): Promise<PinRow['fields']> {
+  const [{ fields }] = await tx.rows<Pick<PinRow, 'fields'>>(
     `UPDATE pin p SET resolver_ids = $2, status = $3, last_confirmed_at = coalesce($4, last_confirmed_at)
-     WHERE id = $1 RETURNING pin_json(p) AS pin`,
+     WHERE id = $1 RETURNING pin_fields(p) AS fields`,
     [pinId, resolverIds, status, confirmedAt],
   );
-  return pin;
+  return fields;
 }
 
 export async function deletePin(tx: Queryable, pinId: string): Promise<void> {

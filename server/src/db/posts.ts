@@ -1,9 +1,8 @@
 import type { Audience, CheckedInput, Post, Visibility } from '@evenway/core';
 import type { Media } from '../lib/media.ts';
-import { canSeeTrail, friendIds, notBlocked } from './access.ts';
+import { canSeeTrail, notBlocked, selectViewerAndFriendIds } from './access.ts';
 import type { Queryable } from './database.ts';
 import { isDeletedId } from './deletedIds.ts';
-import { PAGE_LIMIT, readCursor } from './paging.ts';
 import { buildPersonColumns, toPerson, type PersonRow } from './people.ts';
 import {
   toTrailSummary,
@@ -11,7 +10,7 @@ import {
   type TrailSummaryRow,
 } from './trailSummaries.ts';
 
-interface PostRow extends PersonRow, TrailSummaryRow {
+export interface PostRow extends PersonRow, TrailSummaryRow {
   id: string;
   walk: Post['walk'];
   caption: string;
@@ -22,16 +21,18 @@ interface PostRow extends PersonRow, TrailSummaryRow {
   createdAt: string;
 }
 
-const VIEWER_AND_FRIENDS = `(${friendIds('$1')} || $1::uuid)`;
-
 /**
- * The posts `p` that the viewer `$1` may see, with their trails `t`. OFFSET 0
- * keeps the planner from starting at the trails or the accounts.
+ * The rows `p` of `source` that the viewer `$1` may see, with their trails `t`.
+ * OFFSET 0 keeps the planner from starting at the trails.
  */
-export const VISIBLE_POSTS = `
-  post p, LATERAL (SELECT * FROM trail t WHERE t.id = p.trail_id AND ${canSeeTrail('t', '$1')} OFFSET 0) t
-  WHERE NOT p.hidden AND (
-    p.audience = 'public' AND ${notBlocked('p.user_id', '$1')} OR p.user_id = ANY ${VIEWER_AND_FRIENDS})`;
+function filterVisiblePosts(source: string): string {
+  return `${source} p,
+    LATERAL (SELECT * FROM trail t WHERE t.id = p.trail_id AND ${canSeeTrail('t', '$1')} OFFSET 0) t
+    WHERE NOT p.hidden AND (p.audience = 'public' AND ${notBlocked('p.user_id', '$1')}
+      OR p.user_id = ANY (${selectViewerAndFriendIds('$1')}))`;
+}
+
+export const VISIBLE_POSTS = filterVisiblePosts('post');
 
 /** A recording is scaled to its trail `t`: the difference in length would tell how far the trimmed ends reach. */
 const WALK_TOTALS = `(
@@ -41,33 +42,16 @@ const WALK_TOTALS = `(
     THEN t.length_m::float8 / distance_m ELSE 1 END AS ratio) shown
   WHERE w.id = p.walk_id)`;
 
-const buildPostQuery = (id: string): string => `
+/** Selects a `PostRow` for each visible row of `source`. More conditions may be appended. */
+export const buildPostQuery = (source: string): string => `
   SELECT p.id, ${buildPersonColumns('a')}, p.caption, p.rating, p.audience,
     p.like_count AS "likeCount", iso_time(p.created_at) AS "createdAt",
     p.like_count > 0 AND EXISTS (SELECT FROM post_like WHERE post_id = p.id AND user_id = $1 OFFSET 0) AS liked,
     ${WALK_TOTALS} AS walk,
     ${trailSummaryColumns('t', '$1')}
-  FROM account a, ${VISIBLE_POSTS} AND p.id = ${id} AND a.id = p.user_id`;
+  FROM account a, ${filterVisiblePosts(source)} AND a.id = p.user_id`;
 
-// A single scan by time would read and discard strangers' friends-only posts. Instead, one page
-// of public posts bounds the time range of an index scan per friend.
-const FEED = `
-  WITH public_page AS (
-    SELECT p.created_at, p.id FROM ${VISIBLE_POSTS}
-      AND p.audience = 'public' AND (p.created_at, p.id) < ($2, $3)
-    ORDER BY p.created_at DESC, p.id DESC LIMIT ${PAGE_LIMIT}
-  ), candidate AS (
-    TABLE public_page UNION ALL
-    SELECT created_at, id FROM post
-    WHERE user_id = ANY ${VIEWER_AND_FRIENDS} AND audience = 'friends'
-      AND created_at <= $2 AND (created_at < $2 OR id < $3)
-      AND created_at >= coalesce((SELECT min(created_at) FROM public_page HAVING count(*) = ${PAGE_LIMIT}), '-infinity')
-    ORDER BY created_at DESC, id DESC
-  )
-  SELECT visible_post.* FROM candidate, LATERAL (${buildPostQuery('candidate.id')} OFFSET 0) visible_post
-  ORDER BY candidate.created_at DESC, candidate.id DESC LIMIT ${PAGE_LIMIT}`;
-
-const POST_BY_ID = buildPostQuery('$2');
+const POST_BY_ID = `${buildPostQuery('post')} AND p.id = $2`;
 
 export function toPost(row: PostRow, media: Media): Post {
   const { userId, nickname, avatarUrl } = toPerson(row, media);
@@ -87,14 +71,6 @@ export function toPost(row: PostRow, media: Media): Post {
     liked: row.liked,
     createdAt: row.createdAt,
   };
-}
-
-export function listFeed(
-  db: Queryable,
-  viewerId: string,
-  cursor: string | undefined,
-): Promise<PostRow[]> {
-  return db.rows(FEED, [viewerId, ...readCursor(cursor)]);
 }
 
 export function findPost(

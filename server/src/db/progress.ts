@@ -4,7 +4,7 @@ import {
   type BadgeMetric,
   type CalendarWeek,
 } from '@evenway/core';
-import { friendIds } from './access.ts';
+import { selectViewerAndFriendIds } from './access.ts';
 import { USER_COLUMNS, type UserRow } from './accounts.ts';
 import {
   BADGES_OF_USER,
@@ -80,7 +80,7 @@ const WEEKLY_TOTALS = `
     WHERE user_id = account.id AND status = 'finished'
       AND ended_at >= $2 AND ended_at < $3 AND distance_m > 0
   ) week
-  WHERE id = ANY (${friendIds('$1')} || $1::uuid)`;
+  WHERE id = ANY (${selectViewerAndFriendIds('$1')})`;
 
 /** One row each for the viewer and their friends, unsorted. */
 export function listWeeklyTotals(

@@ -12,7 +12,7 @@ import {
 import type { AppContext } from '../context.ts';
 import { SerializedJson, serializeWithField } from '../lib/serializedJson.ts';
 import { canSeeTrail, notBlocked } from './access.ts';
-import { selectPinColumns, toPin, type PinRow } from './pins.ts';
+import { selectPinColumns, toPin, type PinRow } from './pinRows.ts';
 import { REVIEW_COLUMNS } from './reviews.ts';
 import {
   parseTrailRow,

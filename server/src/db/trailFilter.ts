@@ -1,45 +1,6 @@
-import {
-  MOBILITY_PROFILES,
-  verdictFor,
-  type TrailEvidence,
-  type TrailFilter,
-} from '@evenway/core';
+import type { TrailFilter } from '@evenway/core';
 import type { Queryable } from './database.ts';
 import { toTrailSummary, type TrailSummaryRow } from './trailSummaries.ts';
-
-const HAZARD_COLUMNS = {
-  openPinCount: 'open_pin_count',
-  stepsCount: 'steps_count',
-  cityWarningCount: 'warning_count',
-  gapCount: 'gap_count',
-} satisfies Partial<Record<keyof TrailEvidence, string>>;
-
-const BEST_EVIDENCE: TrailEvidence = {
-  origin: 'recorded',
-  cityGrade: 'good',
-  slope: 'flat',
-  taggedStepFree: true,
-  completionCount: Infinity,
-  openPinCount: 0,
-  blockingPinCount: 0,
-  stepsCount: 0,
-  cityWarningCount: 0,
-  gapCount: 0,
-};
-
-/**
- * `verdictFor` alone decides verdicts. A hazard that prevents `suits` even with
- * `BEST_EVIDENCE` prevents it on every trail, so SQL can exclude those rows first.
- */
-const SUITS_PREFILTER = Object.entries(HAZARD_COLUMNS)
-  .filter(([hazard]) =>
-    MOBILITY_PROFILES.every(
-      profile =>
-        verdictFor(profile, { ...BEST_EVIDENCE, [hazard]: 1 }) !== 'suits',
-    ),
-  )
-  .map(([, column]) => `AND t.${column} = 0`)
-  .join(' ');
 
 /**
  * The trail `t` has mapped steps, or an open step or no-ramp pin. This contradicts
@@ -56,6 +17,8 @@ interface SearchOptions {
   resultCount: number;
   /** The statement's own parameters; the filter's are numbered after them. */
   parameterCount: number;
+  /** Excludes the trails that cannot have the verdict `suits`. `verdictFor` decides the rest. */
+  hazardFreeCondition: string;
   /** `conditions` is empty, or starts with AND and refers to the trail alias `t`. */
   buildStatement(conditions: string, limit: number): string;
 }
@@ -70,6 +33,7 @@ type Search<Row> = (
 export function createFilteredSearch<Row extends TrailSummaryRow>({
   resultCount,
   parameterCount,
+  hazardFreeCondition,
   buildStatement,
 }: SearchOptions): Search<Row> {
   const tagsParameter = `$${parameterCount + 1}`;
@@ -87,7 +51,7 @@ export function createFilteredSearch<Row extends TrailSummaryRow>({
   const verdictAttempts = OVERFETCH_FACTORS.map(factor => ({
     limit: resultCount * factor,
     sql: buildStatement(
-      toOpaquePredicate(`${conditions} ${SUITS_PREFILTER}`),
+      `AND ${hazardFreeCondition} ${toOpaquePredicate(conditions)}`,
       resultCount * factor,
     ),
   }));

@@ -13,6 +13,7 @@ import { toGeometry } from './geometry.ts';
 export type TrailLine = TrailShape & { trailId: string };
 
 const OUTLINE_TOLERANCE_M = 5;
+const SEGMENTS_PER_SECTION = 32;
 const LONGEST_PIN_REACH_M = Math.max(
   ...PIN_CATEGORIES.map(category =>
     trailReachM({ category, accuracyM: MAX_PIN_ACCURACY_M }),
@@ -35,13 +36,20 @@ const WRITE_LINES = `
       length_m = given.length_m, gap_count = cardinality(gaps), outline = outlines.outline,
       box = ST_Envelope(line), start_lat = lat, start_lng = lng
     FROM given JOIN outlines USING (id) WHERE trail.id = given.id
-    RETURNING trail.id, 'stepFree' = ANY (tags) AS step_free, line
+    RETURNING trail.id, 'stepFree' = ANY (tags) AS step_free, has_hazard(trail), line
   ), paths AS (
     INSERT INTO trail_path (trail_id, gaps, path) SELECT id, gaps, path FROM given
     ON CONFLICT (trail_id) DO UPDATE SET gaps = excluded.gaps, path = excluded.path
   )
-  INSERT INTO trail_line (trail_id, step_free, line) SELECT id, step_free, line FROM summaries
-  ON CONFLICT (trail_id) DO UPDATE SET step_free = excluded.step_free, line = excluded.line`;
+  INSERT INTO trail_line (trail_id, step_free, has_hazard, line) SELECT * FROM summaries
+  ON CONFLICT (trail_id) DO UPDATE SET line = excluded.line`;
+
+const WRITE_SECTIONS = `
+  WITH deleted AS (DELETE FROM trail_section WHERE trail_id = ANY ($1))
+  INSERT INTO trail_section SELECT trail_id, section FROM trail_line, LATERAL (
+    SELECT ST_MakeLine(geom ORDER BY path[1]) AS section
+    FROM ST_DumpSegments(line) GROUP BY path[1] / ${SEGMENTS_PER_SECTION}) sections
+  WHERE trail_id = ANY ($1)`;
 
 export async function writeLines(
   tx: Queryable,
@@ -62,6 +70,7 @@ export async function writeLines(
     parts.map(({ part }) => toGeometry(part)),
     parts.map(({ part }) => (part.length === 1 ? encodeLine(part) : null)),
   ]);
+  await tx.run(WRITE_SECTIONS, [lines.map(line => line.trailId)]);
 }
 
 /** Holds back every pin write until the transaction ends. Take it before changing any trail's row. */

@@ -31,6 +31,7 @@ const searchNearby = createFilteredSearch<
 >({
   resultCount: NEARBY_TRAIL_COUNT,
   parameterCount: 2,
+  hazardFreeCondition: 'NOT l.has_hazard',
   buildStatement(conditions, limit) {
     const selectNearest = (group: string): string => `(
       SELECT ${trailSummaryColumns('t', '$1')}, l.line <-> $2::geometry AS map_distance
@@ -77,6 +78,7 @@ const BOX_PROVES_CROSSING = `t.box::box && ${VIEW_BOX} AND (
 const searchView = createFilteredSearch({
   resultCount: VIEW_TRAIL_COUNT + 1,
   parameterCount: 3,
+  hazardFreeCondition: 'NOT has_hazard(t)',
   buildStatement: (conditions, limit) => `
     SELECT ${trailSummaryColumns('t', '$1')} FROM trail t
     WHERE t.box && $2::geometry AND ${canSeeTrail('t', '$1')} ${conditions}

@@ -7,7 +7,7 @@ import {
 } from '../db/audiences.ts';
 import type { DatabaseEvent } from '../db/events.ts';
 import { redactComment } from '../db/pinComments.ts';
-import { toPin } from '../db/pins.ts';
+import { toPin } from '../db/pinRows.ts';
 import { serializeMessage, type Subscriber } from './subscriber.ts';
 
 export function broadcastMessage(
@@ -49,8 +49,8 @@ export async function deliverEvent(
 ): Promise<void> {
   switch (event.type) {
     case 'pin': {
-      const recipients = filterByPosition(subscribers, event.pin);
       const pin = toPin(event, media);
+      const recipients = filterByPosition(subscribers, pin);
       const [withTrail, withoutTrail] =
         pin.trailId && recipients.length > 0
           ? partitionByAudience(

@@ -6,7 +6,6 @@ import { FieldRefusal, RateRefusal, Refusal } from '../lib/refusal.ts';
 import { sendJson } from './replies.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-const HIDDEN_AUTHOR = 'EW403';
 
 function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) {
@@ -15,9 +14,6 @@ function toRefusal(error: unknown): Refusal {
   // What the write points to was deleted while the request ran.
   if (codeOf(error) === FOREIGN_KEY_VIOLATION) {
     return new Refusal('notFound');
-  }
-  if (codeOf(error) === HIDDEN_AUTHOR) {
-    return new Refusal('accountHidden');
   }
   // Express marks the faults that it finds in a request, such as a bad escape in the path.
   const { status = 500 } = (error ?? {}) as { status?: number };

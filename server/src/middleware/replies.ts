@@ -13,12 +13,13 @@ export function sendJson(
   status: number,
   reply: unknown,
 ): void {
-  const body =
-    reply instanceof SerializedJson ? reply.text : JSON.stringify(reply);
+  const body = Buffer.from(
+    reply instanceof SerializedJson ? reply.text : JSON.stringify(reply),
+  );
   response
     .writeHead(status, {
       'Content-Type': 'application/json; charset=utf-8',
-      'Content-Length': Buffer.byteLength(body),
+      'Content-Length': body.length,
       ...PRIVATE_HEADERS,
     })
     .end(body);

@@ -1,5 +1,6 @@
 import type { CheckedInput } from '@evenway/core';
 import type { AppContext } from '../context.ts';
+import { listFeed } from '../db/feed.ts';
 import { toPage } from '../db/paging.ts';
 import {
   deleteOwnPost,
@@ -7,7 +8,6 @@ import {
   findPostAuthorId,
   findTrailToShare,
   insertPost,
-  listFeed,
   setLike,
   toPost,
 } from '../db/posts.ts';

@@ -3,8 +3,8 @@ import { VIEW_PIN_COUNT } from '@evenway/core';
 import type { AppContext } from '../context.ts';
 import { toPage } from '../db/paging.ts';
 import { listComments } from '../db/pinComments.ts';
-import { findPin, listOwnPins, listPinsInView, toPin } from '../db/pins.ts';
-import { photoNameIn } from '../lib/media.ts';
+import { toPin } from '../db/pinRows.ts';
+import { findPin, listOwnPins, listPinsInView } from '../db/pins.ts';
 import { Refusal } from '../lib/refusal.ts';
 import { storePhoto } from '../services/photos.ts';
 import { addComment, editComment } from '../services/pinComments.ts';
@@ -24,11 +24,11 @@ export function pinHandlers(context: AppContext): TopicHandlers<'pins'> {
 
     async myPins({ cursor }, { userId }) {
       const rows = await listOwnPins(db, userId, cursor);
-      const { items, nextCursor } = toPage(rows, ({ pin }) => [
-        pin.createdAt,
-        pin.id,
-      ]);
-      return { pins: items.map(row => toPin(row, media)), nextCursor };
+      const { items, nextCursor } = toPage(
+        rows.map(row => toPin(row, media)),
+        pin => [pin.createdAt, pin.id],
+      );
+      return { pins: items, nextCursor };
     },
 
     async pin({ pinId }, { userId }) {
@@ -50,7 +50,7 @@ export function pinHandlers(context: AppContext): TopicHandlers<'pins'> {
       pin: await editPin(context, userId, pinId, before => ({
         category: category ?? before.category,
         note: note ?? before.note,
-        photos: photoUrls?.map(photoNameIn) ?? before.photos,
+        photoUrls: photoUrls ?? before.photoUrls,
       })),
     }),
 
@@ -66,7 +66,7 @@ export function pinHandlers(context: AppContext): TopicHandlers<'pins'> {
     attachPinPhoto: async ({ pinId, url }, { userId }) => ({
       pin: await editPin(context, userId, pinId, before => ({
         ...before,
-        photos: [...before.photos, photoNameIn(url)],
+        photoUrls: [...before.photoUrls, url],
       })),
     }),
 

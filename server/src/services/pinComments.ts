@@ -13,7 +13,8 @@ import {
   insertComment,
   updateCommentBody,
 } from '../db/pinComments.ts';
-import { lockPin, toPin, updatePinTally, type PinRow } from '../db/pins.ts';
+import { toPin, type PinRow } from '../db/pinRows.ts';
+import { lockPin, updatePinTally } from '../db/pins.ts';
 import { found, Refusal } from '../lib/refusal.ts';
 import { awardBadges } from './badges.ts';
 
@@ -38,7 +39,7 @@ async function storeComment(
 
   if (action !== 'none') {
     const tally = tallyVote(record.resolverIds, userId, action);
-    record.pin = await updatePinTally(
+    record.fields = await updatePinTally(
       tx,
       pinId,
       tally,

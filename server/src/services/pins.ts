@@ -7,14 +7,13 @@ import {
 import type { AppContext } from '../context.ts';
 import type { Queryable } from '../db/database.ts';
 import { isDeletedId } from '../db/deletedIds.ts';
-import type { PinJson } from '../db/events.ts';
 import { attachPhotos } from '../db/photos.ts';
+import { toPin } from '../db/pinRows.ts';
 import {
   deletePin,
   findPin,
   insertPin,
   lockPin,
-  toPin,
   updatePinContent,
   type PinRecord,
 } from '../db/pins.ts';
@@ -23,9 +22,11 @@ import { FieldRefusal, found, Refusal } from '../lib/refusal.ts';
 import { awardBadges } from './badges.ts';
 import { removeReleasedPhotos } from './photos.ts';
 
-type PinContent = Pick<PinJson, 'category' | 'note' | 'photos'>;
+type PinEdit = Pick<Pin, 'category' | 'note' | 'photoUrls'>;
 
-const removeDuplicates = (names: string[]): string[] => [...new Set(names)];
+const toPhotoNames = (urls: string[]): string[] => [
+  ...new Set(urls.map(photoNameIn)),
+];
 
 async function findPinForRetry(
   db: Queryable,
@@ -55,7 +56,7 @@ export async function createPin(
     note,
     accuracyM: input.accuracyM ?? null,
     trailId: input.trailId ?? null,
-    photos: removeDuplicates(photoUrls.map(photoNameIn)),
+    photos: toPhotoNames(photoUrls),
     // Clamped to the server time: a pin with a future `createdAt` would never fade.
     createdAt: new Date(Math.min(clientTimeMs, now())).toISOString(),
   };
@@ -96,25 +97,22 @@ export async function editPin(
   context: AppContext,
   userId: string,
   pinId: string,
-  applyEdit: (before: PinContent) => PinContent,
+  applyEdit: (before: Pin) => PinEdit,
 ): Promise<Pin> {
-  const row = await context.db.transaction(async tx => {
-    const { pin: before, trailId } = await lockOwnPin(tx, userId, pinId);
-    const content = applyEdit(before);
-    const pin = {
-      ...before,
-      ...content,
-      photos: removeDuplicates(content.photos),
-    };
-    if (pin.photos.length > MAX_PIN_PHOTOS) {
+  const { db, media } = context;
+  const pin = await db.transaction(async tx => {
+    const before = toPin(await lockOwnPin(tx, userId, pinId), media);
+    const edited = { ...before, ...applyEdit(before) };
+    const photos = toPhotoNames(edited.photoUrls);
+    if (photos.length > MAX_PIN_PHOTOS) {
       throw new FieldRefusal('', 'photoCount');
     }
-    await attachPhotos(tx, userId, pinId, pin.photos);
-    await updatePinContent(tx, pin);
-    return { pin, trailId };
+    await attachPhotos(tx, userId, pinId, photos);
+    await updatePinContent(tx, { ...edited, photos });
+    return { ...edited, photoUrls: photos.map(media.urlOf) };
   });
   await removeReleasedPhotos(context);
-  return toPin(row, context.media);
+  return pin;
 }
 
 export async function removePin(
