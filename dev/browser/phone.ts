@@ -5,6 +5,7 @@ import { createAccounts } from '../../mobile/src/offline/account.ts';
 import type { Device } from '../../mobile/src/ports/device.ts';
 import { createBrowserDevice } from './device/createBrowserDevice.ts';
 import { toFormPart } from './device/files.ts';
+import { setDefaultIdleTimeout } from './device/idleCallbacks.ts';
 import { startSimulator } from './simulator/simulator.ts';
 import { trimBrowsedMap } from './streetMap/mapFiles.ts';
 
@@ -26,6 +27,7 @@ async function adoptSignIn(device: Device): Promise<void> {
 }
 
 async function launch(): Promise<void> {
+  setDefaultIdleTimeout();
   const backend = createHttpBackend(location.origin, toFormPart);
   const [cityHall] = await Promise.all([
     fetch('/dev/city-hall').then(response => response.json()),

@@ -173,6 +173,24 @@ test('scrolling loads every page while mounting only a window of posts', async (
   });
 });
 
+test('scrolling mounts more posts in a browser that is never idle', async () => {
+  const { phone, author } = await setUpFriendPost();
+  for (let index = 1; index < PAGE_SIZE; index++) {
+    await postToFriends(author);
+  }
+  await phone.page.addInitScript(() => {
+    window.requestIdleCallback = (callback, options) =>
+      options?.timeout ? window.setTimeout(callback, options.timeout) : 1;
+  });
+  await phone.relaunchApp();
+  await phone.openTab('Feed');
+  await phone.page.getByRole('article').first().hover();
+  await waitUntil(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    assert.equal(await phone.getText(caption).count(), 1);
+  });
+});
+
 test('an offline launch shows the cached feed with a banner', async () => {
   const { phone } = await setUpFriendPost();
   await phone.openTab('Feed');
