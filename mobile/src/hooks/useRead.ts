@@ -1,7 +1,7 @@
 import type { CallInput, CallReply, PagedName, ReadName } from '@evenway/core';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { isDenied, UNREACHABLE } from '../offline/failures.ts';
 import type { ReadRequest } from '../offline/replyCache.ts';
 import type { CallFailure } from '../ports/backend.ts';
@@ -82,23 +82,45 @@ export function usePagedRead<Name extends PagedName>(
     input ? ({ name, input } as ReadRequest<PagedName>) : skipToken,
     { refetchOnMountOrArgChange: true },
   );
-  const { refetch: refetchQuery, fetchNextPage, hasNextPage } = query;
+  const { refetch: refetchQuery, fetchNextPage, hasNextPage, isError } = query;
   const skipped = input === null;
   const pages = query.currentData?.pages;
   const replies = useMemo(
     () => pages?.map(({ reply }) => reply as CallReply<Name>),
     [pages],
   );
+
+  // RTK Query runs one fetch at a time, and a second request only joins it.
+  // So a refetch and a next-page fetch each wait for the other.
   const refetch = useCallback(async () => {
-    if (!skipped) {
+    if (skipped) {
+      return;
+    }
+    const { direction } = await refetchQuery();
+    if (direction === 'forward') {
       await refetchQuery();
     }
   }, [skipped, refetchQuery]);
-  const fetchMore = useCallback(() => {
-    if (hasNextPage) {
+
+  const pageCount = pages?.length ?? 0;
+  const [requestedPageCount, setRequestedPageCount] = useState(0);
+  const fetchingMore =
+    hasNextPage && !isError && pageCount < requestedPageCount;
+  useEffect(() => {
+    if (fetchingMore && !query.isFetching) {
       void fetchNextPage();
     }
-  }, [hasNextPage, fetchNextPage]);
+  }, [fetchingMore, query.isFetching, query.requestId, fetchNextPage]);
+  const fetchMore = useCallback(() => {
+    if (!hasNextPage) {
+      return;
+    }
+    setRequestedPageCount(pageCount + 1);
+    // The effect does not fetch after an error, because it would retry in a loop.
+    if (isError) {
+      void fetchNextPage();
+    }
+  }, [hasNextPage, pageCount, isError, fetchNextPage]);
 
   return useMemo(() => {
     const moreFailed = query.direction === 'forward' && replies !== undefined;
@@ -111,10 +133,10 @@ export function usePagedRead<Name extends PagedName>(
     return {
       ...describe(status, replies, keptAtMs),
       hasMore: query.hasNextPage,
-      fetchingMore: query.isFetchingNextPage,
+      fetchingMore,
       moreFailure: query.isFetchNextPageError ? failureOf(query) : undefined,
       refetch,
       fetchMore,
     };
-  }, [query, pages, replies, refetch, fetchMore]);
+  }, [query, pages, replies, fetchingMore, refetch, fetchMore]);
 }

@@ -57,6 +57,7 @@ export function ReadList<Item>({
       tabIndex={0}
       refreshControl={usePullToRefresh(read)}
       windowSize={7}
+      onEndReachedThreshold={1}
       onEndReached={() => !paged?.moreFailure && paged?.fetchMore()}
       ListHeaderComponent={
         <Column gap="m">
