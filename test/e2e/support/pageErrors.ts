@@ -1,5 +1,8 @@
 import type { BrowserContext } from 'playwright-core';
 
+// redux-saga logs an uncaught error instead of throwing it.
+const SAGA_ERROR_PREFIX = 'The above error occurred in task';
+
 /**
  * Returns a live array of the uncaught errors in `context`. A request to any
  * host but that of `serverUrl` counts as an error.
@@ -12,6 +15,11 @@ export function collectPageErrors(context: BrowserContext, serverUrl: string) {
   context.on('weberror', webError => {
     const error = webError.error();
     errors.push(error.stack || error.message);
+  });
+  context.on('console', message => {
+    if (message.text().startsWith(SAGA_ERROR_PREFIX)) {
+      errors.push(message.text());
+    }
   });
   context.on('request', request => {
     if (isExternal(new URL(request.url()))) {
