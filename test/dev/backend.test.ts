@@ -3,9 +3,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
-import { signUp, type ApiUser } from '../../dev/apiUser.ts';
+import {
+  signInWithMailedCode,
+  signUp,
+  type ApiUser,
+} from '../../dev/apiUser.ts';
 import { startBackend, type DevBackend } from '../../dev/backend.ts';
-import { createDatabase } from '../../dev/database.ts';
 import type { Environment } from '../../dev/environment.ts';
 import { createNeighbourhood } from '../../dev/neighbours/neighbourhood.ts';
 import {
@@ -14,6 +17,8 @@ import {
 } from '../../dev/sampleTown/walkways.ts';
 import { startSeoulService } from '../../dev/seoulService.ts';
 import { waitUntil } from '../e2e/support/waitUntil.ts';
+import { createTestClient } from '../support/testClient.ts';
+import { createMigratedDatabase } from '../support/testDatabase.ts';
 
 const PROFILE = {
   email: 'newcomer@example.com',
@@ -24,7 +29,7 @@ const BUSAN = { lat: 35.1798, lng: 129.075 };
 
 /** Returns a function that starts, or restarts, a backend on one database and data directory. */
 async function createBackendStarter(t: TestContext) {
-  const database = await createDatabase();
+  const database = await createMigratedDatabase();
   const dataDir = await mkdtemp(join(tmpdir(), 'evenway-dev-'));
   let backend: DevBackend | undefined;
   t.after(async () => {
@@ -83,10 +88,13 @@ test('mail goes to the local inbox whatever SMTP_URL is', async t => {
 
 test('an access token stays valid across a restart', async t => {
   const startTestBackend = await createBackendStarter(t);
-  const backend = await startTestBackend();
-  const user = await signUp(backend, PROFILE);
-  await startTestBackend({ PORT: new URL(backend.url).port });
-  assert.equal((await user.call('me', {})).user.id, user.id);
+  const { accessToken, user } = await signInWithMailedCode(
+    await startTestBackend(),
+    PROFILE.email,
+  );
+  const { url } = await startTestBackend();
+  const client = createTestClient(url, () => accessToken);
+  assert.equal((await client.call('me')).user.id, user.id);
 });
 
 test('OPEN_DATA_KEY replaces the mock provider', async t => {

@@ -8,11 +8,15 @@ import { startBackend } from '../../dev/backend.ts';
 import { createNeighbourhood } from '../../dev/neighbours/neighbourhood.ts';
 import { NEIGHBOURS } from '../../dev/neighbours/samples.ts';
 import { buildBbox } from '../support/builders.ts';
+import { getMiddayTimeZone } from '../support/middayTimeZone.ts';
 import { createMigratedDatabase } from '../support/testDatabase.ts';
 
 const database = await createMigratedDatabase();
 const dataDir = await mkdtemp(join(tmpdir(), 'evenway-neighbours-'));
-const backend = await startBackend({}, { databaseUrl: database.url, dataDir });
+const backend = await startBackend(
+  { CITY_TIME_ZONE: getMiddayTimeZone() },
+  { databaseUrl: database.url, dataDir },
+);
 after(async () => {
   await backend.close();
   await Promise.all([database.drop(), rm(dataDir, { recursive: true })]);

@@ -61,9 +61,11 @@ async function createRoleEnv(t: TestContext, attributes: string) {
   return { PGOPTIONS: `-c role=${role}` };
 }
 
-test('an unreachable PostgreSQL exits with a one-line error', async () => {
+test('an unreachable PostgreSQL exits with a one-line error', async t => {
+  // A closed port could be taken by a concurrent test file.
   const { server, port } = await listenOnFreePort();
-  server.close();
+  server.on('connection', socket => socket.resetAndDestroy());
+  t.after(() => server.close());
   await assertOneLineErrorFromBothScripts(
     { DATABASE_URL: `postgresql://someone:hidden@127.0.0.1:${port}/postgres` },
     /^(?!.*hidden)PostgreSQL cannot be reached at 127.0.0.1:\d+ .*Start it/,

@@ -8,7 +8,7 @@ import { createPost, makeFriends } from '../support/socialBuilders.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone } from './support/phone.ts';
 import { confirmMenuItem } from './support/dialogs.ts';
-import { openTrailLink } from './support/walkActions.ts';
+import { openTrailLink, waitForTracking } from './support/walkActions.ts';
 import { waitUntil } from './support/waitUntil.ts';
 
 const evenway = await setUpEvenway();
@@ -237,6 +237,7 @@ test('a post shared from the walk summary shows the walk distance', async () => 
   const phone = await evenway.openPhone({ user: await evenway.signUp() });
   await openTrailLink(phone, trailId);
   await phone.pressButton('Start walk');
+  await waitForTracking(phone);
   await phone.walker.walkTrail(trail);
   await phone.pressButton('Finish');
   await phone.pressButton('Share to feed');

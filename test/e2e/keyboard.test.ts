@@ -4,7 +4,11 @@ import type { Locator } from 'playwright-core';
 import { SAMPLE_TRAILS } from '../../dev/sampleTown/walkways.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import { waitUntil } from './support/waitUntil.ts';
-import { openTrail, walkTrailSection } from './support/walkActions.ts';
+import {
+  openTrail,
+  waitForTracking,
+  walkTrailSection,
+} from './support/walkActions.ts';
 
 const MAX_TAB_PRESSES = 80;
 
@@ -47,6 +51,7 @@ test('sign-in through to a finished walk works by keyboard alone', async () => {
   await activateControl(getButton('Continue'));
   await activateControl(getButton(new RegExp(`^${trail.name}`)));
   await activateControl(getButton('Start walk'));
+  await waitForTracking(phone);
   await walkTrailSection(phone, trail, 0, 120);
   await activateControl(getButton('Finish'));
   await activateControl(getButton('Finish walk'));

@@ -58,9 +58,11 @@ export function defineSocialTests(target: ContractTarget): void {
       userId: addressee.id,
     });
     await addressee.call('acceptFriend', { requestId: request.id });
+    // At 1 m/s the walk ends now, so it is in this week even in the week's first minute.
+    const startMs = Date.now() - 200_000;
     await addressee.call(
       'uploadWalk',
-      buildWalkInput(buildEastwardLine(allocatePosition(), 200)),
+      buildWalkInput(buildEastwardLine(allocatePosition(), 200), {}, startMs),
     );
     const { ranking } = await requester.call('ranking', {});
     assert.deepEqual(

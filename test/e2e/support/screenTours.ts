@@ -8,6 +8,7 @@ import {
   fillField,
   openTrail,
   selectRadio,
+  waitForTracking,
   walkTrailSection,
 } from './walkActions.ts';
 
@@ -79,6 +80,7 @@ async function tourWalk({ phone, t, trail, inspect }: TourContext) {
   await pressFirstButton(phone, t('map.list.open'));
   await openTrail(phone, trail);
   await phone.pressButton(t('trail.startWalk'));
+  await waitForTracking(phone, t('walk.signal.searching'));
   await walkTrailSection(phone, trail, 0, 40);
   await inspect('walk', t('walk.toEnd'));
   await walkTrailSection(phone, trail, 40, 120);
@@ -101,6 +103,7 @@ async function tourWalk({ phone, t, trail, inspect }: TourContext) {
 
 async function tourRecording({ phone, t, trail, inspect }: TourContext) {
   await phone.pressButton(t('map.record'));
+  await waitForTracking(phone, t('walk.signal.searching'));
   await walkTrailSection(phone, trail, 0, 190);
   await phone.setSwitches({ offline: true });
   await inspect('record', t('walk.offline'));

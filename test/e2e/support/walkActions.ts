@@ -49,9 +49,12 @@ export async function chooseFile(
 }
 
 /** Waits for the first counted fix, so that the test's movement is recorded from its start. */
-export async function waitForTracking(phone: Phone) {
+export async function waitForTracking(
+  phone: Phone,
+  searchingText = 'Looking for GPS',
+) {
   await phone.page.getByTestId('walk-distance').waitFor();
-  await phone.getText('Looking for GPS').waitFor({ state: 'hidden' });
+  await phone.getText(searchingText).waitFor({ state: 'hidden' });
 }
 
 export async function startFollowing(phone: Phone, trail: Trail) {
