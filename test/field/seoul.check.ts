@@ -132,12 +132,25 @@ for (const [query, lat, lng] of [
   ['강남역', 37.498, 127.028],
   ['남산', 37.552, 126.988],
   ['여의도 공원', 37.526, 126.922],
+  ['city hall', 37.565, 126.977],
+  ['Seoul City Hall', 37.566, 126.978],
+  ['seoul station', 37.555, 126.971],
+  ['gangnam station', 37.498, 127.028],
+  ['namsan', 37.552, 126.988],
+  ['yeouido park', 37.526, 126.922],
+  ['national museum', 37.524, 126.98],
 ]) {
   test(`the first result for "${query}" is within 500 m of it`, async () => {
     const [place] = await searchPlaces(query);
     assert.ok(distanceM(place, { lat, lng }) < 500, JSON.stringify(place));
   });
 }
+
+test('"Cheonggyecheon" finds the same place as 청계천', async () => {
+  const [expected] = await searchPlaces('청계천');
+  const [place] = await searchPlaces('Cheonggyecheon');
+  assert.deepEqual(place, { ...expected, name: 'Cheonggyecheon' });
+});
 
 test('a city trail is found by part of its name', async () => {
   const places = await searchPlaces('노들나루공원보');

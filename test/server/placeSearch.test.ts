@@ -24,6 +24,7 @@ await writeTestArchive(archivePath, [
   buildPoi('cafe', '솔빛 다방', 20),
   buildPoi('park', '솔빛공원', 900, 'Pine Light Park'),
   buildPoi('railway', '솔빛', 2000, 'Solbit'),
+  buildPoi('town_hall', '청계시청', 600),
   buildPoi('library', 'Branch Library', -500),
   buildPoi('library', 'Branch Library', 4000),
   mapped(
@@ -91,6 +92,12 @@ test('English matches in any case, width, spacing or hyphenation', async () => {
     assert.deepEqual(await searchNames(query), ['Pine Light Park'], query);
   }
   assert.deepEqual(await searchNames('hangil daero'), ['Hangil-daero']);
+});
+
+test('English finds a place that has only a Korean name', async () => {
+  for (const query of ['cheonggye', 'city hall']) {
+    assert.deepEqual(await searchNames(query), ['Cheonggye City Hall'], query);
+  }
 });
 
 test('a station matches with the suffix that the map omits', async () => {

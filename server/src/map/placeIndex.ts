@@ -6,6 +6,7 @@ import {
 } from '@evenway/core';
 import type { PlaceRow } from '../db/places.ts';
 import { searchKey } from '../lib/text.ts';
+import { buildNgramIndex } from './ngramIndex.ts';
 
 /** Among names that match equally well, the lower comes first. */
 export const PROMINENCE = {
@@ -22,39 +23,52 @@ export const PROMINENCE = {
 export const RESULTS_OF_EACH_SORT = 10;
 
 export interface PlaceIndex {
-  add(rows: PlaceRow[]): void;
   /** The best places for a query, in one order with the trails that matched it. */
   search(query: string, near: LatLng, trails: Place[]): Place[];
 }
 
-interface Entry extends LatLng {
-  kind: Place['kind'];
-  trailId: string | null;
-  prominence: number;
-  /** Each name, and at the same position its folded form. */
+/** One element per name, in parallel arrays, so that ranking reads no objects. */
+interface NameTable {
   names: string[];
   keys: string[];
+  keyLengths: number[];
+  /** Shared by the names of one place. */
+  placeIds: number[];
+  kinds: Place['kind'][];
+  prominences: number[];
+  lats: number[];
+  lngs: number[];
 }
 
-interface Match {
-  entry: Entry;
-  name: string;
+interface Score {
   rank: number;
-  remoteness: number;
+  squaredDistance: number;
 }
 
-const RANK = { whole: 0, start: 10, inside: 20 };
-const NGRAM_LENGTHS = [1, 2, 3];
-/** Folded names contain no whitespace, so n-grams that start with this match only prefixes. */
+interface NameMatch extends Score {
+  nameIndex: number;
+  placeId: number;
+}
+
+interface ScoredPlace extends Score {
+  place: Place;
+}
+
+type PlaceBatches = AsyncIterable<PlaceRow[]> | Iterable<PlaceRow[]>;
+type DistanceMetric = (lat: number, lng: number) => number;
+
+/** Added to a PROMINENCE value. */
+const MATCH_RANK = { exact: 0, prefix: 10, substring: 20 };
+/** Keys contain no whitespace, so n-grams that start with this match only prefixes. */
 const START_MARKER = ' ';
 
-/** Romanised names are hyphenated at will: Sejong-daero, Sejong daero. */
-function fold(text: string): string {
-  return searchKey(text).replaceAll('-', '');
+/** Hyphens and apostrophes vary: Sejong-daero, Sejong daero; Children's, Children’s. */
+function foldName(name: string): string {
+  return searchKey(name).replace(/[-'’]/g, '');
 }
 
 /** Maps name a station after its place, but people search for "... station". */
-function namesOf({ name, englishName, kind }: PlaceRow): string[] {
+function listNames({ name, englishName, kind }: PlaceRow): string[] {
   const names = englishName ? [name, englishName] : [name];
   if (kind !== 'station') {
     return names;
@@ -69,132 +83,160 @@ function namesOf({ name, englishName, kind }: PlaceRow): string[] {
   return [...names, ...inFull];
 }
 
-function bestMatch(
-  entry: Entry,
-  key: string,
-  near: LatLng,
-  lngScale: number,
-): Match | null {
-  let best: Match | null = null;
-  for (let index = 0; index < entry.keys.length; index++) {
-    const at = entry.keys[index].indexOf(key);
-    if (at < 0) {
-      continue;
-    }
-    const isWhole = entry.keys[index].length === key.length;
-    const rank =
-      entry.prominence +
-      (isWhole ? RANK.whole : at === 0 ? RANK.start : RANK.inside);
-    if (!best || rank < best.rank) {
-      const remoteness =
-        (entry.lat - near.lat) ** 2 + ((entry.lng - near.lng) * lngScale) ** 2;
-      best = { entry, name: entry.names[index], rank, remoteness };
-    }
-  }
-  return best;
-}
-
-function bestFirst(first: Match, second: Match): number {
-  return first.rank - second.rank || first.remoteness - second.remoteness;
-}
-
-function bestMatches(entries: Entry[], key: string, near: LatLng): Match[] {
-  const lngScale = metresPerDegreeLng(near.lat) / METRES_PER_DEGREE_LAT;
-  const best: Match[] = [];
-  for (const entry of entries) {
-    const match = bestMatch(entry, key, near, lngScale);
-    const last = Math.min(best.length, RESULTS_OF_EACH_SORT - 1);
-    if (match && (!best[last] || bestFirst(match, best[last]) < 0)) {
-      best[last] = match;
-      best.sort(bestFirst);
+async function loadNameTable(batches: PlaceBatches): Promise<NameTable> {
+  const table: NameTable = {
+    names: [],
+    keys: [],
+    keyLengths: [],
+    placeIds: [],
+    kinds: [],
+    prominences: [],
+    lats: [],
+    lngs: [],
+  };
+  for await (const rows of batches) {
+    for (const row of rows) {
+      const placeId = table.names.length;
+      for (const name of listNames(row)) {
+        const key = foldName(name);
+        table.names.push(name);
+        table.keys.push(key);
+        table.keyLengths.push(key.length);
+        table.placeIds.push(placeId);
+        table.kinds.push(row.kind);
+        table.prominences.push(row.prominence);
+        table.lats.push(row.lat);
+        table.lngs.push(row.lng);
+      }
     }
   }
-  return best;
+  return table;
 }
 
-/** Returns every substring of `text` that has `length` code units. */
-function listNgrams(text: string, length: number): string[] {
-  return Array.from({ length: text.length - length + 1 }, (_, start) =>
-    text.slice(start, start + length),
+/** The metric returns the squared distance from `origin`, in degrees of latitude. */
+function createDistanceMetric(origin: LatLng): DistanceMetric {
+  const lngScale = metresPerDegreeLng(origin.lat) / METRES_PER_DEGREE_LAT;
+  return (lat, lng) =>
+    (lat - origin.lat) ** 2 + ((lng - origin.lng) * lngScale) ** 2;
+}
+
+function compareScores(first: Score, second: Score): number {
+  return (
+    first.rank - second.rank || first.squaredDistance - second.squaredDistance
   );
 }
 
-function listIndexedNgrams(key: string): string[] {
-  return NGRAM_LENGTHS.flatMap(length =>
-    listNgrams(START_MARKER + key, length),
-  );
+/** Keeps `matches` sorted, with one match per place and at most RESULTS_OF_EACH_SORT. */
+function insertMatch(matches: NameMatch[], match: NameMatch): void {
+  let index = matches.findIndex(({ placeId }) => placeId === match.placeId);
+  if (index < 0) {
+    index = Math.min(matches.length, RESULTS_OF_EACH_SORT - 1);
+  }
+  if (index < matches.length && compareScores(match, matches[index]) >= 0) {
+    return;
+  }
+  while (index > 0 && compareScores(match, matches[index - 1]) < 0) {
+    matches[index] = matches[index - 1];
+    index--;
+  }
+  matches[index] = match;
+}
+
+function getMatchRank(isPrefix: boolean, isSameLength: boolean): number {
+  if (!isPrefix) {
+    return MATCH_RANK.substring;
+  }
+  return isSameLength ? MATCH_RANK.exact : MATCH_RANK.prefix;
+}
+
+function scoreTrails(
+  trails: Place[],
+  queryKey: string,
+  measureDistance: DistanceMetric,
+): ScoredPlace[] {
+  return trails.map(place => {
+    const key = foldName(place.name);
+    return {
+      place,
+      rank:
+        PROMINENCE.trail +
+        getMatchRank(key.startsWith(queryKey), key.length === queryKey.length),
+      squaredDistance: measureDistance(place.lat, place.lng),
+    };
+  });
 }
 
 /**
  * The map's names, held in memory and indexed by n-gram. A Korean query is
  * often one or two syllables, too short for the database's trigram index.
  */
-export function createPlaceIndex(): PlaceIndex {
-  const entriesByNgram = new Map<string, Entry[]>();
+export async function buildPlaceIndex(
+  batches: PlaceBatches,
+): Promise<PlaceIndex> {
+  const { names, keys, keyLengths, placeIds, kinds, prominences, lats, lngs } =
+    await loadNameTable(batches);
+  const ngramIndex = buildNgramIndex(keys.map(key => START_MARKER + key));
 
-  /** Returns the entries that have the rarest n-gram of `text`. */
-  function findCandidates(text: string): Entry[] {
-    const length = Math.min(text.length, Math.max(...NGRAM_LENGTHS));
-    const [candidates] = listNgrams(text, length)
-      .map(ngram => entriesByNgram.get(ngram) ?? [])
-      .sort((first, second) => first.length - second.length);
-    return candidates;
-  }
+  function findPlaces(
+    queryKey: string,
+    measureDistance: DistanceMetric,
+  ): ScoredPlace[] {
+    const matches: NameMatch[] = [];
 
-  function findPlaceMatches(key: string, near: LatLng): Match[] {
-    const prefixMatches = bestMatches(
-      findCandidates(START_MARKER + key),
-      key,
-      near,
-    ).filter(({ rank }) => rank < RANK.inside);
-    return prefixMatches.length === RESULTS_OF_EACH_SORT
-      ? prefixMatches
-      : bestMatches(findCandidates(key), key, near);
+    function testCandidate(nameIndex: number, isPrefix: boolean): void {
+      const rank =
+        prominences[nameIndex] +
+        getMatchRank(isPrefix, keyLengths[nameIndex] === queryKey.length);
+      const squaredDistance = measureDistance(lats[nameIndex], lngs[nameIndex]);
+      // Most candidates lose on their score, which is cheaper to test than their text.
+      if (
+        matches.length === RESULTS_OF_EACH_SORT &&
+        compareScores(
+          { rank, squaredDistance },
+          matches[RESULTS_OF_EACH_SORT - 1],
+        ) >= 0
+      ) {
+        return;
+      }
+      const offset = keys[nameIndex].indexOf(queryKey);
+      if (isPrefix ? offset === 0 : offset > 0) {
+        const placeId = placeIds[nameIndex];
+        insertMatch(matches, { rank, squaredDistance, nameIndex, placeId });
+      }
+    }
+
+    ngramIndex.forEachCandidate(START_MARKER + queryKey, nameIndex =>
+      testCandidate(nameIndex, true),
+    );
+    // Every prefix match outranks every substring match.
+    if (matches.length < RESULTS_OF_EACH_SORT) {
+      ngramIndex.forEachCandidate(queryKey, nameIndex =>
+        testCandidate(nameIndex, false),
+      );
+    }
+    return matches.map(({ nameIndex, rank, squaredDistance }) => ({
+      place: {
+        name: names[nameIndex],
+        kind: kinds[nameIndex],
+        lat: lats[nameIndex],
+        lng: lngs[nameIndex],
+        trailId: null,
+      },
+      rank,
+      squaredDistance,
+    }));
   }
 
   return {
-    add(rows) {
-      for (const row of rows) {
-        const { kind, prominence, lat, lng } = row;
-        const names = namesOf(row);
-        const keys = names.map(fold);
-        const entry = {
-          kind,
-          trailId: null,
-          prominence,
-          lat,
-          lng,
-          names,
-          keys,
-        };
-        for (const ngram of new Set(keys.flatMap(listIndexedNgrams))) {
-          const entries = entriesByNgram.get(ngram) ?? [];
-          entries.push(entry);
-          entriesByNgram.set(ngram, entries);
-        }
-      }
-    },
     search(query, near, trails) {
-      const key = fold(query);
-      const placeMatches = key ? findPlaceMatches(key, near) : [];
-      const trailEntries = trails.map(({ kind, trailId, lat, lng, name }) => ({
-        kind,
-        trailId,
-        prominence: PROMINENCE.trail,
-        lat,
-        lng,
-        names: [name],
-        keys: [fold(name)],
-      }));
-      return [...placeMatches, ...bestMatches(trailEntries, key, near)]
-        .sort(bestFirst)
-        .map(({ name, entry: { kind, lat, lng, trailId } }) => ({
-          name,
-          kind,
-          lat,
-          lng,
-          trailId,
-        }));
+      const queryKey = foldName(query);
+      const measureDistance = createDistanceMetric(near);
+      return [
+        ...(queryKey ? findPlaces(queryKey, measureDistance) : []),
+        ...scoreTrails(trails, queryKey, measureDistance),
+      ]
+        .sort(compareScores)
+        .map(({ place }) => place);
     },
   };
 }

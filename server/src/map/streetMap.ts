@@ -7,7 +7,7 @@ import type { Log } from '../lib/log.ts';
 import type { Settings } from '../lib/settings.ts';
 import { openArchive, type Archive } from './archive.ts';
 import { importArchive, relinkTrails } from './import/importArchive.ts';
-import { createPlaceIndex, type PlaceIndex } from './placeIndex.ts';
+import { buildPlaceIndex, type PlaceIndex } from './placeIndex.ts';
 import { thumbnailReader, type ThumbnailReader } from './thumbnails.ts';
 
 /** The first three are replaced when the archive's file is, so read them afresh each time. */
@@ -58,11 +58,7 @@ export async function openStreetMap(parts: StreetMapParts): Promise<StreetMap> {
   const importParts = { db, log, cityHall, signal };
 
   async function loadPlaces(): Promise<void> {
-    const places = createPlaceIndex();
-    for await (const batch of readPlaces(db)) {
-      places.add(batch);
-    }
-    map.places = places;
+    map.places = await buildPlaceIndex(readPlaces(db));
   }
 
   async function catchUp(): Promise<void> {
@@ -101,7 +97,7 @@ export async function openStreetMap(parts: StreetMapParts): Promise<StreetMap> {
   const archive = await openOrExplain(parts);
   const map: StreetMap = {
     archive,
-    places: createPlaceIndex(),
+    places: await buildPlaceIndex([]),
     thumbnail: thumbnailReader(db, archive),
     imported: () => work,
     async close() {

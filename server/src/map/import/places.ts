@@ -15,6 +15,7 @@ import {
   TOWNS,
   type Tags,
 } from '../schema.ts';
+import { deriveEnglishName } from './englishNames.ts';
 
 type Sort = [kind: Place['kind'], prominence: number];
 type Sightings = Omit<PlaceRow, 'lat' | 'lng'> & {
@@ -167,6 +168,7 @@ export function gatherPlaces(): PlaceGatherer {
     },
     *places() {
       for (const { points, isLine, ...place } of seen.values()) {
+        place.englishName ??= deriveEnglishName(place.name, place.kind);
         for (const cluster of clusters(
           points,
           isLine ? SAME_LINE_M : SAME_SPOT_M,
