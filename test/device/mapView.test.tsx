@@ -1,3 +1,4 @@
+import { BELOW_LABELS } from '@evenway/core';
 import {
   Camera,
   GeoJSONSource,
@@ -19,7 +20,11 @@ const props = {
   landColor: 'beige',
   initialCamera: { center: { lat: 37.5, lng: 127 }, zoom: 15 },
   overlays: [
-    { id: 'walker', data: NO_FEATURES, layers: [] },
+    {
+      id: 'walker',
+      data: NO_FEATURES,
+      layers: [{ id: 'track', type: 'line' }],
+    },
     {
       id: 'pins',
       data: NO_FEATURES,
@@ -141,11 +146,30 @@ test('draws overlays on plain land until the style can be had', async () => {
   expect(mapProps().mapStyle.layers[0].paint).toEqual({
     'background-color': 'beige',
   });
-  expect(propsOf(Layer).map(({ id }) => id)).toEqual(['discs']);
+  expect(propsOf(Layer).map(({ id }) => id)).toEqual(['track', 'discs']);
 
   await emitNetworkChange(true);
   expect(mapProps().mapStyle).toBe(props.styleUrl);
-  expect(propsOf(Layer).map(({ id }) => id)).toEqual(['discs', 'icons']);
+  expect(propsOf(Layer).map(({ id }) => id)).toEqual([
+    'track',
+    'discs',
+    'icons',
+  ]);
+});
+
+test('inserts lines below the labels, and markers on top', () => {
+  expect(propsOf(Layer).map(({ id, beforeId }) => [id, beforeId])).toEqual([
+    ['track', BELOW_LABELS],
+    ['discs', undefined],
+    ['icons', undefined],
+  ]);
+});
+
+test('the fallback style has the layer that lines are inserted before', async () => {
+  await mapSends('onDidFailLoadingMap');
+  expect(mapProps().mapStyle.layers.map(({ id }) => id)).toContain(
+    BELOW_LABELS,
+  );
 });
 
 test('retries a style that failed while online on return to the foreground', async () => {

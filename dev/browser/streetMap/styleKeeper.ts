@@ -5,6 +5,8 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 import {
+  buildFallbackStyle,
+  getBeforeId,
   MAP_ZOOM,
   type MapOverlay,
   type MapViewProps,
@@ -23,16 +25,6 @@ export interface StyleKeeper {
   /** How often each overlay's data has been sent to the map. */
   sendCounts: Record<string, number>;
   stop(): void;
-}
-
-function bareLand(color: string): StyleSpecification {
-  return {
-    version: 8,
-    sources: {},
-    layers: [
-      { id: 'land', type: 'background', paint: { 'background-color': color } },
-    ],
-  };
 }
 
 /** Keeps the streets and the overlays on a map, through changes of style and losses of network. */
@@ -78,7 +70,10 @@ export function keepStyle(map: GlMap, initial: Look): StyleKeeper {
       if (layersChanged) {
         before?.layers.forEach(layer => map.removeLayer(layer.id));
         overlay.layers.forEach(layer =>
-          map.addLayer({ ...layer, source: overlay.id } as LayerSpecification),
+          map.addLayer(
+            { ...layer, source: overlay.id } as LayerSpecification,
+            getBeforeId(layer),
+          ),
         );
       }
       drawn.set(overlay.id, overlay);
@@ -95,7 +90,9 @@ export function keepStyle(map: GlMap, initial: Look): StyleKeeper {
       isFetching = false;
       takesOverlays = false;
       hasHoles = !style;
-      map.setStyle(style ?? bareLand(look.landColor), { diff: false });
+      map.setStyle(style ?? buildFallbackStyle(look.landColor), {
+        diff: false,
+      });
     }
   }
 

@@ -1,7 +1,8 @@
-import type { Bounds, LatLng } from '@evenway/core';
+import { BELOW_LABELS, type Bounds, type LatLng } from '@evenway/core';
 import type {
   CircleLayerSpecification,
   LineLayerSpecification,
+  StyleSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, FeatureCollection } from 'geojson';
@@ -55,7 +56,7 @@ export interface MapViewProps {
   /** Drawn in place of the streets when the style cannot be had, so the overlays still show. */
   landColor: string;
   initialCamera: CameraTarget;
-  /** Bottom first. One map always gets the same ids in the same order. */
+  /** Bottom first, except that lines are below all markers. One map always gets the same ids in the same order. */
   overlays: MapOverlay[];
   /** False makes it a picture that takes no gesture. */
   interactive: boolean;
@@ -69,6 +70,27 @@ export interface MapViewProps {
 export type MapView = ComponentType<MapViewProps>;
 
 export const MAP_ZOOM = { min: 8, max: 19, lastClustered: 16 } as const;
+
+/** The style layer that `layer` is inserted before: lines go below street names, markers on top. */
+export function getBeforeId(layer: OverlayLayer): string | undefined {
+  return layer.type === 'line' ? BELOW_LABELS : undefined;
+}
+
+/** Includes BELOW_LABELS, because MapLibre never draws a layer whose `beforeId` is missing. */
+export function buildFallbackStyle(landColor: string): StyleSpecification {
+  return {
+    version: 8,
+    sources: {},
+    layers: [
+      {
+        id: 'land',
+        type: 'background',
+        paint: { 'background-color': landColor },
+      },
+      { id: BELOW_LABELS, type: 'background', layout: { visibility: 'none' } },
+    ],
+  };
+}
 
 export interface MapPacks {
   /** Keeps the map inside `bounds` on the phone, in place of any pack of this name. */

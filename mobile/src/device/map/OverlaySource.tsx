@@ -6,6 +6,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 import {
+  getBeforeId,
   MAP_ZOOM,
   type MapOverlay,
   type MapViewProps,
@@ -44,7 +45,7 @@ export function OverlaySource({
       onPress={pressable ? handlePress : undefined}
     >
       {layers.map(layer => (
-        <Layer key={layer.id} {...layer} />
+        <Layer key={layer.id} {...layer} beforeId={getBeforeId(layer)} />
       ))}
     </GeoJSONSource>
   );

@@ -1,5 +1,6 @@
 import type { StyleSpecification } from '@maplibre/maplibre-react-native';
 import { useEffect, useState } from 'react';
+import { buildFallbackStyle } from '../../ports/mapView.ts';
 import { watchOnline } from '../connectivity.ts';
 import { watchForeground } from '../foreground.ts';
 
@@ -41,20 +42,9 @@ export function useMapStyle(styleUrl: string, landColor: string): MapStyle {
     };
   }, [failed]);
 
-  const plainLand: StyleSpecification = {
-    version: 8,
-    sources: {},
-    layers: [
-      {
-        id: 'land',
-        type: 'background',
-        paint: { 'background-color': landColor },
-      },
-    ],
-  };
   return {
     key: failed ? landColor : styleUrl,
-    style: failed ? plainLand : styleUrl,
+    style: failed ? buildFallbackStyle(landColor) : styleUrl,
     fallBack: () => setFailedUrl(styleUrl),
   };
 }

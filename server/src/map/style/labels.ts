@@ -35,6 +35,8 @@ const ALONG_LINE: Layout = {
   'symbol-placement': 'line',
   'symbol-spacing': 320,
   'text-max-angle': 30,
+  // Beside the centre line, so that a name does not hide a trail along it.
+  'text-offset': [0, -1.1],
   'text-padding': 6,
   'text-size': byZoom([14, 11], [18, 14]),
 };
@@ -101,7 +103,11 @@ function labelsIn(colours: MapColours): Label[] {
       zooms: [12],
       colour: waterLabel,
       halo: water,
-      layout: { ...ALONG_LINE, 'text-letter-spacing': 0.15 },
+      layout: {
+        ...ALONG_LINE,
+        'text-offset': [0, 0],
+        'text-letter-spacing': 0.15,
+      },
     },
     {
       id: 'lake-names',
@@ -196,7 +202,8 @@ export function labelLayers(
       paint: {
         'text-color': colour,
         'text-halo-color': halo ?? colours.land,
-        'text-halo-width': 1.3,
+        // Wide enough to separate a name from a trail line below it.
+        'text-halo-width': 2,
       },
     }),
   );
