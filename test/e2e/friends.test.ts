@@ -263,3 +263,16 @@ test('a badge notification opens the Me tab', async () => {
   await openNotification(phone, 'New badge');
   await phone.page.getByRole('tab', { name: 'Me', selected: true }).waitFor();
 });
+
+for (const [action, expectedText] of [
+  ['Accept', /are now friends/],
+  ['Decline', /You declined/],
+] as const) {
+  test(`${action} moves the focus to its result`, async () => {
+    const [user, requester] = await signUpPair();
+    await requester.call('requestFriend', { userId: user.id });
+    const phone = await openFriendsTab(user);
+    await phone.pressButton(new RegExp(`^${action}`));
+    await phone.page.locator(':focus', { hasText: expectedText }).waitFor();
+  });
+}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { RelationAction } from '../components/friends/PersonRow.tsx';
 import type { Relation } from '../components/friends/relations.ts';
 import type { CallFailure, CallResult } from '../ports/backend.ts';
-import { useSurroundings } from '../utils/surroundings.ts';
 import { useWrite } from './useWrite.ts';
 
 interface RelationActions {
@@ -15,10 +14,14 @@ interface RelationActions {
 
 type ActionName = RelationAction['name'];
 
+export type ActionSuccessHandler = (name: ActionName, message: string) => void;
+
 /** The actions that `relation` allows without a confirmation. */
-export function useRelationActions(relation: Relation): RelationActions {
+export function useRelationActions(
+  relation: Relation,
+  onSuccess: ActionSuccessHandler,
+): RelationActions {
   const { t } = useTranslation();
-  const { announce } = useSurroundings();
   const request = useWrite('requestFriend');
   const accept = useWrite('acceptFriend');
   const decline = useWrite('declineFriend');
@@ -39,7 +42,7 @@ export function useRelationActions(relation: Relation): RelationActions {
       async onPress() {
         setLatestName(name);
         if ((await send()).ok) {
-          announce(t(`friends.${name}.success`, { nickname }));
+          onSuccess(name, t(`friends.${name}.success`, { nickname }));
         }
       },
     };

@@ -10,44 +10,49 @@ import { Panel } from '../components/common/Panel.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { RefreshButton } from '../components/common/RefreshButton.tsx';
 import { SearchField } from '../components/common/SearchField.tsx';
+import { ActionResultBanner } from '../components/friends/ActionResultBanner.tsx';
 import { RankingPanel } from '../components/friends/RankingPanel.tsx';
 import type { FriendLists } from '../components/friends/relations.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useRefetchOnTabReturn } from '../hooks/useRefetchOnTabReturn.ts';
+import type { ActionSuccessHandler } from '../hooks/useRelationActions.ts';
 import { useSearchText } from '../hooks/useSearchText.ts';
 import { useUserId } from '../hooks/useUserId.ts';
 import type { Read } from '../utils/read.ts';
 import type { TabParams } from '../utils/routes.ts';
+import { useInView, useSurroundings } from '../utils/surroundings.ts';
 import { PeopleList } from './parts/social/PeopleList.tsx';
 import { PeopleSearchResults } from './parts/social/PeopleSearchResults.tsx';
 
-interface OverviewProps {
+interface ListProps {
   lists: FriendLists;
+  onActionSuccess: ActionSuccessHandler;
+}
+
+interface OverviewProps extends ListProps {
   rankingRead: Read<CallReply<'ranking'>>;
 }
 
 function PeoplePanel({
-  lists,
   section,
-}: {
-  lists: FriendLists;
-  section: keyof FriendLists;
-}): ReactNode {
+  ...listProps
+}: ListProps & { section: keyof FriendLists }): ReactNode {
   const { t } = useTranslation();
   const title = t(`friends.sections.${section}`);
+  const people = listProps.lists[section];
   return (
-    lists[section].length > 0 && (
+    people.length > 0 && (
       <Panel title={title}>
-        <PeopleList title={title} people={lists[section]} lists={lists} />
+        <PeopleList title={title} people={people} {...listProps} />
       </Panel>
     )
   );
 }
 
-function Overview({ lists, rankingRead }: OverviewProps): ReactNode {
+function Overview({ rankingRead, ...listProps }: OverviewProps): ReactNode {
   const { t } = useTranslation();
   const userId = useUserId();
-  const { friends, incoming, outgoing, blocked } = lists;
+  const { friends, incoming, outgoing, blocked } = listProps.lists;
   const blockedTitle = t('friends.sections.blocked');
   return (
     <>
@@ -58,17 +63,17 @@ function Overview({ lists, rankingRead }: OverviewProps): ReactNode {
           hint={t('friends.empty.hint')}
         />
       )}
-      <PeoplePanel lists={lists} section="incoming" />
+      <PeoplePanel {...listProps} section="incoming" />
       {rankingRead.data && userId ? (
         <RankingPanel {...rankingRead.data} userId={userId} />
       ) : (
         <ReadPlaceholder read={rankingRead} />
       )}
-      <PeoplePanel lists={lists} section="outgoing" />
-      <PeoplePanel lists={lists} section="friends" />
+      <PeoplePanel {...listProps} section="outgoing" />
+      <PeoplePanel {...listProps} section="friends" />
       {blocked.length > 0 && (
         <FoldingSection icon="account-cancel-outline" title={blockedTitle}>
-          <PeopleList title={blockedTitle} people={blocked} lists={lists} />
+          <PeopleList title={blockedTitle} people={blocked} {...listProps} />
         </FoldingSection>
       )}
     </>
@@ -98,6 +103,19 @@ export function FriendsScreen({
     refetch,
   };
 
+  const { announce } = useSurroundings();
+  const inView = useInView();
+  const [resultMessage, setResultMessage] = useState<string>();
+  useEffect(() => setResultMessage(undefined), [query, inView]);
+  const reportSuccess: ActionSuccessHandler = (name, message) => {
+    // In search results, Add and Cancel replace each other. Every other action removes its button.
+    if (query !== null && (name === 'request' || name === 'cancel')) {
+      announce(message);
+    } else {
+      setResultMessage(message);
+    }
+  };
+
   return (
     <Page
       root
@@ -112,14 +130,25 @@ export function FriendsScreen({
         value={searchText}
         onChange={setSearchText}
       />
+      {inView && resultMessage !== undefined && (
+        <ActionResultBanner text={resultMessage} />
+      )}
       {!lists && <ReadPlaceholder read={combinedRead} />}
       {lists && query !== null && (
-        <PeopleSearchResults query={query} lists={lists} />
+        <PeopleSearchResults
+          query={query}
+          lists={lists}
+          onActionSuccess={reportSuccess}
+        />
       )}
       {lists && query === null && (
         <>
           <OfflineBanner read={combinedRead} />
-          <Overview lists={lists} rankingRead={rankingRead} />
+          <Overview
+            lists={lists}
+            rankingRead={rankingRead}
+            onActionSuccess={reportSuccess}
+          />
         </>
       )}
     </Page>

@@ -12,7 +12,10 @@ import {
 } from '../../../components/friends/relations.ts';
 import { useRowLimit } from '../../../components/common/useRowLimit.tsx';
 import { useModerationItems } from '../../../hooks/useModerationItems.ts';
-import { useRelationActions } from '../../../hooks/useRelationActions.ts';
+import {
+  useRelationActions,
+  type ActionSuccessHandler,
+} from '../../../hooks/useRelationActions.ts';
 import { useWrite } from '../../../hooks/useWrite.ts';
 
 interface Props {
@@ -21,16 +24,27 @@ interface Props {
   people: Person[];
   lists: FriendLists;
   showFriendStatus?: boolean;
+  onActionSuccess: ActionSuccessHandler;
 }
 
-interface ItemProps extends Pick<Props, 'showFriendStatus'> {
+interface ItemProps extends Pick<
+  Props,
+  'showFriendStatus' | 'onActionSuccess'
+> {
   relation: Relation;
 }
 
-function PersonItem({ relation, showFriendStatus }: ItemProps): ReactNode {
+function PersonItem({
+  relation,
+  showFriendStatus,
+  onActionSuccess,
+}: ItemProps): ReactNode {
   const { t } = useTranslation();
   const { userId, nickname } = relation.person;
-  const { actions, failure, clearFailure } = useRelationActions(relation);
+  const { actions, failure, clearFailure } = useRelationActions(
+    relation,
+    onActionSuccess,
+  );
   const unfriend = useWrite('unfriend');
   const [reportItem, blockItem] = useModerationItems(
     { target: 'user', targetId: userId },
@@ -67,6 +81,7 @@ export function PeopleList({
   people,
   lists,
   showFriendStatus,
+  onActionSuccess,
 }: Props): ReactNode {
   const { limit, showMoreButton } = useRowLimit(people.length, title);
   return (
@@ -75,6 +90,7 @@ export function PeopleList({
         <PersonItem
           key={person.userId}
           relation={getRelation(lists, person)}
+          onActionSuccess={onActionSuccess}
           showFriendStatus={showFriendStatus}
         />
       ))}

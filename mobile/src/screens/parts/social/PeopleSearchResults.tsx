@@ -6,18 +6,21 @@ import { Panel } from '../../../components/common/Panel.tsx';
 import { ReadGate } from '../../../components/common/ReadGate.tsx';
 import type { FriendLists } from '../../../components/friends/relations.ts';
 import { useRead } from '../../../hooks/useRead.ts';
+import type { ActionSuccessHandler } from '../../../hooks/useRelationActions.ts';
 import { useAnnouncement } from '../../../utils/surroundings.ts';
 import { PeopleList } from './PeopleList.tsx';
 
 interface Props {
   query: string;
   lists: FriendLists;
+  onActionSuccess: ActionSuccessHandler;
 }
 
 function Results({
   query,
   lists,
   people,
+  onActionSuccess,
 }: Props & { people: Person[] }): ReactNode {
   const { t } = useTranslation();
   const title =
@@ -32,6 +35,7 @@ function Results({
         title={title}
         people={people}
         lists={lists}
+        onActionSuccess={onActionSuccess}
       />
     </Panel>
   ) : (
@@ -43,11 +47,11 @@ function Results({
   );
 }
 
-export function PeopleSearchResults({ query, lists }: Props): ReactNode {
-  const read = useRead('people', { q: query }, { keepPrevious: true });
+export function PeopleSearchResults(props: Props): ReactNode {
+  const read = useRead('people', { q: props.query }, { keepPrevious: true });
   return (
     <ReadGate read={read}>
-      {({ people }) => <Results query={query} lists={lists} people={people} />}
+      {({ people }) => <Results {...props} people={people} />}
     </ReadGate>
   );
 }

@@ -1,0 +1,24 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSurroundings } from '../../utils/surroundings.ts';
+import { Banner } from '../common/Banner.tsx';
+
+/** Takes the focus from a button that its action removed. A screen reader then reads `text`. */
+export function ActionResultBanner({ text }: { text: string }): ReactNode {
+  const { focusView } = useSurroundings();
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (view.current) {
+      return focusView(view.current);
+    }
+  }, [focusView, text]);
+  return (
+    <View ref={view} accessible tabIndex={-1} style={styles.focusTarget}>
+      <Banner quiet tone="good" icon="check-circle-outline" text={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  focusTarget: { outlineWidth: 0, outlineStyle: 'solid' },
+});
