@@ -10,6 +10,7 @@ import {
   fillField,
   startRecording,
 } from './support/walkActions.ts';
+import { waitUntil } from './support/waitUntil.ts';
 
 const evenway = await setUpEvenway();
 
@@ -41,14 +42,18 @@ test('Saved trails gives size and age of pins after an offline cold start', asyn
   await phone.getText(/^Saved for offline use, \d+\.\d\sMB$/).waitFor();
 });
 
-test('removing a saved trail also removes its star on the server', async () => {
+test('a saved trail removed offline loses its star on the server after reconnecting', async () => {
   const { user, phone, trail } = await openSavedTrails();
 
+  await phone.setSwitches({ offline: true });
   await phone.pressButton(`Remove ${trail.name}`);
   await pressDialogButton(phone, 'Remove');
 
-  await phone.getText('No saved trails yet').waitFor();
-  assert.deepEqual((await user.call('savedTrails', {})).trails, []);
+  await phone.getText('Saved for offline use').waitFor({ state: 'hidden' });
+  await phone.setSwitches({ offline: false });
+  await waitUntil(async () =>
+    assert.deepEqual((await user.call('savedTrails', {})).trails, []),
+  );
 });
 
 test('My trails labels a trail recorded offline as pending until it is sent', async () => {

@@ -8,6 +8,7 @@ import {
   type LatLng,
 } from '@evenway/core';
 import { preferencesChanged } from '../../mobile/src/store/preferences/slice.ts';
+import { removeSavedTrail } from '../../mobile/src/store/savedTrails/copies.ts';
 import {
   savingRetried,
   selectIsSaved,
@@ -16,6 +17,7 @@ import {
 import { startWalk } from '../../mobile/src/store/walk/commands.ts';
 import {
   advanceSeconds,
+  buildHttpFailure,
   flushPromises,
   installTestHooks,
   resolveAfterSeconds,
@@ -55,6 +57,12 @@ async function readAfterOfflineLaunch(app: TestApp, trailId: string) {
   app.phone.setOnline(false);
   await app.launch();
   return app.fetchRead('trail', { trailId });
+}
+
+async function removeWhileOffline(app: TestApp, trailId: string) {
+  app.phone.setOnline(false);
+  await app.dispatch(removeSavedTrail(trailId));
+  await flushPromises();
 }
 
 const getMapPack = (app: TestApp) => [...app.phone.mapPacks.values()][0];
@@ -166,6 +174,57 @@ test('losing access removes the saved copy, the cached reply and the map pack', 
   await app.fetchRead('trail', { trailId });
   await ownerApp.callServer('deleteTrail', { trailId });
   await app.launch();
+  assert.equal(app.phone.mapPacks.size, 0);
+  assert.deepEqual(app.findStorageKeys(trailId), []);
+});
+
+test('an offline removal deletes the copy and the map pack at once', async () => {
+  const { app, trailId, getSavedTrail } = await saveTrail();
+  await removeWhileOffline(app, trailId);
+  assert.equal(getSavedTrail(), undefined);
+  assert.equal(app.phone.mapPacks.size, 0);
+  assert.deepEqual(
+    app.findStorageKeys(trailId),
+    app.findStorageKeys('/removal/'),
+  );
+});
+
+test('an offline removal reaches the server after a relaunch', async () => {
+  const { app, trailId } = await saveTrail();
+  await removeWhileOffline(app, trailId);
+  await app.launch();
+  app.phone.setOnline(true);
+  await flushPromises();
+  assert.deepEqual(app.backend.db.savedTrails, []);
+  assert.deepEqual(app.findStorageKeys(trailId), []);
+  assert.equal(app.countCalls('unsaveTrail'), 1);
+});
+
+test('a removed trail is not downloaded again while unsaveTrail fails', async () => {
+  const { app, trailId, getSavedTrail } = await saveTrail();
+  await removeWhileOffline(app, trailId);
+  app.setFaults({ unsaveTrail: buildHttpFailure(503) });
+  app.phone.setOnline(true);
+  await flushPromises();
+  assert.equal(getSavedTrail(), undefined);
+  assert.equal(app.phone.mapPacks.size, 0);
+});
+
+test('saving a trail again cancels its queued removal', async () => {
+  const { app, trailId, getSavedTrail } = await saveTrail();
+  app.setFaults({ unsaveTrail: buildHttpFailure(503) });
+  await app.dispatch(removeSavedTrail(trailId));
+  await flushPromises();
+  app.setFaults({});
+  await app.callServer('saveTrail', { trailId });
+  await app.launch();
+  assert.equal(getSavedTrail()?.status, 'saved');
+});
+
+test('a removal during the download leaves no rows and no map pack', async () => {
+  const { app, trailId } = await saveTrail(SLOW_DOWNLOAD);
+  await app.dispatch(removeSavedTrail(trailId));
+  await advanceSeconds(5);
   assert.equal(app.phone.mapPacks.size, 0);
   assert.deepEqual(app.findStorageKeys(trailId), []);
 });

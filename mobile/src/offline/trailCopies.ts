@@ -1,4 +1,5 @@
 import {
+  idField,
   trailDetailSchema,
   trailSummarySchema,
   type TrailDetail,
@@ -37,6 +38,10 @@ export interface TrailCopies {
   readSaved(trailId: string): Promise<Kept<TrailDetail> | null>;
   keepSaved(record: SavedRecord, detail?: TrailDetail): Promise<void>;
   removeSaved(trailId: string): Promise<void>;
+  /** Removes the copy, and records that the server still has to unsave the trail. */
+  queueRemoval(trailId: string): Promise<void>;
+  listQueuedRemovals(): Promise<string[]>;
+  dequeueRemoval(trailId: string): Promise<void>;
   readFollowed(trailId: string): Promise<Kept<TrailDetail> | null>;
   keepFollowed(copy: Kept<TrailDetail>): Promise<void>;
   /** Records that the stored copy was found unchanged at `keptAtMs`, without rewriting its line. */
@@ -97,6 +102,13 @@ async function readCopy(
 }
 
 export function openTrailCopies(shelf: Shelf): TrailCopies {
+  async function removeSaved(trailId: string): Promise<void> {
+    await Promise.all([
+      shelf.removeAll(`saved/${trailId}`),
+      shelf.remove([`record/${trailId}`]),
+    ]);
+  }
+
   return {
     listSaved: async () =>
       (await shelf.readAll('record/', savedRecordSchema)) ?? [],
@@ -110,12 +122,15 @@ export function openTrailCopies(shelf: Shelf): TrailCopies {
           splitCopyIntoRows(`saved/${summary.id}`, { reply, keptAtMs })),
       });
     },
-    async removeSaved(trailId) {
-      await Promise.all([
-        shelf.removeAll(`saved/${trailId}`),
-        shelf.remove([`record/${trailId}`]),
-      ]);
+    removeSaved,
+    async queueRemoval(trailId) {
+      // In this order, so that the write also succeeds on a full disk.
+      await removeSaved(trailId);
+      await shelf.write({ [`removal/${trailId}`]: trailId });
     },
+    listQueuedRemovals: async () =>
+      (await shelf.readAll('removal/', idField)) ?? [],
+    dequeueRemoval: trailId => shelf.remove([`removal/${trailId}`]),
     async readFollowed(trailId) {
       const copy = await readCopy(shelf, `followed/${trailId}`);
       const checkedAtMs = await shelf.read(

@@ -1,14 +1,11 @@
-import type { TrailSummary } from '@evenway/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
-import { ConfirmSheet } from '../components/common/ConfirmSheet.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { ReadList } from '../components/common/ReadList.tsx';
 import { SavedTrailCard } from '../components/me/SavedTrailCard.tsx';
 import { useRead } from '../hooks/useRead.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
-import { useWrite } from '../hooks/useWrite.ts';
 import {
   savingRetried,
   selectSavedTrails,
@@ -16,37 +13,7 @@ import {
 import { formatMegabytes } from '../utils/format.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { EmptyListNotice } from './parts/me/EmptyListNotice.tsx';
-
-function RemovalSheet({
-  trail,
-  onClose,
-}: {
-  trail: TrailSummary;
-  onClose(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const removal = useWrite('unsaveTrail');
-
-  async function removeTrail(): Promise<void> {
-    const result = await removal.send({ trailId: trail.id });
-    if (result.ok) {
-      onClose();
-    }
-  }
-
-  return (
-    <ConfirmSheet
-      destructive
-      title={t('me.saved.removal.title', { name: trail.name })}
-      message={t('me.saved.removal.message')}
-      confirmLabel={t('me.saved.remove')}
-      busy={removal.busy}
-      failure={removal.failure}
-      onConfirm={removeTrail}
-      onCancel={onClose}
-    />
-  );
-}
+import { SavedTrailRemovalSheet } from './parts/trails/SavedTrailRemovalSheet.tsx';
 
 export function SavedTrailsScreen({
   navigation,
@@ -56,7 +23,7 @@ export function SavedTrailsScreen({
   // The items come from the phone's storage, so they need no network. The read only refreshes them.
   const read = useRead('savedTrails', {});
   const savedTrails = useAppSelector(selectSavedTrails);
-  const [trailToRemove, setTrailToRemove] = useState<TrailSummary>();
+  const [trailIdToRemove, setTrailIdToRemove] = useState<string>();
   const totalBytes = savedTrails.reduce((sum, { bytes }) => sum + bytes, 0);
   const megabytes = formatMegabytes(totalBytes);
 
@@ -80,7 +47,7 @@ export function SavedTrailsScreen({
               navigation.navigate('TrailDetail', { trailId: saved.summary.id })
             }
             onRetry={() => dispatch(savingRetried(saved.summary.id))}
-            onRemove={() => setTrailToRemove(saved.summary)}
+            onRemove={() => setTrailIdToRemove(saved.summary.id)}
           />
         )}
         empty={
@@ -91,12 +58,10 @@ export function SavedTrailsScreen({
           />
         }
       />
-      {trailToRemove && (
-        <RemovalSheet
-          trail={trailToRemove}
-          onClose={() => setTrailToRemove(undefined)}
-        />
-      )}
+      <SavedTrailRemovalSheet
+        trailId={trailIdToRemove}
+        onClose={() => setTrailIdToRemove(undefined)}
+      />
     </Page>
   );
 }

@@ -12,7 +12,12 @@ import type { Account } from '../../offline/account.ts';
 import { mapPackName } from '../../offline/trailCopies.ts';
 import { selectLanguage } from '../preferences/slice.ts';
 import type { AppThunk } from '../services.ts';
-import { copyChanged, figuresOf, selectIsSaved } from './slice.ts';
+import {
+  copyChanged,
+  figuresOf,
+  removalQueued,
+  selectIsSaved,
+} from './slice.ts';
 
 /** Room for the way to the trail, and for a detour. */
 const MAP_MARGIN_M = 400;
@@ -49,6 +54,14 @@ export function removeCopy(
       cache.evict({ name: 'trail', input: { trailId } }),
       device.mapPacks.remove(mapPackName(userId, trailId)),
     ]);
+  };
+}
+
+/** Needs no network. The saga removes the map pack, and unsaves the trail on the server when it can. */
+export function removeSavedTrail(trailId: string): Step {
+  return async (dispatch, _getState, { accounts }) => {
+    await accounts.current?.trails.queueRemoval(trailId);
+    dispatch(removalQueued(trailId));
   };
 }
 

@@ -25,6 +25,7 @@ import { keepDetail, keepMap, removeCopy } from './copies.ts';
 import {
   copiesLoaded,
   copyChanged,
+  removalQueued,
   savingRetried,
   selectIsSaved,
   selectSavedTrail,
@@ -52,6 +53,7 @@ function isSavedTrailsRequest(action: Action): boolean {
 const MAY_CHANGE_STARS = [
   isSavedTrailsRequest,
   copiesLoaded.match,
+  removalQueued.match,
   phoneChanged.match,
   answerTo('saveTrail', 'unsaveTrail', 'updateTrail', 'deleteTrail'),
   answerTo('unfriend', 'block', 'updateMe'),
@@ -79,12 +81,23 @@ function* dropStar(account: Account, trailId: string): Saga {
   }
 }
 
-function* fetchStars(account: Account): Saga {
-  if ((yield* select(selectOnline)) && (yield* select(selectInForeground))) {
-    const result = yield* call(() => account.client.call('savedTrails', {}));
-    if (result.ok) {
-      yield* setStars(account, result.reply.trails);
-    }
+/** Sends the queued removals, then fetches the server's list. */
+function* syncSavedTrails(account: Account): Saga {
+  const { client, trails } = account;
+  if (!(yield* select(selectOnline)) || !(yield* select(selectInForeground))) {
+    return;
+  }
+  for (const trailId of yield* call(trails.listQueuedRemovals)) {
+    yield* call(() => client.call('unsaveTrail', { trailId }));
+  }
+  const result = yield* call(() => client.call('savedTrails', {}));
+  if (result.ok) {
+    // A removal that failed stays queued, and its trail must not download again.
+    const removedIds = yield* call(trails.listQueuedRemovals);
+    yield* setStars(
+      account,
+      result.reply.trails.filter(({ id }) => !removedIds.includes(id)),
+    );
   }
 }
 
@@ -151,7 +164,12 @@ function* completeCopies(account: Account): Saga {
 export function* savedTrailsSaga(account: Account): Saga {
   const records = yield* call(account.trails.listSaved);
   yield* fork(completeCopies, account);
-  yield* takeLatest(MAY_CHANGE_STARS, () => fetchStars(account));
+  // Registered before the sync, which must not send a removal that a save has overruled.
+  yield* takeEvery(answerTo('saveTrail', 'unsaveTrail'), ({ payload }) =>
+    account.trails.dequeueRemoval(payload.input.trailId),
+  );
+  yield* takeLatest(MAY_CHANGE_STARS, () => syncSavedTrails(account));
+  yield* takeEvery(removalQueued, ({ payload }) => dropStar(account, payload));
   yield* takeEvery(trailLost, ({ payload }) => dropStar(account, payload));
   yield* takeEvery(answerTo('unsaveTrail'), ({ payload }) =>
     dropStar(account, payload.input.trailId),

@@ -1,5 +1,9 @@
 import type { TrailSummary } from '@evenway/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { SavedRecord } from '../../offline/trailCopies.ts';
 import type { SavedTrail } from '../../utils/savedTrail.ts';
 
@@ -15,6 +19,9 @@ export function figuresOf(
 function find(trails: SavedTrail[], trailId: string): SavedTrail | undefined {
   return trails.find(({ summary }) => summary.id === trailId);
 }
+
+/** The payload is the id of a trail that the user removed from the phone. */
+export const removalQueued = createAction<string>('savedTrails/removalQueued');
 
 export const savedTrailsSlice = createSlice({
   name: 'savedTrails',
