@@ -17,6 +17,7 @@ import { SAMPLE_TRAILS } from '../../dev/sampleTown/walkways.ts';
 import { buildPinInput } from '../support/builders.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone, PhoneOptions } from './support/phone.ts';
+import { findOverlaps } from './support/findOverlaps.ts';
 import { getCardNames, getCards, waitForCards } from './support/trailCards.ts';
 import { waitUntil } from './support/waitUntil.ts';
 
@@ -92,7 +93,7 @@ test('check 2, wheelchair: step-free trails come first, each group nearest first
     await getCardNames(phone),
     getNames(expectedTrails).slice(0, 10),
   );
-  await phone.getText('Step-free first, then nearest').waitFor();
+  await phone.getText('Marked step-free first, then nearest').waitFor();
 });
 
 test('check 3: with location denied, the map shows the city hall, a banner and no cards', async () => {
@@ -197,6 +198,46 @@ test('pressing a trail line opens Trail Detail', async () => {
   await phone.map.pressAt(pointAlong(getLine(trail), 120));
   await phone.page.getByRole('heading', { name: trail.name }).waitFor();
 });
+
+test('street names are drawn above trail lines', async () => {
+  const phone = await openLoadedMap();
+  await waitForLayer(phone, 'trails-public');
+  await waitForLayer(phone, 'road-names');
+  const layerIdsFromTop = await phone.map.getRenderedLayers();
+  assert.ok(
+    layerIdsFromTop.indexOf('road-names') <
+      layerIdsFromTop.indexOf('trails-public'),
+  );
+});
+
+for (const [screenName, options] of Object.entries({
+  'at 200% text on a small phone': {
+    textScale: 2,
+    viewport: { width: 320, height: 568 },
+  },
+  'in landscape': { viewport: { width: 915, height: 412 } },
+})) {
+  test(`${screenName}, a card, the word Record, the zoom and the attribution are uncovered`, async () => {
+    const phone = await openLoadedMap(options);
+    const card = getCards(phone).first();
+    const locators = [
+      phone.page.getByRole('searchbox'),
+      phone.getButton('Zoom in'),
+      phone.getButton('Record').getByText('Record'),
+      phone.getText('an invented place'),
+      phone.page.getByTestId('map-panel'),
+      phone.page.getByRole('tablist'),
+    ];
+    assert.deepEqual(await findOverlaps(locators), []);
+    assert.deepEqual(
+      await findOverlaps([
+        card.getByText('Suits you'),
+        phone.page.getByRole('tablist'),
+      ]),
+      [],
+    );
+  });
+}
 
 test('pressing a toilet marker shows its wheelchair access', async () => {
   const phone = await openLoadedMap();

@@ -33,7 +33,7 @@ async function openMap(options: PhoneOptions = {}) {
     walker: { noise: 'none' },
     ...options,
   });
-  await phone.getText('Step-free first, then nearest').waitFor();
+  await phone.getText(/^(Marked step-free|Nearest) first/).waitFor();
   await phone.map.waitForIdle();
   return phone;
 }
@@ -44,6 +44,14 @@ const toggleChip = (phone: Phone, name: string) =>
   phone.page.getByRole('checkbox', { name, exact: true }).click();
 const chooseOption = (phone: Phone, name: string) =>
   phone.page.getByRole('radio', { name }).click();
+
+async function openMapAtEastfield() {
+  const phone = await openMap();
+  await typeQuery(phone, 'eastfield green');
+  await phone.pressButton(/^Eastfield Green, Park/);
+  await phone.getText('Near Eastfield Green').waitFor();
+  return phone;
+}
 
 function waitForFilteredCards(
   phone: Phone,
@@ -72,12 +80,26 @@ test('choosing a trail in the search results opens Trail Detail', async () => {
 });
 
 test('choosing a place replaces the cards with the trails around it', async () => {
-  const phone = await openMap();
-  await typeQuery(phone, 'eastfield green');
-  await phone.pressButton(/^Eastfield Green, Park/);
-  await phone.getText('Near Eastfield Green').waitFor();
+  const phone = await openMapAtEastfield();
   await getCard(phone, farLoop).waitFor();
   assert.equal(await getCard(phone, SAMPLE_TRAILS.fromHall).count(), 0);
+});
+
+test('after a place search, a card names the place that its distance is from', async () => {
+  const phone = await openMapAtEastfield();
+  assert.match(
+    await getCard(phone, farLoop).innerText(),
+    /\d\sm from Eastfield Green/,
+  );
+});
+
+test('"Near me" returns from a place search to the recommendations', async () => {
+  const phone = await openMapAtEastfield();
+  await phone.pressButton('Near me');
+  assert.match(
+    await getCard(phone, SAMPLE_TRAILS.fromHall).innerText(),
+    /\d\sm away/,
+  );
 });
 
 test('a search with no match says so', async () => {

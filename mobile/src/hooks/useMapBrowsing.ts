@@ -5,8 +5,8 @@ import { useCamera, type Camera } from '../components/map/useCamera.ts';
 import type { CameraTarget, MapRegion } from '../ports/mapView.ts';
 import { selectFix, selectNearbyOrigin } from '../store/position/slice.ts';
 import type { RootState } from '../store/rootReducer.ts';
+import type { TrailSearch } from '../utils/routes.ts';
 import { useAppSelector } from './useStore.ts';
-import type { MapSearch } from './useTrailSearch.ts';
 
 const NEIGHBOURHOOD_ZOOM = 14.6;
 
@@ -14,7 +14,7 @@ export interface MapBrowsing {
   camera: Camera;
   initialCamera: CameraTarget;
   view: Bounds | null;
-  search: MapSearch | null;
+  search: TrailSearch | null;
   /** The last place search result that the user chose. */
   place: Place | null;
   filter: TrailFilter;
@@ -51,13 +51,13 @@ export function useMapBrowsing(home: LatLng): MapBrowsing {
     }
   }, [camera, store, followsUser, lat, lng]);
 
-  function buildSearch(): MapSearch | null {
+  function buildSearch(): TrailSearch | null {
     if (area) {
       return { kind: 'area', bounds: area, filter };
     }
     if (place) {
       return {
-        kind: 'nearby',
+        kind: 'place',
         origin: { lat: place.lat, lng: place.lng },
         placeName: place.name,
         filter,

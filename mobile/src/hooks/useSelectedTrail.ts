@@ -7,14 +7,16 @@ import {
 import { useCallback, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Camera } from '../components/map/useCamera.ts';
+import { useHomeLayout } from '../components/map/useHomeLayout.ts';
+import { TARGET_SIZE } from '../styles/theme.ts';
 
 interface TrailSelection {
   selectedTrail: TrailSummary | undefined;
   selectTrail(trail: TrailSummary): void;
 }
 
-/** Keeps a fitted line clear of the search field, the chips and the map buttons. */
-const CONTROL_PADDING = { top: 104, right: 56, bottom: 88, left: 8 };
+/** Keeps a fitted line clear of the search field and the map buttons. */
+const CONTROL_PADDING = { top: 56, right: 56, bottom: 88, left: 8 };
 /** Limits the zoom level for a short trail. */
 const TRAIL_MARGIN_M = 80;
 
@@ -28,6 +30,8 @@ export function useSelectedTrail(
   resetKey: string | null,
 ): TrailSelection {
   const { top: topInset } = useSafeAreaInsets();
+  const filtersHeight = useHomeLayout() === 'overlay' ? TARGET_SIZE : 0;
+  const topPadding = topInset + CONTROL_PADDING.top + filtersHeight;
   const [trailId, setTrailId] = useState<string>();
   useEffect(() => setTrailId(undefined), [resetKey]);
 
@@ -39,10 +43,10 @@ export function useSelectedTrail(
           boundsOf(outline.flatMap(decodeLine)),
           TRAIL_MARGIN_M,
         ),
-        padding: { ...CONTROL_PADDING, top: CONTROL_PADDING.top + topInset },
+        padding: { ...CONTROL_PADDING, top: topPadding },
       });
     },
-    [camera, topInset],
+    [camera, topPadding],
   );
   return {
     selectedTrail: trails?.find(({ id }) => id === trailId) ?? trails?.[0],

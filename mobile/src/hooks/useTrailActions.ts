@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { TrailCardActions } from '../components/trails/TrailCard.tsx';
 import type { CallFailure } from '../ports/backend.ts';
 import { selectSavedTrails } from '../store/savedTrails/slice.ts';
+import { useSurroundings } from '../utils/surroundings.ts';
 import { useAppSelector } from './useStore.ts';
 import { useWrite } from './useWrite.ts';
 
@@ -14,10 +15,14 @@ export interface TrailActions {
   /** Why the last star did not take. */
   failure: CallFailure | undefined;
   dismissFailure(): void;
+  /** The props of the screen's `SavedTrailRemovalSheet`. */
+  removal: { trailId: string | undefined; onClose(): void };
 }
 
 export function useTrailActions(): TrailActions {
   const navigation = useNavigation();
+  const { online } = useSurroundings();
+  const [trailIdToRemove, setTrailIdToRemove] = useState<string>();
   const savedIds = useAppSelector(
     state => selectSavedTrails(state).map(({ summary }) => summary.id),
     shallowEqual,
@@ -46,10 +51,25 @@ export function useTrailActions(): TrailActions {
         onOpen: trailId => navigation.navigate('TrailDetail', { trailId }),
         onSave: (trailId, saved) => {
           dismissFailure();
-          void (saved ? save : unsave)({ trailId });
+          if (saved) {
+            void save({ trailId });
+          } else if (online) {
+            void unsave({ trailId });
+          } else {
+            // Needs confirmation, because the trail cannot be downloaded again offline.
+            setTrailIdToRemove(trailId);
+          }
         },
       },
     };
-  }, [navigation, save, unsave, resetSave, resetUnsave]);
-  return { ...handlers, savedIds, failure: saveFailure ?? unsaveFailure };
+  }, [navigation, online, save, unsave, resetSave, resetUnsave]);
+  return {
+    ...handlers,
+    savedIds,
+    failure: saveFailure ?? unsaveFailure,
+    removal: {
+      trailId: trailIdToRemove,
+      onClose: () => setTrailIdToRemove(undefined),
+    },
+  };
 }

@@ -1,4 +1,10 @@
-import { NEARBY_RADIUS_M, toBbox, type CallReply } from '@evenway/core';
+import {
+  NEARBY_RADIUS_M,
+  toBbox,
+  type CallReply,
+  type TrailSummary,
+} from '@evenway/core';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { selectUser } from '../store/session/slice.ts';
 import type { Read } from '../utils/read.ts';
@@ -7,51 +13,70 @@ import { useFormat } from '../utils/useFormat.ts';
 import { useRead } from './useRead.ts';
 import { useAppSelector } from './useStore.ts';
 
-/** `placeName` is set when the origin is a searched place instead of the user. */
-export type MapSearch = TrailSearch & { placeName?: string };
-
 export interface TrailResults {
   read: Read<CallReply<'nearbyTrails'>>;
-  /** The sort order of a nearby search, or the result count of an area search. */
+  /** The sort order, the searched place, or the result count of an area search. */
   title: string;
+  /** The place that distances are measured from. Undefined for the user's position. */
+  originName: string | undefined;
   /** Explains an empty result. */
   emptyText: string;
-  isTruncated: boolean;
 }
 
-export function useTrailSearch(search: MapSearch | null): TrailResults {
+/** The order follows the stepFree tag, which a trail's verdict can contradict. */
+function describeWheelchairOrder(t: TFunction, trails: TrailSummary[]): string {
+  const taggedTrails = trails.filter(({ tags }) => tags.includes('stepFree'));
+  if (taggedTrails.length === 0) {
+    return t('map.strip.nearest');
+  }
+  const blockedCount = taggedTrails.filter(
+    ({ verdict }) => verdict === 'blocked',
+  ).length;
+  return blockedCount > 0
+    ? t('map.strip.taggedFirstButBlocked', { count: blockedCount })
+    : t('map.strip.taggedFirst');
+}
+
+export function useTrailSearch(search: TrailSearch | null): TrailResults {
   const { t } = useTranslation();
   const format = useFormat();
   const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
-  const nearbyRead = useRead(
-    'nearbyTrails',
-    search?.kind === 'nearby' ? { ...search.origin, ...search.filter } : null,
-    { keepPrevious: !search?.placeName },
-  );
-  const areaRead = useRead(
-    'trailsInView',
-    search?.kind === 'area'
-      ? { bbox: toBbox(search.bounds), ...search.filter }
-      : null,
-  );
-  const read = search?.kind === 'area' ? areaRead : nearbyRead;
-  const isTruncated = areaRead.data?.truncated ?? false;
+  // One read per kind, so that `keepPrevious` never shows a place's distances as the user's.
+  const readsByKind = {
+    nearby: useRead(
+      'nearbyTrails',
+      search?.kind === 'nearby' ? { ...search.origin, ...search.filter } : null,
+      { keepPrevious: true },
+    ),
+    place: useRead(
+      'nearbyTrails',
+      search?.kind === 'place' ? { ...search.origin, ...search.filter } : null,
+    ),
+    area: useRead(
+      'trailsInView',
+      search?.kind === 'area'
+        ? { bbox: toBbox(search.bounds), ...search.filter }
+        : null,
+    ),
+  };
+  const read = readsByKind[search?.kind ?? 'nearby'];
 
   function getTitle(): string {
-    if (search?.placeName) {
+    if (search?.kind === 'place') {
       return t('map.strip.nearPlace', { name: search.placeName });
     }
     if (search?.kind === 'nearby') {
       return profile === 'wheelchair'
-        ? t('map.strip.stepFreeFirst')
+        ? describeWheelchairOrder(t, read.data?.trails ?? [])
         : t('map.strip.nearest');
     }
-    if (!areaRead.data?.trails.length) {
+    const areaReply = readsByKind.area.data;
+    if (!areaReply?.trails.length) {
       return t('map.strip.title');
     }
-    return isTruncated
+    return areaReply.truncated
       ? t('map.strip.zoomIn')
-      : t('map.strip.inArea', { count: areaRead.data.trails.length });
+      : t('map.strip.inArea', { count: areaReply.trails.length });
   }
 
   function getEmptyText(): string {
@@ -62,12 +87,17 @@ export function useTrailSearch(search: MapSearch | null): TrailResults {
     if (Object.values(search?.filter ?? {}).some(Boolean)) {
       return t('map.strip.noneFiltered');
     }
-    return search?.kind === 'nearby'
-      ? t('map.strip.noneNearby', {
+    return search?.kind === 'area'
+      ? t('map.strip.noneInArea')
+      : t('map.strip.noneNearby', {
           distance: format.distance(NEARBY_RADIUS_M),
-        })
-      : t('map.strip.noneInArea');
+        });
   }
 
-  return { read, title: getTitle(), emptyText: getEmptyText(), isTruncated };
+  return {
+    read,
+    title: getTitle(),
+    originName: search?.kind === 'place' ? search.placeName : undefined,
+    emptyText: getEmptyText(),
+  };
 }

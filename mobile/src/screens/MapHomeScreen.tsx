@@ -10,16 +10,14 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../components/common/Button.tsx';
 import { FailureBanner } from '../components/common/FailureBanner.tsx';
-import { Column } from '../components/common/Layout.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
+import { TextButton } from '../components/common/TextButton.tsx';
 import { FilterChips } from '../components/map/FilterChips.tsx';
+import { HomeLayout } from '../components/map/HomeLayout.tsx';
 import { MapCredit } from '../components/map/MapCredit.tsx';
-import { useMapRoom } from '../components/map/useMapRoom.ts';
 import { useLiveArea } from '../hooks/useLiveArea.ts';
 import { useMapBrowsing } from '../hooks/useMapBrowsing.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
@@ -30,7 +28,7 @@ import { useThingsInView } from '../hooks/useThingsInView.ts';
 import { useTrailActions } from '../hooks/useTrailActions.ts';
 import { useTrailSearch } from '../hooks/useTrailSearch.ts';
 import { selectNearbyOrigin } from '../store/position/slice.ts';
-import { createStyles, radius, space } from '../styles/theme.ts';
+import { useIsLargeText } from '../utils/useIsLargeText.ts';
 import { HomeBanners } from './parts/map/HomeBanners.tsx';
 import { HomeButtons } from './parts/map/HomeButtons.tsx';
 import {
@@ -38,15 +36,16 @@ import {
   type MarkerSelection,
 } from './parts/map/HomeMapCanvas.tsx';
 import { HomeMarkerPreview } from './parts/map/HomeMarkerPreview.tsx';
-import { HomeTrailSheet } from './parts/map/HomeTrailSheet.tsx';
+import { HomeTitle } from './parts/map/HomeTitle.tsx';
+import { HomeTrailCards } from './parts/map/HomeTrailCards.tsx';
 import { PlaceSearch } from './parts/map/PlaceSearch.tsx';
+import { SavedTrailRemovalSheet } from './parts/trails/SavedTrailRemovalSheet.tsx';
 
 function MapHome({ home }: { home: LatLng }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const surface = useMapSurface();
-  const isCramped = useMapRoom() === 'cramped';
+  const isLargeText = useIsLargeText();
   const browsing = useMapBrowsing(home);
   const { view, search } = browsing;
   const results = useTrailSearch(search);
@@ -56,6 +55,7 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
   const [marker, setMarker] = useState<MarkerSelection>({});
   const trails = results.read.data?.trails;
   const isSearching = query.trim() !== '';
+  const isCustomSearch = search !== null && search.kind !== 'nearby';
   // Omits the origin, so that walking does not reset the strip's scroll position.
   const searchKey = JSON.stringify({ ...search, origin: null });
   const { selectedTrail, selectTrail } = useSelectedTrail(
@@ -94,8 +94,11 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
   }
 
   return (
-    <Column fill style={isSearching && styles.covering}>
-      <Column fill style={styles.underSheet}>
+    <HomeLayout
+      isSearching={isSearching}
+      searchKey={searchKey}
+      isTitleSecondary={!isCustomSearch}
+      map={
         <HomeMapCanvas
           surface={surface}
           browsing={browsing}
@@ -105,72 +108,76 @@ function MapHome({ home }: { home: LatLng }): ReactNode {
           onOpenTrail={trailActions.actions.onOpen}
           onSelectMarker={setMarker}
         />
-        <SafeAreaView
-          edges={['top', 'left', 'right']}
-          style={[styles.overMap, isSearching && styles.covering]}
-        >
-          <PlaceSearch
-            query={query}
-            onQueryChange={setQuery}
-            onChoose={showPlace}
-          />
-          {!isSearching && (
-            <>
-              <FilterChips
-                filter={browsing.filter}
-                onChange={browsing.setFilter}
-              />
-              <ScrollView
-                style={styles.notes}
-                contentContainerStyle={styles.notesContent}
-              >
-                <FailureBanner
-                  failure={trailActions.failure}
-                  onDismiss={trailActions.dismissFailure}
-                />
-                <HomeBanners
-                  trailsRead={results.read}
-                  pinsRead={things.pinsRead}
-                />
-              </ScrollView>
-              <View style={styles.open}>
-                {browsing.moved && (
-                  <Button
-                    floats
-                    kind="secondary"
-                    icon="magnify"
-                    label={t(
-                      isCramped ? 'map.searchAreaShort' : 'map.searchArea',
-                    )}
-                    onPress={browsing.searchArea}
-                  />
-                )}
-              </View>
-              <Column gap="xs" style={styles.foot}>
-                <HomeMarkerPreview
-                  selection={marker}
-                  things={things}
-                  onClose={() => setMarker({})}
-                  fallback={<HomeButtons browsing={browsing} />}
-                />
-                <MapCredit credit={surface.credit} />
-              </Column>
-            </>
-          )}
-        </SafeAreaView>
-      </Column>
-      {!isSearching && (
-        <HomeTrailSheet
-          search={search}
-          searchKey={searchKey}
-          results={results}
-          trailActions={trailActions}
-          onSelectTrail={selectTrail}
-          onSearchArea={browsing.searchArea}
-          onOpenList={openList}
+      }
+      placeSearch={
+        <PlaceSearch
+          query={query}
+          onQueryChange={setQuery}
+          onChoose={showPlace}
         />
-      )}
-    </Column>
+      }
+      filters={
+        <FilterChips filter={browsing.filter} onChange={browsing.setFilter} />
+      }
+      banners={
+        <>
+          <FailureBanner
+            failure={trailActions.failure}
+            onDismiss={trailActions.dismissFailure}
+          />
+          <HomeBanners trailsRead={results.read} pinsRead={things.pinsRead} />
+        </>
+      }
+      searchAreaButton={
+        browsing.moved && (
+          <Button
+            floats
+            kind="secondary"
+            icon={isLargeText ? undefined : 'magnify'}
+            label={t(isLargeText ? 'map.searchAreaShort' : 'map.searchArea')}
+            onPress={browsing.searchArea}
+          />
+        )
+      }
+      mapFooter={
+        <>
+          <HomeMarkerPreview
+            selection={marker}
+            things={things}
+            onClose={() => setMarker({})}
+            fallback={<HomeButtons browsing={browsing} />}
+          />
+          <MapCredit credit={surface.credit} />
+        </>
+      }
+      title={
+        <HomeTitle
+          title={results.title}
+          canReset={isCustomSearch}
+          onReset={browsing.locate}
+        />
+      }
+      listButton={
+        <TextButton
+          icon="format-list-bulleted"
+          label={t('map.list.open')}
+          onPress={openList}
+        />
+      }
+      cards={
+        <>
+          <HomeTrailCards
+            key={searchKey}
+            search={search}
+            results={results}
+            trailActions={trailActions}
+            onSelectTrail={selectTrail}
+            onSearchArea={browsing.searchArea}
+          />
+          <SavedTrailRemovalSheet {...trailActions.removal} />
+        </>
+      }
+    />
   );
 }
 
@@ -187,23 +194,3 @@ export function MapHomeScreen(): ReactNode {
     </Page>
   );
 }
-
-const useStyles = createStyles(palette => ({
-  underSheet: { marginBottom: -radius.sheet },
-  overMap: { flex: 1, marginBottom: radius.sheet, pointerEvents: 'box-none' },
-  covering: { backgroundColor: palette.page, pointerEvents: 'auto' },
-  notes: { flexGrow: 0 },
-  notesContent: { gap: space.xs, paddingHorizontal: space.m },
-  open: {
-    flexGrow: 1,
-    alignItems: 'center',
-    padding: space.xs,
-    pointerEvents: 'box-none',
-  },
-  foot: {
-    flexShrink: 1,
-    paddingHorizontal: space.m,
-    paddingBottom: space.xs,
-    pointerEvents: 'box-none',
-  },
-}));

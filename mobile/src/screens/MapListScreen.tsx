@@ -26,6 +26,7 @@ import { useTrailSearch } from '../hooks/useTrailSearch.ts';
 import { space } from '../styles/theme.ts';
 import type { ScreenProps, TrailSearch } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
+import { SavedTrailRemovalSheet } from './parts/trails/SavedTrailRemovalSheet.tsx';
 
 const TOPICS = ['trails', 'pins', 'landmarks'] as const;
 
@@ -41,8 +42,9 @@ function sortByDistance<Item>(
 }
 
 function TrailList({ search }: { search: TrailSearch }): ReactNode {
-  const { read, title, emptyText } = useTrailSearch(search);
-  const { actions, savedIds, failure, dismissFailure } = useTrailActions();
+  const { read, title, originName, emptyText } = useTrailSearch(search);
+  const { actions, savedIds, failure, dismissFailure, removal } =
+    useTrailActions();
   return (
     <ReadList
       read={read}
@@ -51,6 +53,7 @@ function TrailList({ search }: { search: TrailSearch }): ReactNode {
       renderItem={trail => (
         <TrailCard
           trail={trail}
+          originName={originName}
           saved={savedIds.includes(trail.id)}
           {...actions}
         />
@@ -60,6 +63,7 @@ function TrailList({ search }: { search: TrailSearch }): ReactNode {
         <>
           <FailureBanner failure={failure} onDismiss={dismissFailure} />
           <AppText variant="heading">{title}</AppText>
+          <SavedTrailRemovalSheet {...removal} />
         </>
       }
     />

@@ -4,7 +4,6 @@ import {
   fromLineString,
   MAX_PIN_ACCURACY_M,
   padBounds,
-  UNCHECKED_BREAK_M,
   type TrailDetail,
 } from '@evenway/core';
 import { useNavigation } from '@react-navigation/native';
@@ -14,7 +13,6 @@ import { AppText } from '../components/common/AppText.tsx';
 import { Button } from '../components/common/Button.tsx';
 import { ConfirmSheet } from '../components/common/ConfirmSheet.tsx';
 import { FailureBanner } from '../components/common/FailureBanner.tsx';
-import { Figures } from '../components/common/Figures.tsx';
 import { Row } from '../components/common/Layout.tsx';
 import { OfflineBanner } from '../components/common/OfflineBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
@@ -24,6 +22,7 @@ import { FitPanel } from '../components/trails/FitPanel.tsx';
 import { SaveStar } from '../components/trails/SaveStar.tsx';
 import { SavingStatus } from '../components/trails/SavingStatus.tsx';
 import { TrailFacts } from '../components/trails/TrailFacts.tsx';
+import { TrailFigures } from '../components/trails/TrailFigures.tsx';
 import { TrailHeading } from '../components/trails/TrailHeading.tsx';
 import { TrailMap } from '../components/trails/TrailMap.tsx';
 import { useLiveArea } from '../hooks/useLiveArea.ts';
@@ -37,14 +36,13 @@ import { savingRetried, selectSavedTrail } from '../store/savedTrails/slice.ts';
 import { selectUser } from '../store/session/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useCloseScreen } from '../utils/useCloseScreen.ts';
-import { useFormat } from '../utils/useFormat.ts';
+import { SavedTrailRemovalSheet } from './parts/trails/SavedTrailRemovalSheet.tsx';
 import { ShareLinkButton } from './parts/trails/ShareLinkButton.tsx';
 import { TrailMenu } from './parts/trails/TrailMenu.tsx';
 import { TrailReviews } from './parts/trails/TrailReviews.tsx';
 
 function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const surface = useMapSurface();
   const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
@@ -58,32 +56,13 @@ function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
     navigation.navigate('PinDetail', { pinId });
   useLiveArea(padBounds(boundsOf(points), MAX_PIN_ACCURACY_M));
 
-  const figures: { label: string; value: string }[] = [
-    { label: t('trail.length'), value: format.distance(trail.lengthM) },
-    { label: t('trail.time'), value: format.minutes(trail.estMinutes) },
-  ];
-  // `lengthM` excludes the breaks in a recording, but a follower has to cross them.
-  const breaksM = way.lengthM - trail.lengthM;
-  if (trail.gaps.length > 0 && breaksM > UNCHECKED_BREAK_M) {
-    figures.push({
-      label: t('trail.uncheckedLength'),
-      value: `+${format.distance(breaksM)}`,
-    });
-  }
-  if (trail.ratingCount > 0) {
-    figures.push({
-      label: t('trail.rating'),
-      value: t('trail.outOfFive', { rating: trail.ratingAvg.toFixed(1) }),
-    });
-  }
-
   return (
     <>
       <TrailHeading trail={trail} />
       {profile && (
         <FitPanel fit={trail.fit} profile={profile} onOpenPin={openPin} />
       )}
-      <Figures columns={3} figures={figures} />
+      <TrailFigures trail={trail} points={points} />
       <TrailMap surface={surface} detail={detail} />
       {trail.description !== '' && <AppText>{trail.description}</AppText>}
       <AlongTheWayPanel
@@ -166,7 +145,7 @@ export function TrailDetailScreen({
   const { trailId } = route.params;
   const read = useTrailDetail(trailId);
   const saved = useAppSelector(state => selectSavedTrail(state, trailId));
-  const { actions, failure, dismissFailure } = useTrailActions();
+  const { actions, failure, dismissFailure, removal } = useTrailActions();
   const userId = useUserId();
   const detail = read.data;
 
@@ -213,6 +192,7 @@ export function TrailDetailScreen({
         />
       )}
       <TrailBody detail={detail} />
+      <SavedTrailRemovalSheet {...removal} />
     </Page>
   );
 }

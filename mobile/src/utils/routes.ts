@@ -19,6 +19,7 @@ export type TabParams = {
 /** Which trails the map is showing. */
 export type TrailSearch =
   | { kind: 'nearby'; origin: LatLng; filter: TrailFilter }
+  | { kind: 'place'; origin: LatLng; placeName: string; filter: TrailFilter }
   | { kind: 'area'; bounds: Bounds; filter: TrailFilter };
 
 export type StackParams = {

@@ -44,13 +44,18 @@ async function tourSignIn({ evenway, phone, t, inspect }: TourContext) {
 }
 
 async function tourMap({ phone, t, trail, inspect }: TourContext) {
-  await inspect('map', t('map.list.open'));
+  await inspect('map', trail.name);
   await phone.page.getByLabel(t('map.filter.length'), { exact: true }).click();
   await inspect('length-filter', t('map.filter.lengthQuestion'));
   await selectRadio(phone, t('map.filter.anyLength'));
   await phone.page.getByLabel(t('map.search.label')).fill('lotus');
   await inspect('place-search', 'Lotus Pond');
-  await phone.pressButton(t('common.clearSearch'));
+  await pressFirstButton(phone, 'Lotus Pond,');
+  await inspect(
+    'map-near-place',
+    t('map.fromPlace', { name: 'Lotus Pond', distance: '' }),
+  );
+  await phone.pressButton(t('map.strip.nearMe'));
   await pressFirstButton(phone, t('map.list.open'));
   await inspect('map-list', t('map.list.landmarks'));
   await openTrail(phone, trail);
@@ -77,7 +82,6 @@ async function tourMap({ phone, t, trail, inspect }: TourContext) {
 }
 
 async function tourWalk({ phone, t, trail, inspect }: TourContext) {
-  await pressFirstButton(phone, t('map.list.open'));
   await openTrail(phone, trail);
   await phone.pressButton(t('trail.startWalk'));
   await waitForTracking(phone, t('walk.signal.searching'));
@@ -128,6 +132,11 @@ async function tourSocial({ phone, t, inspect }: TourContext) {
   await inspect('feed', 'An easy morning');
   await phone.openTab(t('common.tabs.Friends'));
   await inspect('friends', t('friends.accept.label'));
+  await phone.getText(t('friends.accept.label')).click();
+  await inspect(
+    'friend-accepted',
+    t('friends.accept.success', { nickname: 'Neighbour 2' }),
+  );
   await phone.page.getByLabel(t('friends.search.label')).fill('Neigh');
   await inspect('friend-search', t('friends.request.label'));
 }

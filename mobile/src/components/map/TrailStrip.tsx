@@ -3,18 +3,19 @@ import { memo, useRef, type ReactNode } from 'react';
 import {
   FlatList,
   StyleSheet,
-  useWindowDimensions,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
 import { space } from '../../styles/theme.ts';
+import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { TrailCard, type TrailCardActions } from '../trails/TrailCard.tsx';
+import { useHomeSheetWidth } from './useHomeLayout.ts';
 
 interface Props extends TrailCardActions {
   trails: TrailSummary[];
   savedIds: readonly string[];
-  brief: boolean;
+  originName: string | undefined;
   /** Called when scrolling brings another card to the front. */
   onSelect(trail: TrailSummary): void;
 }
@@ -22,6 +23,7 @@ interface Props extends TrailCardActions {
 const MAX_CARD_WIDTH = 340;
 /** Leaves the edge of the next card visible. */
 const CARD_INSET = 52;
+const LARGE_TEXT_CARD_INSET = 30;
 
 export const TrailStrip = memo(function TrailStrip({
   trails,
@@ -29,10 +31,8 @@ export const TrailStrip = memo(function TrailStrip({
   onSelect,
   ...card
 }: Props): ReactNode {
-  const width = Math.min(
-    MAX_CARD_WIDTH,
-    useWindowDimensions().width - CARD_INSET,
-  );
+  const inset = useIsLargeText() ? LARGE_TEXT_CARD_INSET : CARD_INSET;
+  const width = Math.min(MAX_CARD_WIDTH, useHomeSheetWidth() - inset);
   const itemWidth = width + space.s;
   const selectedIndex = useRef(0);
 

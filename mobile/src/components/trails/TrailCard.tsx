@@ -27,14 +27,14 @@ export interface TrailCardActions {
 interface Props extends TrailCardActions {
   trail: TrailSummary;
   saved: boolean;
-  /** Only the name and the verdict, where large text leaves little room. */
-  brief?: boolean;
+  /** The place that `trail.distanceM` is measured from, unless that is the user's position. */
+  originName?: string;
 }
 
 export const TrailCard = memo(function TrailCard({
   trail,
   saved,
-  brief,
+  originName,
   onOpen,
   onSave,
 }: Props): ReactNode {
@@ -45,11 +45,15 @@ export const TrailCard = memo(function TrailCard({
   const comforts = trail.tags.filter(tag => tag !== 'stepFree');
   const rating = trail.ratingCount > 0 && trail.ratingAvg.toFixed(1);
   const source = t(`terms.source.${trail.source}`);
+  const describeDistance = (distance: string): string =>
+    originName === undefined
+      ? t('map.away', { distance })
+      : t('map.fromPlace', { distance, name: originName });
   const measures = [
     format.distance(trail.lengthM),
     format.minutes(trail.estMinutes),
     trail.distanceM !== undefined &&
-      t('map.away', { distance: format.distance(trail.distanceM) }),
+      describeDistance(format.distance(trail.distanceM)),
   ].filter(Boolean);
   const spoken = [
     trail.name,
@@ -68,33 +72,31 @@ export const TrailCard = memo(function TrailCard({
         onPress={() => onOpen(trail.id)}
         style={styles.card}
       >
-        <AppText variant="lead" style={styles.name}>
+        <AppText variant={isLargeText ? 'strong' : 'lead'} style={styles.name}>
           {trail.name}
         </AppText>
         <TrailSignals trail={trail} />
-        {!brief && (
-          <Row>
-            <Column fill>
-              <AppText variant="label">{measures.join(' · ')}</AppText>
-              <Row wrap gap="xs">
-                <AppText variant="small">
-                  {rating ? `${source} · ★ ${rating}` : source}
-                </AppText>
-                {comforts.map(tag => (
-                  <Icon
-                    key={tag}
-                    name={TAG_ICONS[tag]}
-                    size={18}
-                    colour="inkSoft"
-                  />
-                ))}
-              </Row>
-            </Column>
-            {!isLargeText && (
-              <TrailOutline trail={trail} width={64} height={40} />
-            )}
-          </Row>
-        )}
+        <Row>
+          <Column fill>
+            <AppText variant="label">{measures.join(' · ')}</AppText>
+            <Row wrap gap="xs">
+              <AppText variant="small">
+                {rating ? `${source} · ★ ${rating}` : source}
+              </AppText>
+              {comforts.map(tag => (
+                <Icon
+                  key={tag}
+                  name={TAG_ICONS[tag]}
+                  size={18}
+                  colour="inkSoft"
+                />
+              ))}
+            </Row>
+          </Column>
+          {!isLargeText && (
+            <TrailOutline trail={trail} width={64} height={40} />
+          )}
+        </Row>
       </Touchable>
       <View style={styles.star}>
         <SaveStar

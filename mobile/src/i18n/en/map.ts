@@ -10,6 +10,7 @@ export const map = {
   searchAreaShort: 'Search here',
   cityHall: 'City hall',
   away: '{{distance}} away',
+  fromPlace: '{{distance}} from {{name}}',
   locationDenied: 'Location is off. Turn it on to get trails near you.',
   locationDeniedShort: 'Location is off.',
   locationApproximate:
@@ -58,7 +59,13 @@ export const map = {
   },
   strip: {
     nearest: 'Nearest first',
-    stepFreeFirst: 'Step-free first, then nearest',
+    taggedFirst: 'Marked step-free first, then nearest',
+    taggedFirstButBlocked_one:
+      'Marked step-free first, but 1 is reported blocked',
+    taggedFirstButBlocked_other:
+      'Marked step-free first, but {{count}} are reported blocked',
+    nearMe: 'Near me',
+    clear: 'Clear',
     nearPlace: 'Near {{name}}',
     inArea_one: '1 trail in this area',
     inArea_other: '{{count}} trails in this area',
@@ -67,8 +74,6 @@ export const map = {
     locating: 'Finding where you are…',
     loading: 'Looking for trails…',
     showInView: 'Show trails on this map',
-    count_one: '1 trail',
-    count_other: '{{count}} trails',
     noneWithoutCity:
       'No community trails found here. There may be city trails.',
     noneNearby:

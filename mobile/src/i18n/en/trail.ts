@@ -5,6 +5,7 @@ export const trail = {
   end: 'End',
   startAndEnd: 'Start and end',
   length: 'Length',
+  lengthWithGaps: 'Total with gaps',
   uncheckedLength: 'Unchecked',
   time: 'Time',
   rating: 'Rating',

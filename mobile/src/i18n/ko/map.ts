@@ -10,6 +10,7 @@ export const map = {
   searchAreaShort: '여기서 검색',
   cityHall: '시청',
   away: '{{distance}} 거리',
+  fromPlace: '{{name}}에서 {{distance}}',
   locationDenied: '위치가 꺼져 있어요. 위치를 켜면 가까운 산책로를 추천해요.',
   locationDeniedShort: '위치가 꺼져 있어요.',
   locationApproximate:
@@ -58,7 +59,13 @@ export const map = {
   },
   strip: {
     nearest: '가까운 순',
-    stepFreeFirst: '계단 없는 길 먼저, 가까운 순',
+    taggedFirst: '‘계단 없음’ 표시된 길 먼저, 가까운 순',
+    taggedFirstButBlocked_one:
+      '‘계단 없음’ 표시된 길 먼저, 그중 1개는 통행 불가 제보 있음',
+    taggedFirstButBlocked_other:
+      '‘계단 없음’ 표시된 길 먼저, 그중 {{count}}개는 통행 불가 제보 있음',
+    nearMe: '내 주변',
+    clear: '지우기',
     nearPlace: '{{name}} 주변',
     inArea_one: '이 지역 산책로 1개',
     inArea_other: '이 지역 산책로 {{count}}개',
@@ -67,8 +74,6 @@ export const map = {
     locating: '현재 위치를 찾는 중…',
     loading: '산책로를 찾는 중…',
     showInView: '이 지도의 산책로 보기',
-    count_one: '산책로 1개',
-    count_other: '산책로 {{count}}개',
     noneWithoutCity:
       '여기에는 커뮤니티 산책로가 없어요. 시 제공 산책로는 있을 수 있어요.',
     noneNearby:

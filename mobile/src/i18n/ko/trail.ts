@@ -6,6 +6,7 @@ export const trail = {
   end: '도착',
   startAndEnd: '출발·도착',
   length: '길이',
+  lengthWithGaps: '미확인 포함 전체',
   uncheckedLength: '미확인 구간',
   time: '예상 시간',
   rating: '별점',
