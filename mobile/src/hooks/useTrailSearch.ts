@@ -6,7 +6,7 @@ import {
 } from '@evenway/core';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { selectUser } from '../store/session/slice.ts';
+import { selectMobilityProfile } from '../store/session/slice.ts';
 import type { Read } from '../utils/read.ts';
 import type { TrailSearch } from '../utils/routes.ts';
 import { useFormat } from '../utils/useFormat.ts';
@@ -40,7 +40,7 @@ function describeWheelchairOrder(t: TFunction, trails: TrailSummary[]): string {
 export function useTrailSearch(search: TrailSearch | null): TrailResults {
   const { t } = useTranslation();
   const format = useFormat();
-  const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
+  const profile = useAppSelector(selectMobilityProfile);
   // One read per kind, so that `keepPrevious` never shows a place's distances as the user's.
   const readsByKind = {
     nearby: useRead(

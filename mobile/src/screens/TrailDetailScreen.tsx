@@ -33,7 +33,7 @@ import { useUserId } from '../hooks/useUserId.ts';
 import { useTrailDetail } from '../hooks/useTrailDetail.ts';
 import { useWalkLauncher } from '../hooks/useWalkLauncher.ts';
 import { savingRetried, selectSavedTrail } from '../store/savedTrails/slice.ts';
-import { selectUser } from '../store/session/slice.ts';
+import { selectMobilityProfile } from '../store/session/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useCloseScreen } from '../utils/useCloseScreen.ts';
 import { SavedTrailRemovalSheet } from './parts/trails/SavedTrailRemovalSheet.tsx';
@@ -45,7 +45,7 @@ function TrailBody({ detail }: { detail: TrailDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const surface = useMapSurface();
-  const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
+  const profile = useAppSelector(selectMobilityProfile);
   const { trail, pins, landmarks, reviews } = detail;
   const points = useMemo(() => fromLineString(trail.path), [trail.path]);
   const way = useMemo(

@@ -15,7 +15,7 @@ export const friends = {
   },
   empty: {
     title: '함께하면 더 즐거워요',
-    hint: '닉네임으로 친구를 찾아 산책로를 나누고 한 주 기록도 겨뤄 보세요.',
+    hint: '닉네임으로 친구를 찾아 산책로를 공유하고 한 주 기록도 겨뤄 보세요.',
   },
   status: {
     incoming: '{{age}} 받음',

@@ -43,8 +43,7 @@ export const trail = {
   },
   blocked: {
     title: '통행 불가 제보가 있는 길이에요',
-    message:
-      '지나가지 못할 수 있어요. 알려진 장애물은 닿기 전에 안내해 드려요.',
+    message: '지나가지 못할 수 있어요. 알려진 장애물은 미리 알려 드려요.',
     confirm: '그래도 시작',
   },
   verdictFor: {
@@ -118,7 +117,7 @@ export const trail = {
   facts: {
     title: '접근성 정보',
     stepFree: {
-      reported: '있다는 제보가 있음',
+      reported: '있음(제보)',
       mapped: '지도상 계단 있음',
       gaps: '일부 구간 미확인',
       city: '없음(시 조사)',

@@ -22,7 +22,7 @@ export function LocationBanner({
         text={access === 'denied' ? deniedText : t('map.locationApproximate')}
         action={{
           label: t('common.openSettings'),
-          onPress: () => system.openSettings(),
+          onPress: () => system.openSettings('location'),
         }}
       />
     )
