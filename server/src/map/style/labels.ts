@@ -1,6 +1,7 @@
-import type { Language } from '@evenway/core';
+import { BELOW_LABELS, type Language } from '@evenway/core';
 import type {
   ExpressionSpecification,
+  LayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import {
@@ -60,34 +61,10 @@ function areaName(size: number): Layout {
   };
 }
 
-/** Where two collide, the later one stays. */
-function labelsIn(colours: MapColours): Label[] {
-  const { label, strongLabel, parkLabel, waterLabel, water } = colours;
+/** Above a trail, these could hide a turn or an unchecked gap. */
+function listLabelsBelowTrails(colours: MapColours): Label[] {
+  const { label, parkLabel, waterLabel, water } = colours;
   return [
-    {
-      id: 'path-names',
-      layer: 'transportation_name',
-      classes: ['path', 'service', 'track'],
-      zooms: [16],
-      colour: label,
-      layout: ALONG_LINE,
-    },
-    {
-      id: 'street-names',
-      layer: 'transportation_name',
-      classes: ['minor'],
-      zooms: [15.3],
-      colour: strongLabel,
-      layout: ALONG_LINE,
-    },
-    {
-      id: 'road-names',
-      layer: 'transportation_name',
-      classes: [...MAIN_ROADS, ...THROUGH_ROADS],
-      zooms: [13.5],
-      colour: strongLabel,
-      layout: ALONG_LINE,
-    },
     {
       id: 'stream-names',
       layer: 'waterway',
@@ -148,6 +125,36 @@ function labelsIn(colours: MapColours): Label[] {
       colour: label,
       layout: areaName(11.5),
     },
+  ];
+}
+
+/** The names that a user navigates by. */
+function listLabelsAboveTrails({ label, strongLabel }: MapColours): Label[] {
+  return [
+    {
+      id: 'path-names',
+      layer: 'transportation_name',
+      classes: ['path', 'service', 'track'],
+      zooms: [16],
+      colour: label,
+      layout: ALONG_LINE,
+    },
+    {
+      id: 'street-names',
+      layer: 'transportation_name',
+      classes: ['minor'],
+      zooms: [15.3],
+      colour: strongLabel,
+      layout: ALONG_LINE,
+    },
+    {
+      id: 'road-names',
+      layer: 'transportation_name',
+      classes: [...MAIN_ROADS, ...THROUGH_ROADS],
+      zooms: [13.5],
+      colour: strongLabel,
+      layout: ALONG_LINE,
+    },
     {
       id: 'station-names',
       layer: 'poi',
@@ -175,7 +182,8 @@ function labelsIn(colours: MapColours): Label[] {
   ];
 }
 
-export function labelLayers(
+function buildSymbolLayers(
+  labels: Label[],
   colours: MapColours,
   language: Language,
 ): SymbolLayerSpecification[] {
@@ -183,28 +191,45 @@ export function labelLayers(
     'get',
     field,
   ]);
-  return labelsIn(colours).map(
-    ({ id, layer, classes, zooms, colour, halo, layout }) => ({
-      id,
-      type: 'symbol',
-      ...from(layer),
-      minzoom: zooms[0],
-      maxzoom: zooms[1] ?? 24,
-      filter: classes
-        ? ['all', ['has', 'name'], isOneOf('class', classes)]
-        : ['has', 'name'],
-      layout: {
-        'text-field': ['coalesce', ...names],
-        'text-font': ['Noto Sans Regular'],
-        'text-max-width': 8,
-        ...layout,
-      },
-      paint: {
-        'text-color': colour,
-        'text-halo-color': halo ?? colours.land,
-        // Wide enough to separate a name from a trail line below it.
-        'text-halo-width': 2,
-      },
-    }),
-  );
+  return labels.map(({ id, layer, classes, zooms, colour, halo, layout }) => ({
+    id,
+    type: 'symbol',
+    ...from(layer),
+    minzoom: zooms[0],
+    maxzoom: zooms[1] ?? 24,
+    filter: classes
+      ? ['all', ['has', 'name'], isOneOf('class', classes)]
+      : ['has', 'name'],
+    layout: {
+      'text-field': ['coalesce', ...names],
+      'text-font': ['Noto Sans Regular'],
+      'text-max-width': 8,
+      ...layout,
+    },
+    paint: {
+      'text-color': colour,
+      'text-halo-color': halo ?? colours.land,
+      // Wide enough to separate a name from a trail line below it.
+      'text-halo-width': 2,
+    },
+  }));
+}
+
+/** The app inserts its lines before this layer. */
+export const TRAIL_ANCHOR_LAYER: LayerSpecification = {
+  id: BELOW_LABELS,
+  type: 'background',
+  layout: { visibility: 'none' },
+};
+
+/** Where two labels collide, the one in the later layer stays. */
+export function buildLabelLayers(
+  colours: MapColours,
+  language: Language,
+): LayerSpecification[] {
+  return [
+    ...buildSymbolLayers(listLabelsBelowTrails(colours), colours, language),
+    TRAIL_ANCHOR_LAYER,
+    ...buildSymbolLayers(listLabelsAboveTrails(colours), colours, language),
+  ];
 }

@@ -1,4 +1,4 @@
-import { BELOW_LABELS, toBbox, type Language, type Theme } from '@evenway/core';
+import { toBbox, type Language, type Theme } from '@evenway/core';
 import type {
   SourceSpecification,
   StyleSpecification,
@@ -7,7 +7,7 @@ import type { Archive } from '../archive.ts';
 import { mapColours } from './colours.ts';
 import { SOURCE } from './expressions.ts';
 import { landLayers, stepsLayers, wayLayers } from './ground.ts';
-import { labelLayers } from './labels.ts';
+import { buildLabelLayers, TRAIL_ANCHOR_LAYER } from './labels.ts';
 
 function tileSource(publicUrl: string, archive: Archive): SourceSpecification {
   return {
@@ -42,8 +42,7 @@ export function mapStyle(
         paint: { 'background-color': colours.land },
       },
       ...(archive ? ground.flatMap(layers => layers(colours)) : []),
-      { id: BELOW_LABELS, type: 'background', layout: { visibility: 'none' } },
-      ...(archive ? labelLayers(colours, language) : []),
+      ...(archive ? buildLabelLayers(colours, language) : [TRAIL_ANCHOR_LAYER]),
     ],
   };
 }
