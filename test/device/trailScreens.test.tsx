@@ -13,12 +13,11 @@ import {
 
 const POINT_SPACING_M = 50;
 
+const setFontScale = (fontScale: number) =>
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+
 // React Native's Jest preset has a font scale of 2.
-beforeEach(() =>
-  Dimensions.set({
-    window: { width: 390, height: 844, scale: 3, fontScale: 1 },
-  }),
-);
+beforeEach(() => setFontScale(1));
 
 const buildSegment = (fromM: number, toM: number) =>
   Array.from({ length: (toM - fromM) / POINT_SPACING_M + 1 }, (_, index) =>
@@ -130,7 +129,8 @@ test('a hop, which the length includes, adds no total', async () => {
   expect(screen.queryByText('Total with gaps')).toBeNull();
 });
 
-test('a review shows its author’s initials', async () => {
+test('a review shows its author’s initials, also at 200% text', async () => {
+  setFontScale(2);
   const { app, trailId } = await setUpTrail();
   const reviewer = await signInUser('joon', app.backend);
   await reviewer.callServer('reviewTrail', { trailId, rating: 4 });

@@ -16,6 +16,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Smaller than the default, which leaves more width for the nickname. */
+const LARGE_TEXT_AVATAR_SIZE = 32;
+
 /** The first line of a post, a review or a row of people. */
 export function PersonHeader({
   person,
@@ -27,10 +30,12 @@ export function PersonHeader({
   const isLargeText = useIsLargeText();
   return (
     <Row>
-      <Row accessible fill gap="m">
-        {!isLargeText && (
-          <Avatar nickname={person.nickname} avatarUrl={person.avatarUrl} />
-        )}
+      <Row accessible fill gap={isLargeText ? 's' : 'm'}>
+        <Avatar
+          nickname={person.nickname}
+          avatarUrl={person.avatarUrl}
+          size={isLargeText ? LARGE_TEXT_AVATAR_SIZE : undefined}
+        />
         <Column fill>
           <AppText variant="strong">{person.nickname}</AppText>
           {detail !== undefined && <AppText variant="small">{detail}</AppText>}
