@@ -16,6 +16,7 @@ jest.mock(
 
 beforeEach(() => {
   jest.useFakeTimers({
+    now: Date.UTC(2027, 0, 6),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
 });
