@@ -6,7 +6,8 @@ import type { Phone } from './support/phone.ts';
 import { findAxeViolations, findSmallTargets } from './support/screenAudit.ts';
 import { createTourRunner, TOUR_NAMES } from './support/tourRunner.ts';
 
-const runTour = await createTourRunner(await setUpEvenway());
+const evenway = await setUpEvenway();
+const runTour = await createTourRunner(evenway);
 
 async function auditScreen({ page }: Phone) {
   const findings = await findSmallTargets(page);
@@ -18,6 +19,13 @@ async function auditScreen({ page }: Phone) {
   }
   return findings;
 }
+
+test('findAxeViolations reports body text below 7:1', async () => {
+  const page = await evenway.openPage('about:blank');
+  await page.setContent('<p style="color: #666">Grey</p>');
+  const findings = await findAxeViolations(page);
+  assert.ok(findings.includes('color-contrast-enhanced: <p>Grey</p>'));
+});
 
 for (const tourName of TOUR_NAMES) {
   test(`${tourName} screens pass the accessibility audit in light and dark`, async () => {

@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
 const MIN_TARGET_PX = 48;
@@ -20,13 +20,16 @@ function isBodyText(page: Page, selector: string) {
 
 /** Runs axe's default rules, and its 7:1 contrast rule on body text. */
 export async function findAxeViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ content: axe.source });
+  }
+  const violations = await page.evaluate(async () => {
+    const results = await window.axe.run({
       rules: { 'color-contrast-enhanced': { enabled: true } },
       resultTypes: ['violations'],
-    })
-    .analyze();
+    });
+    return results.violations;
+  });
   const findings: string[] = [];
   for (const { id, nodes } of violations) {
     for (const { html, target } of nodes) {
