@@ -1,5 +1,5 @@
 import { distanceM } from '@evenway/core';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPhotoFile } from '../support/samples.ts';
 import { toPoint } from '../support/testApp.ts';
 import {
@@ -147,4 +147,25 @@ describe('a comment typed before the app was killed', () => {
     expect(findDraftKeys()).toEqual([]);
     expect(screen.queryByText(/It isn’t saved yet/)).toBeNull();
   });
+});
+
+test('an edited review is restored over the stored one', async () => {
+  const trailId = await app.publishTrail();
+  const reviewerApp = await signInUser('joon', app.backend);
+  await reviewerApp.callServer('reviewTrail', {
+    trailId,
+    rating: 4,
+    body: 'Smooth',
+  });
+  async function relaunchAndEditReview() {
+    await renderApp(reviewerApp);
+    await openTrailLink(reviewerApp, trailId);
+    await pressButton(/^Edit.*review/);
+  }
+  await relaunchAndEditReview();
+  await runAndFlush(() =>
+    fireEvent.changeText(screen.getByDisplayValue('Smooth'), 'Bumpy now'),
+  );
+  await relaunchAndEditReview();
+  expect(screen.getByDisplayValue('Bumpy now')).toBeOnTheScreen();
 });

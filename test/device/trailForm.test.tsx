@@ -60,14 +60,9 @@ test('an uploaded step pin raises the warning offline after a relaunch', async (
 test('a deleted step pin raises no warning', async () => {
   await recordWithPin('Step');
   await pressButton('Keep recording');
-  for (const name of [
-    'Resume',
-    'View pin',
-    /^More for/,
-    'Delete',
-    'Delete',
-    'Stop',
-  ]) {
+  await pressButton('Resume');
+  await emitFix(app, 110);
+  for (const name of ['View pin', /^More for/, 'Delete', 'Delete', 'Stop']) {
     await pressButton(name);
   }
   await fillStepFreeForm();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
+import type { Locator } from 'playwright-core';
 import { SAMPLE_TRAILS } from '../../dev/sampleTown/walkways.ts';
 import { setUpEvenway } from './support/evenway.ts';
 import type { Phone, PhoneOptions } from './support/phone.ts';
@@ -11,6 +12,7 @@ import {
   createPinAt,
   getTrailPoint,
   openTrail,
+  openTrailLink,
   readMetres,
   startFollowing,
   waitForTracking,
@@ -20,6 +22,7 @@ import {
 const evenway = await setUpEvenway();
 const neighbour = await evenway.signUp();
 const trail = await evenway.findTrail(neighbour, SAMPLE_TRAILS.fromHall);
+const SMALL_PHONE = { textScale: 2, viewport: { width: 320, height: 568 } };
 
 afterEach(async () => {
   for (const { id } of (await neighbour.call('myPins', {})).pins) {
@@ -249,4 +252,28 @@ test('a saved trail is followed with its map and alerts after an offline restart
     `No street layer among ${layerIds}`,
   );
   assert.equal(await countSpokenCues(phone, /Obstacle reported/), 1);
+});
+
+test('at 200% text, the main actions and the question need no scrolling', async () => {
+  await createPinAt(neighbour, getTrailPoint(trail, 70), 'other');
+  const { phone } = await openPhoneAtTrailStart(SMALL_PHONE);
+  const assertOnScreen = async (locator: Locator) => {
+    const { y, height } = (await locator.boundingBox())!;
+    assert.ok(
+      y >= 0 && y + height <= SMALL_PHONE.viewport.height,
+      `${locator} is at y=${y}`,
+    );
+  };
+  await openTrailLink(phone, trail.id);
+  await phone.pressButton('Start walk');
+  await waitForTracking(phone);
+  await assertOnScreen(
+    phone.page.getByRole('img', { name: /^Map of your walk/ }),
+  );
+
+  await walkTrailSection(phone, trail, 0, 110);
+
+  for (const name of ['Still there', 'Resolved', 'Finish', 'Drop pin']) {
+    await assertOnScreen(phone.getButton(name));
+  }
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard.tsx';
 import { PinFormPage, type PinForm } from '../components/pins/PinFormPage.tsx';
 import { UnfinishedPinPage } from '../components/pins/UnfinishedPinPage.tsx';
 import { useDevice } from '../hooks/useDevice.ts';
@@ -127,20 +128,29 @@ export function DropPinScreen(props: ScreenProps<'DropPin'>): ReactNode {
   const { restored } = storedDraft;
   const [chosenDraft, setChosenDraft] = useState<Draft>();
 
-  if (!restored || chosenDraft) {
-    return <NewPinForm {...props} draft={chosenDraft ?? storedDraft} />;
+  if (!restored) {
+    return <NewPinForm {...props} draft={storedDraft} />;
+  }
+  if (chosenDraft) {
+    return (
+      <DoubleTapGuard key="form" fill>
+        <NewPinForm {...props} draft={chosenDraft} />
+      </DoubleTapGuard>
+    );
   }
   return (
-    <UnfinishedPinPage
-      content={restored}
-      onContinue={() => setChosenDraft(storedDraft)}
-      onDiscard={() => {
-        storedDraft.clear();
-        void Promise.allSettled(
-          restored.photos.map(file => photos.discard(file)),
-        );
-        setChosenDraft({ ...storedDraft, restored: undefined });
-      }}
-    />
+    <DoubleTapGuard fill>
+      <UnfinishedPinPage
+        content={restored}
+        onContinue={() => setChosenDraft(storedDraft)}
+        onDiscard={() => {
+          storedDraft.clear();
+          void Promise.allSettled(
+            restored.photos.map(file => photos.discard(file)),
+          );
+          setChosenDraft({ ...storedDraft, restored: undefined });
+        }}
+      />
+    </DoubleTapGuard>
   );
 }

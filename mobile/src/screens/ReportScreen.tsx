@@ -13,8 +13,10 @@ import { OfflineFormBanner } from '../components/common/OfflineFormBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { SubmitFooter } from '../components/common/SubmitFooter.tsx';
 import { SuccessPage } from '../components/common/SuccessPage.tsx';
+import { useFormDraft } from '../components/common/useFormDraft.tsx';
 import { useLeaveGuard } from '../components/common/useLeaveGuard.tsx';
 import { useDevice } from '../hooks/useDevice.ts';
+import { useDraft } from '../hooks/useDraft.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 
@@ -25,11 +27,14 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   const [reportId] = useState(() => system.newUuid());
   const [isSent, setIsSent] = useState(false);
   const submission = useWrite('report');
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: { note: '' },
   });
+  const { control, handleSubmit, formState } = form;
   const reason = useController({ control, name: 'reason' });
+  const draft = useDraft(`report/${targetId}`);
+  const draftBanner = useFormDraft(form, draft);
   const leaveGuard = useLeaveGuard(
     Boolean(formState.dirtyFields.note) && !isSent,
   );
@@ -43,7 +48,10 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
         target,
         targetId,
       });
-      setIsSent(result.ok);
+      if (result.ok) {
+        draft.clear();
+        setIsSent(true);
+      }
     },
     // With the keyboard open, the reason's error would be scrolled out of view.
     () => Keyboard.dismiss(),
@@ -74,6 +82,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
       }
     >
       <OfflineFormBanner />
+      {draftBanner}
       <AppText colour="inkSoft">{t('reports.intro')}</AppText>
       {target === 'pin' && (
         <Banner

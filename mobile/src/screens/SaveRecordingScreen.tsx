@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard.tsx';
 import { MoreMenu } from '../components/common/MoreMenu.tsx';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
 import { useDraft } from '../hooks/useDraft.ts';
@@ -21,45 +22,47 @@ export function SaveRecordingScreen(): ReactNode {
   const { distanceM } = useAppSelector(selectTotals);
   const pins = usePinsAround(lines);
   return (
-    <TrailFormPage
-      title={t('trailForm.saveTitle')}
-      surface={surface}
-      untrimmedLines={lines}
-      pins={pins}
-      draft={draft}
-      onSubmit={(form, allowLeaving) => {
-        allowLeaving();
-        finishAndOpenSummary(form);
-      }}
-      renderActions={allowLeaving => (
-        <MoreMenu
-          subject={t('walk.title.record')}
-          items={[
-            {
-              icon: 'walk',
-              label: t('trailForm.saveWalkOnly'),
-              onPress: () => {
-                allowLeaving();
-                finishAndOpenSummary();
+    <DoubleTapGuard fill>
+      <TrailFormPage
+        title={t('trailForm.saveTitle')}
+        surface={surface}
+        untrimmedLines={lines}
+        pins={pins}
+        draft={draft}
+        onSubmit={(form, allowLeaving) => {
+          allowLeaving();
+          finishAndOpenSummary(form);
+        }}
+        renderActions={allowLeaving => (
+          <MoreMenu
+            subject={t('walk.title.record')}
+            items={[
+              {
+                icon: 'walk',
+                label: t('trailForm.saveWalkOnly'),
+                onPress: () => {
+                  allowLeaving();
+                  finishAndOpenSummary();
+                },
               },
-            },
-            {
-              icon: 'delete-outline',
-              label: t('trailForm.discard'),
-              confirm: {
-                title: t('walk.end.discardTitle'),
-                message: t('walk.end.discardMessage', {
-                  distance: format.distance(distanceM),
-                }),
+              {
+                icon: 'delete-outline',
+                label: t('trailForm.discard'),
+                confirm: {
+                  title: t('walk.end.discardTitle'),
+                  message: t('walk.end.discardMessage', {
+                    distance: format.distance(distanceM),
+                  }),
+                },
+                onPress: () => {
+                  allowLeaving();
+                  discardAndOpenMap();
+                },
               },
-              onPress: () => {
-                allowLeaving();
-                discardAndOpenMap();
-              },
-            },
-          ]}
-        />
-      )}
-    />
+            ]}
+          />
+        )}
+      />
+    </DoubleTapGuard>
   );
 }

@@ -1,20 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../components/common/Button.tsx';
-import { Column, Row } from '../components/common/Layout.tsx';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard.tsx';
 import { MapControls } from '../components/map/MapControls.tsx';
 import { MapCredit } from '../components/map/MapCredit.tsx';
 import { clampZoom, useCamera } from '../components/map/useCamera.ts';
-import { WalkLayout } from '../components/walk/WalkLayout.tsx';
+import { useMapRoom } from '../components/map/useMapRoom.ts';
+import { CompactWalkLayout } from '../components/walk/CompactWalkLayout.tsx';
+import { OverlayWalkLayout } from '../components/walk/OverlayWalkLayout.tsx';
+import { WalkButton } from '../components/walk/WalkButton.tsx';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
+import { useVisibleSelector } from '../hooks/useVisibleSelector.ts';
 import { selectAskedPin, selectWalk } from '../store/walk/selectors.ts';
 import { questionPutOff } from '../store/walk/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { PinQuestion } from './parts/pins/PinQuestion.tsx';
-import { WalkBanners } from './parts/walk/WalkBanners.tsx';
-import { WalkButtons } from './parts/walk/WalkButtons.tsx';
+import { WalkBanner } from './parts/walk/WalkBanner.tsx';
+import { WalkEndButton, WalkToggleButton } from './parts/walk/WalkButtons.tsx';
 import { WalkFigures } from './parts/walk/WalkFigures.tsx';
 import { WalkGuidance } from './parts/walk/WalkGuidance.tsx';
 import { WalkHeaderButtons } from './parts/walk/WalkHeaderButtons.tsx';
@@ -29,8 +31,10 @@ export function WalkScreen({
   const dispatch = useAppDispatch();
   const surface = useMapSurface();
   const camera = useCamera();
+  const mapRoom = useMapRoom();
   const walk = useAppSelector(selectWalk);
   const askedPin = useAppSelector(selectAskedPin);
+  const lastAlertId = useVisibleSelector(state => state.walk.lastAlertId);
   const [trackingZoom, setTrackingZoom] = useState<number | null>(
     DEFAULT_WALK_ZOOM,
   );
@@ -46,61 +50,60 @@ export function WalkScreen({
     }
   }
 
+  const WalkLayout =
+    mapRoom === 'roomy' ? OverlayWalkLayout : CompactWalkLayout;
   return (
-    <WalkLayout
-      title={t(`walk.title.${walk.kind}`)}
-      headerButtons={<WalkHeaderButtons trailId={walk.trailId} />}
-      messages={
-        <>
-          <WalkGuidance trailId={walk.trailId} />
-          <WalkBanners savedPinId={route.params?.savedPinId} />
-        </>
-      }
-      renderMap={placement => (
-        <WalkMap
-          surface={surface}
-          camera={camera}
-          trackingZoom={trackingZoom}
-          {...placement}
-          onPan={() => setTrackingZoom(null)}
-        />
-      )}
-      mapControls={
-        <Row style={styles.mapControls}>
-          <Column fill style={styles.credit}>
-            <MapCredit credit={surface.credit} />
-          </Column>
+    <DoubleTapGuard fill>
+      <WalkLayout
+        title={t(`walk.title.${walk.kind}`)}
+        headerButtons={<WalkHeaderButtons />}
+        messages={
+          <>
+            <WalkGuidance trailId={walk.trailId} />
+            <WalkBanner savedPinId={route.params?.savedPinId} />
+          </>
+        }
+        lastAlertId={lastAlertId}
+        renderMap={padding => (
+          <WalkMap
+            surface={surface}
+            camera={camera}
+            trackingZoom={trackingZoom}
+            padding={padding}
+            onPan={() => setTrackingZoom(null)}
+          />
+        )}
+        mapCredit={<MapCredit credit={surface.credit} />}
+        mapControls={
           <MapControls
             flat
             onZoom={zoomMap}
             onLocate={() => setTrackingZoom(DEFAULT_WALK_ZOOM)}
           />
-        </Row>
-      }
-      question={
-        askedPin && (
-          <PinQuestion
-            key={askedPin.id}
-            pin={askedPin}
-            onPostpone={() => dispatch(questionPutOff(askedPin.id))}
+        }
+        isTracking={trackingZoom !== null}
+        question={
+          askedPin && (
+            <PinQuestion
+              key={askedPin.id}
+              pin={askedPin}
+              onPostpone={() => dispatch(questionPutOff(askedPin.id))}
+            />
+          )
+        }
+        figures={<WalkFigures walk={walk} />}
+        pinButton={
+          <WalkButton
+            icon="map-marker-plus-outline"
+            label={t('map.dropPin')}
+            onPress={() => navigation.navigate('DropPin', { fromWalk: true })}
           />
-        )
-      }
-      figures={<WalkFigures walk={walk} />}
-      walkButtons={<WalkButtons walk={walk} />}
-      mainButton={
-        <Button
-          large
-          icon="map-marker-plus-outline"
-          label={t('map.dropPin')}
-          onPress={() => navigation.navigate('DropPin', { fromWalk: true })}
-        />
-      }
-    />
+        }
+        toggleButton={<WalkToggleButton walk={walk} />}
+        // Turn back is optional, because guidance also detects a reversal by itself.
+        isToggleSecondary={walk.kind === 'follow' && walk.status === 'walking'}
+        endButton={<WalkEndButton walk={walk} />}
+      />
+    </DoubleTapGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  mapControls: { alignItems: 'flex-end', pointerEvents: 'box-none' },
-  credit: { pointerEvents: 'none' },
-});

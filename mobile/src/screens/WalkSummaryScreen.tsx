@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/common/AppText.tsx';
 import { Banner } from '../components/common/Banner.tsx';
 import { Button } from '../components/common/Button.tsx';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard.tsx';
 import { FailureBanner } from '../components/common/FailureBanner.tsx';
 import { Column, Row } from '../components/common/Layout.tsx';
 import { Page } from '../components/common/Page.tsx';
@@ -82,55 +83,57 @@ export function WalkSummaryScreen({
   const { walkId, trailId, trailName, synced } = summary;
 
   return (
-    <Page
-      root
-      title={t('walk.summary.title')}
-      footer={
-        <Button
-          large
-          icon="map-outline"
-          label={t('walk.summary.backToMap')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
-        />
-      }
-    >
-      {trailName !== null && <AppText variant="lead">{trailName}</AppText>}
-      <FinishedWalkFigures walk={summary} />
-      <SyncStatus summary={summary} />
-      <PinUploadBanners />
-      {summary.newBadges.map(code => (
-        <NewBadgeCard key={code} code={code} />
-      ))}
-      {questionPins.length > 0 && (
-        <Column gap="s">
-          <AppText variant="heading">{t('walk.summary.questions')}</AppText>
-          <AppText variant="small">{t('walk.summary.questionsHint')}</AppText>
-          {questionPins.map(pin => (
-            <PinQuestion key={pin.id} pin={pin} />
-          ))}
-        </Column>
-      )}
-      <WalkedMap surface={surface} lines={lines} />
-      {trailId !== null && (
-        <Row wrap>
+    <DoubleTapGuard fill>
+      <Page
+        root
+        title={t('walk.summary.title')}
+        footer={
           <Button
-            grow
-            kind="outline"
-            label={t('trail.shareToFeed')}
-            disabled={!synced}
-            onPress={() =>
-              navigation.navigate('SharePost', { trailId, walkId })
-            }
+            large
+            icon="map-outline"
+            label={t('walk.summary.backToMap')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
           />
-          <Button
-            grow
-            kind="outline"
-            label={ownReview ? t('reviews.edit') : t('reviews.write')}
-            disabled={!synced}
-            onPress={() => navigation.navigate('WriteReview', { trailId })}
-          />
-        </Row>
-      )}
-    </Page>
+        }
+      >
+        {trailName !== null && <AppText variant="lead">{trailName}</AppText>}
+        <FinishedWalkFigures walk={summary} />
+        <SyncStatus summary={summary} />
+        <PinUploadBanners />
+        {summary.newBadges.map(code => (
+          <NewBadgeCard key={code} code={code} />
+        ))}
+        {questionPins.length > 0 && (
+          <Column gap="s">
+            <AppText variant="heading">{t('walk.summary.questions')}</AppText>
+            <AppText variant="small">{t('walk.summary.questionsHint')}</AppText>
+            {questionPins.map(pin => (
+              <PinQuestion key={pin.id} pin={pin} />
+            ))}
+          </Column>
+        )}
+        <WalkedMap surface={surface} lines={lines} />
+        {trailId !== null && (
+          <Row wrap>
+            <Button
+              grow
+              kind="outline"
+              label={t('trail.shareToFeed')}
+              disabled={!synced}
+              onPress={() =>
+                navigation.navigate('SharePost', { trailId, walkId })
+              }
+            />
+            <Button
+              grow
+              kind="outline"
+              label={ownReview ? t('reviews.edit') : t('reviews.write')}
+              disabled={!synced}
+              onPress={() => navigation.navigate('WriteReview', { trailId })}
+            />
+          </Row>
+        )}
+      </Page>
+    </DoubleTapGuard>
   );
 }

@@ -10,9 +10,11 @@ import { OfflineFormBanner } from '../components/common/OfflineFormBanner.tsx';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { SubmitFooter } from '../components/common/SubmitFooter.tsx';
+import { useFormDraft } from '../components/common/useFormDraft.tsx';
 import { useLeaveGuard } from '../components/common/useLeaveGuard.tsx';
 import { TrailSubject } from '../components/feed/TrailSubject.tsx';
 import { StarInput } from '../components/reviews/StarInput.tsx';
+import { useDraft } from '../hooks/useDraft.ts';
 import { useOwnReview } from '../hooks/useOwnReview.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
@@ -26,14 +28,16 @@ function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
   const { announce } = useSurroundings();
   const submission = useWrite('reviewTrail');
   const ownReview = useOwnReview(detail.reviews);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(reviewFormSchema),
     defaultValues: { body: '' },
     // `detail` may be a stale cache entry; a fresher review fills only unedited fields.
     values: ownReview && { rating: ownReview.rating, body: ownReview.body },
     resetOptions: { keepDirtyValues: true },
   });
+  const { control, handleSubmit, formState } = form;
   const rating = useController({ control, name: 'rating' });
+  const draftBanner = useFormDraft(form, useDraft(`review/${detail.trail.id}`));
   const leaveGuard = useLeaveGuard(
     Object.keys(formState.dirtyFields).length > 0,
   );
@@ -65,6 +69,7 @@ function ReviewForm({ detail }: { detail: TrailDetail }): ReactNode {
       }
     >
       <OfflineFormBanner />
+      {draftBanner}
       <TrailSubject trail={detail.trail} />
       <StarInput
         label={t('reviews.stars.label')}

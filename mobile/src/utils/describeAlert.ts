@@ -14,15 +14,26 @@ function sectorOf<Name>(names: readonly Name[], degrees: number): Name {
   return names[sector % names.length];
 }
 
+export function describeDistanceAhead(
+  t: TFunction,
+  distanceM: number,
+  units: Units,
+): string {
+  return distanceM <= HERE_M
+    ? t('cues.justAhead')
+    : t('cues.ahead', { distance: speakDistance(t, distanceM, units) });
+}
+
+/** `distanceM` is null while the walker's position is unknown. */
 export function describeHazard(
   t: TFunction,
-  { hazard, distanceM }: { hazard: Hazard; distanceM: number },
+  { hazard, distanceM }: { hazard: Hazard; distanceM: number | null },
   units: Units,
 ): string {
   const where =
-    distanceM <= HERE_M
-      ? t('cues.justAhead')
-      : t('cues.ahead', { distance: speakDistance(t, distanceM, units) });
+    distanceM === null
+      ? t('cues.onRoute')
+      : describeDistanceAhead(t, distanceM, units);
   const kind = hazard.kind === 'pin' ? hazard.pin.category : hazard.kind;
   return t(`cues.hazard.${kind}`, { where });
 }

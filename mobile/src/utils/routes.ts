@@ -34,6 +34,7 @@ export type StackParams = {
 
   /** Follows a trail or records one, whichever the store's walk does. */
   Walk: { savedPinId?: string } | undefined;
+  WalkList: undefined;
   SaveRecording: undefined;
   WalkSummary: undefined;
   PastWalk: { walkId: string };

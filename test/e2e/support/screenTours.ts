@@ -87,6 +87,9 @@ async function tourWalk({ phone, t, trail, inspect }: TourContext) {
   await waitForTracking(phone, t('walk.signal.searching'));
   await walkTrailSection(phone, trail, 0, 40);
   await inspect('walk', t('walk.toEnd'));
+  await phone.pressButton(t('walk.listHazards'));
+  await inspect('walk-list', t('walk.list.ahead'));
+  await phone.pressButton(t('common.close'));
   await walkTrailSection(phone, trail, 40, 120);
   await inspect('walk-question', t('pins.vote.question'));
   await phone.pressButton(t('map.dropPin'));

@@ -5,10 +5,18 @@ import { entriesAlong, isHazard } from './alongTheWay.ts';
 import { markSpurStations, MAX_SPUR_LENGTH_M } from './spurs.ts';
 import { placeStations, type Stations } from './stations.ts';
 import { findCorners, type Corner } from './turns.ts';
-import type { CourseInput, Hazard, LineRange, Turn } from './types.ts';
+import type {
+  CourseInput,
+  Hazard,
+  LineRange,
+  Turn,
+  WayEntry,
+} from './types.ts';
 
 /** A trail prepared for guidance. It is derived data: rebuild it, don't store it. */
 export interface Course extends Stations {
+  /** Hazards, toilets and benches, including pins too far aside to be announced. */
+  entries: WayEntry[];
   hazards: Hazard[];
   /** The subset of `hazards` that blocks the walker's mobility profile. */
   blockages: Hazard[];
@@ -54,11 +62,11 @@ export function buildCourse(
 ): Course {
   const line = placeStations(input.points);
   const isOnSpur = markSpurStations(line);
-  const hazards = entriesAlong(line, input)
-    .filter(isHazard)
-    .filter(liesInTheWay);
+  const entries = entriesAlong(line, input);
+  const hazards = entries.filter(isHazard).filter(liesInTheWay);
   return {
     ...line,
+    entries,
     hazards,
     blockages: hazards.filter(hazard => isBlocking(hazard, fitReasons)),
     corners: findCorners(line, isOnSpur),
@@ -98,12 +106,12 @@ export function upcoming<Item extends LineRange>(
 }
 
 /** Like `upcoming`, but the distances exclude spurs, which the walker may skip. */
-export function findHazardsAhead(
+export function findEntriesAhead<Entry extends WayEntry>(
   { isOnSpur, spacingM }: Course,
-  hazards: Hazard[],
+  entries: Entry[],
   at: Progress,
   withinM: number,
-): Upcoming<Hazard>[] {
+): Upcoming<Entry>[] {
   const startIndex = Math.round(at.alongM / spacingM);
   const maxSkippedM = 2 * MAX_SPUR_LENGTH_M;
 
@@ -118,7 +126,7 @@ export function findHazardsAhead(
     return Math.round(skippedM);
   }
 
-  return upcoming(hazards, at, withinM + maxSkippedM)
+  return upcoming(entries, at, withinM + maxSkippedM)
     .map(({ item, distanceM }) => ({
       item,
       distanceM: distanceM - getSkippedM(distanceM),

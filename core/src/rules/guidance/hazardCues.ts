@@ -1,7 +1,7 @@
 import { HAZARD_WARNING_M } from '../limits.ts';
 import { claim, PASSED_M, wasAnnounced, type Draft } from './announced.ts';
 import {
-  findHazardsAhead,
+  findEntriesAhead,
   metresPast,
   upcoming,
   type Course,
@@ -105,7 +105,7 @@ export function cueHazards(
     announceHazards(upcoming(hazards, likeliest, URGENT_M), likeliest);
   } else {
     announceHazards(
-      findHazardsAhead(course, hazards, likeliest, HAZARD_WARNING_M),
+      findEntriesAhead(course, hazards, likeliest, HAZARD_WARNING_M),
       likeliest,
     );
     announceHazards(upcoming(hazards, furthest, URGENT_M), furthest);

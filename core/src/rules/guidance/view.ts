@@ -1,12 +1,13 @@
 import type { Fix } from '../../contract/walks.ts';
 import { bearingDeg, distanceM } from '../../geo/index.ts';
 import {
-  findHazardsAhead,
+  findEntriesAhead,
   metresToEnd,
   turnFacing,
   upcoming,
   type Course,
   type Progress,
+  type Upcoming,
 } from './course.ts';
 import { progressOf } from './matcher.ts';
 import { isOffRoute, type GuidanceState } from './state.ts';
@@ -16,6 +17,7 @@ import type {
   GuidancePhase,
   GuidanceView,
   Hazard,
+  WayEntry,
   WayToLine,
 } from './types.ts';
 
@@ -54,7 +56,7 @@ function findNextHazard(
   hazards: Hazard[],
   at: Progress,
 ): GuidanceView['nextHazard'] {
-  const [next] = findHazardsAhead(course, hazards, at, Infinity);
+  const [next] = findEntriesAhead(course, hazards, at, Infinity);
   return next ? { hazard: next.item, distanceM: next.distanceM } : null;
 }
 
@@ -103,4 +105,16 @@ export function viewGuidance(
         }
       : null,
   };
+}
+
+/** Everything not yet passed, nearest first. Until the line is reached, distances are from its first point. */
+export function listEntriesAhead(
+  course: Course,
+  { covered, reversed }: GuidanceView,
+): Upcoming<WayEntry>[] {
+  const { fromM, toM } = covered ?? { fromM: 0, toM: 0 };
+  const at: Progress = reversed
+    ? { alongM: fromM, direction: -1 }
+    : { alongM: toM, direction: 1 };
+  return findEntriesAhead(course, course.entries, at, Infinity);
 }

@@ -4,7 +4,7 @@ import {
   type ComponentProps,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useInView } from '../../utils/surroundings.ts';
 import { Column } from './Layout.tsx';
 
@@ -14,10 +14,9 @@ const GUARD_DURATION_MS = 500;
  * A column that ignores touches for a moment each time it comes into view, so
  * that the second tap of a double tap does not press what appeared beneath it.
  */
-export function DoubleTapGuard({
-  children,
-  ...columnProps
-}: ComponentProps<typeof Column>): ReactNode {
+export function DoubleTapGuard(
+  props: Pick<ComponentProps<typeof Column>, 'gap' | 'fill' | 'children'>,
+): ReactNode {
   const inView = useInView();
   const [isGuarding, setGuarding] = useState(true);
   useEffect(() => {
@@ -28,15 +27,12 @@ export function DoubleTapGuard({
     }
   }, [inView]);
   return (
-    <Column {...columnProps}>
-      {children}
-      {isGuarding && (
-        <View
-          testID="double-tap-guard"
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </Column>
+    <Column
+      {...props}
+      collapsable={false}
+      style={isGuarding && styles.guarding}
+    />
   );
 }
+
+const styles = StyleSheet.create({ guarding: { pointerEvents: 'box-only' } });

@@ -30,19 +30,11 @@ export function UnfinishedPinPage({
     <Page
       title={t('pins.form.dropTitle')}
       footer={
-        <>
-          <Button
-            large
-            kind="dangerOutline"
-            label={t('pins.unfinished.discard')}
-            onPress={onDiscard}
-          />
-          <Button
-            large
-            label={t('pins.unfinished.continue')}
-            onPress={onContinue}
-          />
-        </>
+        <Button
+          large
+          label={t('pins.unfinished.continue')}
+          onPress={onContinue}
+        />
       }
     >
       <AppText>{t('pins.unfinished.message')}</AppText>
@@ -56,6 +48,12 @@ export function UnfinishedPinPage({
         />
         <PhotoGallery uris={photos.map(({ uri }) => uri)} />
       </Panel>
+      <Button
+        large
+        kind="dangerOutline"
+        label={t('pins.unfinished.discard')}
+        onPress={onDiscard}
+      />
     </Page>
   );
 }

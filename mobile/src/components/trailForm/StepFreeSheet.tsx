@@ -24,14 +24,14 @@ export function StepFreeSheet({
       <DoubleTapGuard gap="m">
         <Button
           large
-          kind="outline"
-          label={t('trailForm.stepPin.keepTag')}
-          onPress={onKeepTag}
+          label={t('trailForm.stepPin.removeTag')}
+          onPress={onRemoveTag}
         />
         <Button
           large
-          label={t('trailForm.stepPin.removeTag')}
-          onPress={onRemoveTag}
+          kind="outline"
+          label={t('trailForm.stepPin.keepTag')}
+          onPress={onKeepTag}
         />
         <Button
           large

@@ -14,12 +14,15 @@ import { emblemOf } from '../trails/wayEntries.ts';
 interface Props {
   nextHazard: GuidanceView['nextHazard'];
   isBlocking: boolean;
+  /** False while the guidance is frozen, which makes the distance outdated. */
+  isLive: boolean;
   onOpenPin(pinId: string): void;
 }
 
 export function HazardCard({
   nextHazard,
   isBlocking,
+  isLive,
   onOpenPin,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -35,8 +38,16 @@ export function HazardCard({
   return (
     <View testID="hazard-card" style={[styles.card, isUrgent && styles.urgent]}>
       <ListRow
-        title={describeHazard(t, nextHazard, units)}
-        details={[isBlocking && t('walk.mayBeBlocked'), pin?.note]}
+        title={describeHazard(
+          t,
+          { hazard, distanceM: isLive ? distanceM : null },
+          units,
+        )}
+        details={[
+          !isLive && t('walk.distanceUnknown'),
+          isBlocking && t('walk.mayBeBlocked'),
+          pin?.note,
+        ]}
         leading={!isLargeText && <IconDisc {...emblemOf(hazard)} />}
         onPress={pin && (() => onOpenPin(pin.id))}
       />

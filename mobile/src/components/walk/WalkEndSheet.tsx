@@ -6,6 +6,7 @@ import { useFormat } from '../../utils/useFormat.ts';
 import { AppText } from '../common/AppText.tsx';
 import type { Action } from '../common/Banner.tsx';
 import { Button } from '../common/Button.tsx';
+import { DoubleTapGuard } from '../common/DoubleTapGuard.tsx';
 import { Sheet } from '../common/Sheet.tsx';
 
 interface Props {
@@ -48,46 +49,50 @@ export function WalkEndSheet({
             distance: format.distance(distanceM),
           })}
         </AppText>
-        <Button
-          large
-          kind="danger"
-          label={t('common.discard')}
-          onPress={onDiscard}
-        />
-        <Button
-          large
-          kind="outline"
-          label={t('common.cancel')}
-          onPress={() => setConfirmingDiscard(false)}
-        />
+        <DoubleTapGuard key="confirmation" gap="m">
+          <Button
+            large
+            kind="danger"
+            label={t('common.discard')}
+            onPress={onDiscard}
+          />
+          <Button
+            large
+            kind="outline"
+            label={t('common.cancel')}
+            onPress={() => setConfirmingDiscard(false)}
+          />
+        </DoubleTapGuard>
       </Sheet>
     );
   }
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText>{message}</AppText>
-      <Button
-        large
-        kind="dangerOutline"
-        label={t('common.discard')}
-        onPress={
-          distanceM < MIN_TRAIL_LENGTH_M
-            ? onDiscard
-            : () => setConfirmingDiscard(true)
-        }
-      />
-      {saveAction && (
+      <DoubleTapGuard key="choice" gap="m">
         <Button
           large
-          kind={primaryAction === 'save' ? 'primary' : 'outline'}
-          {...saveAction}
+          kind="dangerOutline"
+          label={t('common.discard')}
+          onPress={
+            distanceM < MIN_TRAIL_LENGTH_M
+              ? onDiscard
+              : () => setConfirmingDiscard(true)
+          }
         />
-      )}
-      <Button
-        large
-        kind={primaryAction === 'continue' ? 'primary' : 'outline'}
-        {...continueAction}
-      />
+        {saveAction && (
+          <Button
+            large
+            kind={primaryAction === 'save' ? 'primary' : 'outline'}
+            {...saveAction}
+          />
+        )}
+        <Button
+          large
+          kind={primaryAction === 'continue' ? 'primary' : 'outline'}
+          {...continueAction}
+        />
+      </DoubleTapGuard>
     </Sheet>
   );
 }

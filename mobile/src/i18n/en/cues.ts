@@ -2,6 +2,7 @@ export const cues = {
   ahead: '{{distance}} ahead',
   justAhead: 'just ahead',
   nearby: 'near you',
+  onRoute: 'along the way',
   hazard: {
     step: 'Step reported {{where}}.',
     brokenPavement: 'Broken pavement reported {{where}}.',

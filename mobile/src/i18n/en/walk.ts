@@ -3,6 +3,7 @@ export const walk = {
   pausedNote: 'Paused. Distance and time aren’t being counted.',
   mapLabel: 'Map of your walk. The list button gives all that is on it.',
   listHazards: 'List what is on the way',
+  largeMap: 'Larger map',
   voice: 'Voice guidance',
   distance: 'Distance',
   time: 'Time',
@@ -21,6 +22,7 @@ export const walk = {
   pinsAge: 'Pins last updated {{age}}',
   pinsNotUpdating: 'Pins aren’t being updated',
   mayBeBlocked: 'You may not get through.',
+  distanceUnknown: 'Distance unknown. It may be close.',
   pinSaved: 'Pin saved. Thank you.',
   viewPin: 'View pin',
   locationDenied:
@@ -33,6 +35,23 @@ export const walk = {
     weak: 'Weak GPS signal. Distance and warnings are on hold.',
     lost: 'No GPS signal. Distance and warnings are on hold.',
     tooFast: 'You’re moving too fast for this to count as walking.',
+  },
+  list: {
+    title: 'On your way',
+    ahead: 'Ahead on the route',
+    nothingAhead: 'Nothing is mapped or reported on the rest of the route.',
+    origin: {
+      approaching: 'Distances are from the start of the route.',
+      offRoute: 'Distances are from where you left the route.',
+    },
+    noPosition: 'GPS can’t place you, so distances may be wrong.',
+    pins: 'Pins nearby',
+    otherPins: 'Other pins nearby',
+    noPins: 'None reported.',
+    landmarks: 'Steps, toilets and benches',
+    noLandmarks: 'None on the map nearby.',
+    incomplete: 'Not up to date. Some may be missing.',
+    trailDetail: 'About this trail',
   },
   end: {
     follow: {

@@ -2,6 +2,7 @@ export const cues = {
   ahead: '{{distance}} 앞',
   justAhead: '바로 앞',
   nearby: '근처',
+  onRoute: '가는 길 어딘가',
   hazard: {
     step: '{{where}}에 계단이나 턱이 있다는 제보가 있어요.',
     brokenPavement: '{{where}}에 노면 파손 제보가 있어요.',

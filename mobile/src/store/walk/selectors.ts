@@ -1,17 +1,20 @@
-import type {
-  BadgeCode,
-  GuidanceView,
-  LatLng,
-  Pin,
-  PinMarker,
-  TrackTotals,
-  TrailDetail,
+import {
+  addPendingPins,
+  type BadgeCode,
+  type GuidanceView,
+  type LatLng,
+  type Pin,
+  type PinMarker,
+  type TrackTotals,
+  type TrailDetail,
 } from '@evenway/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { CallFailure } from '../../ports/backend.ts';
 import type { DrawnTrack, Signal } from '../../utils/walkTypes.ts';
+import { selectPendingPins } from '../outbox/selectors.ts';
 import { selectInForeground } from '../phone/slice.ts';
 import type { RootState } from '../rootReducer.ts';
+import { selectMobilityProfile } from '../session/slice.ts';
 import type { CurrentWalk, FinishedWalk, ShownAlert } from './slice.ts';
 
 type Selector<Value> = (state: RootState) => Value;
@@ -56,6 +59,12 @@ export function elapsedMsAt(walk: CurrentWalk, nowMs: number): number {
   const runningMs = walk.status === 'walking' ? nowMs - walk.changedAtMs : 0;
   return walk.elapsedMs + Math.max(0, runningMs);
 }
+
+export const selectFollowedWithPendingPins = createSelector(
+  [selectFollowed, selectPendingPins, selectMobilityProfile],
+  (followed, pendingPins, profile) =>
+    followed && addPendingPins(followed, pendingPins, profile ?? 'general'),
+);
 
 /** A pin that was resolved or deleted meanwhile is no longer asked about. */
 export const selectQuestions = createSelector(

@@ -15,6 +15,7 @@ import {
 } from '../../../components/pins/VoteButtons.tsx';
 import { usePinComment } from '../../../hooks/usePinComment.ts';
 import { space } from '../../../styles/theme.ts';
+import { useIsLargeText } from '../../../utils/useIsLargeText.ts';
 
 interface Props {
   pin: Pin;
@@ -26,6 +27,7 @@ export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sendComment, sendingAction, failure } = usePinComment(pin.id);
+  const isLargeText = useIsLargeText();
   const category = t(`terms.category.${pin.category}`);
   const [savedVote, setSavedVote] = useState<PinVote>();
 
@@ -38,11 +40,12 @@ export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
   return (
     <Panel style={styles.panel}>
       <Row gap="m">
-        {savedVote ? (
-          <IconDisc icon="check" tone="good" />
-        ) : (
-          <IconDisc icon={CATEGORY_ICONS[pin.category]} tone="alert" />
-        )}
+        {!isLargeText &&
+          (savedVote ? (
+            <IconDisc icon="check" tone="good" />
+          ) : (
+            <IconDisc icon={CATEGORY_ICONS[pin.category]} tone="alert" />
+          ))}
         <Column fill accessible>
           <AppText variant="lead">
             {savedVote

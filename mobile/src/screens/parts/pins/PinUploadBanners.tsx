@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DismissibleBanner } from '../../../components/common/DismissibleBanner.tsx';
+import type { KeyedBanner } from '../../../components/walk/BannerQueue.tsx';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore.ts';
 import { retryUnsent } from '../../../store/outbox/queue.ts';
 import {
@@ -11,7 +12,7 @@ import { describeFailure } from '../../../utils/describeFailure.ts';
 import { useSurroundings } from '../../../utils/surroundings.ts';
 
 /** Reports pins and photos that have not reached the server: those of `pinId`, or all. */
-export function PinUploadBanners({ pinId }: { pinId?: string }): ReactNode {
+export function usePinUploadBanners(pinId?: string): KeyedBanner[] {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { online } = useSurroundings();
@@ -26,40 +27,45 @@ export function PinUploadBanners({ pinId }: { pinId?: string }): ReactNode {
   const rejectedPin = pins.find(({ refusal }) => refusal);
   const photoFailure = failedPhotos[0]?.failure;
 
-  return (
-    <>
-      {!online && !pinId && pendingCount > 0 && (
-        <DismissibleBanner
-          key={pendingCount}
-          tone="caution"
-          icon="cloud-upload-outline"
-          text={t('pins.pending', { count: pendingCount })}
-        />
-      )}
-      {rejectedPin?.refusal && (
-        <DismissibleBanner
-          key={rejectedPin.id}
-          tone="alert"
-          icon="map-marker-alert-outline"
-          text={`${t('pins.rejected')} ${describeFailure(t, rejectedPin.refusal)}`}
-          action={{
-            label: t('common.tryAgain'),
-            onPress: () => dispatch(retryUnsent(rejectedPin.id)),
-          }}
-        />
-      )}
-      {photoFailure && (
-        <DismissibleBanner
-          tone="alert"
-          icon="image-off-outline"
-          text={`${t('pins.photos.uploadFailed', { count: failedPhotos.length })} ${describeFailure(t, photoFailure)}`}
-          action={{
-            label: t('pins.photos.retry'),
-            onPress: () =>
-              failedPhotos.forEach(({ id }) => dispatch(retryUnsent(id))),
-          }}
-        />
-      )}
-    </>
-  );
+  const banners: KeyedBanner[] = [];
+  if (rejectedPin?.refusal) {
+    banners.push({
+      key: `rejected-${rejectedPin.id}`,
+      tone: 'alert',
+      icon: 'map-marker-alert-outline',
+      text: `${t('pins.rejected')} ${describeFailure(t, rejectedPin.refusal)}`,
+      action: {
+        label: t('common.tryAgain'),
+        onPress: () => dispatch(retryUnsent(rejectedPin.id)),
+      },
+    });
+  }
+  if (photoFailure) {
+    banners.push({
+      key: 'photoFailure',
+      tone: 'alert',
+      icon: 'image-off-outline',
+      text: `${t('pins.photos.uploadFailed', { count: failedPhotos.length })} ${describeFailure(t, photoFailure)}`,
+      action: {
+        label: t('pins.photos.retry'),
+        onPress: () =>
+          failedPhotos.forEach(({ id }) => dispatch(retryUnsent(id))),
+      },
+    });
+  }
+  if (!online && !pinId && pendingCount > 0) {
+    banners.push({
+      key: `pending-${pendingCount}`,
+      tone: 'caution',
+      icon: 'cloud-upload-outline',
+      text: t('pins.pending', { count: pendingCount }),
+    });
+  }
+  return banners;
+}
+
+export function PinUploadBanners({ pinId }: { pinId?: string }): ReactNode {
+  return usePinUploadBanners(pinId).map(({ key, ...props }) => (
+    <DismissibleBanner key={key} {...props} />
+  ));
 }

@@ -6,8 +6,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { Button } from '../../../components/common/Button.tsx';
-import { Row } from '../../../components/common/Layout.tsx';
+import { WalkButton } from '../../../components/walk/WalkButton.tsx';
 import { WalkEndSheet } from '../../../components/walk/WalkEndSheet.tsx';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard.ts';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore.ts';
@@ -51,20 +50,56 @@ function EndDialog({ kind, totals, onClose }: EndDialogProps): ReactNode {
   );
 }
 
-export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
+/** Pause for a recording, Turn back on a trail, and Resume for either. */
+export function WalkToggleButton({ walk }: { walk: CurrentWalk }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const phase = useAppSelector(state => selectGuidance(state)?.phase);
+  const ignoreDoubleTap = useDoubleTapGuard();
+  if (walk.status !== 'walking') {
+    return (
+      <WalkButton
+        kind="secondary"
+        icon="play"
+        label={t('walk.resume')}
+        onPress={ignoreDoubleTap(() => dispatch(resumeWalk()))}
+      />
+    );
+  }
+  if (walk.kind === 'record') {
+    return (
+      <WalkButton
+        kind="outline"
+        icon="pause"
+        label={t('walk.pause')}
+        onPress={ignoreDoubleTap(() => dispatch(pauseWalk()))}
+      />
+    );
+  }
+  return (
+    <WalkButton
+      kind="outline"
+      icon="arrow-u-down-left"
+      label={t('walk.turnBack')}
+      disabled={!phase || phase === 'approaching'}
+      onPress={ignoreDoubleTap(() => dispatch(turnedBack()))}
+    />
+  );
+}
+
+export function WalkEndButton({ walk }: { walk: CurrentWalk }): ReactNode {
+  const { t } = useTranslation();
   const store = useStore<RootState>();
   const { saveWalk } = useWalkEnding();
-  const phase = useAppSelector(state => selectGuidance(state)?.phase);
+  const hasArrived = useAppSelector(
+    state => selectGuidance(state)?.phase === 'arrived',
+  );
   // A snapshot, so that the dialog's buttons do not change while it is open.
   const [dialogTotals, setDialogTotals] = useState<TrackTotals | null>(null);
-  const ignoreDoubleTap = useDoubleTapGuard();
   const isRecording = walk.kind === 'record';
-  const isWalking = walk.status === 'walking';
 
   function requestEnd(): void {
-    if (phase === 'arrived') {
+    if (hasArrived) {
       saveWalk(walk.kind);
     } else {
       setDialogTotals(selectTotals(store.getState()));
@@ -72,42 +107,9 @@ export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
   }
 
   return (
-    <Row wrap>
-      {!isWalking && (
-        <Button
-          grow
-          large
-          kind="secondary"
-          icon="play"
-          label={t('walk.resume')}
-          onPress={ignoreDoubleTap(() => dispatch(resumeWalk()))}
-        />
-      )}
-      {isWalking && isRecording && (
-        <Button
-          grow
-          large
-          kind="outline"
-          icon="pause"
-          label={t('walk.pause')}
-          onPress={ignoreDoubleTap(() => dispatch(pauseWalk()))}
-        />
-      )}
-      {isWalking && !isRecording && (
-        <Button
-          grow
-          large
-          kind="outline"
-          icon="arrow-u-down-left"
-          label={t('walk.turnBack')}
-          disabled={!phase || phase === 'approaching'}
-          onPress={ignoreDoubleTap(() => dispatch(turnedBack()))}
-        />
-      )}
-      <Button
-        grow
-        large
-        kind={phase === 'arrived' ? 'secondary' : 'outline'}
+    <>
+      <WalkButton
+        kind={hasArrived ? 'secondary' : 'outline'}
         icon={isRecording ? 'stop' : 'flag-checkered'}
         label={isRecording ? t('walk.stop') : t('walk.finish')}
         onPress={requestEnd}
@@ -119,6 +121,6 @@ export function WalkButtons({ walk }: { walk: CurrentWalk }): ReactNode {
           onClose={() => setDialogTotals(null)}
         />
       )}
-    </Row>
+    </>
   );
 }

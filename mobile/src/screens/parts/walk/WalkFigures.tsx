@@ -8,7 +8,7 @@ import { ProgressBar } from '../../../components/common/ProgressBar.tsx';
 import { useElapsedSeconds } from '../../../hooks/useElapsedSeconds.ts';
 import { useAppSelector } from '../../../hooks/useStore.ts';
 import { useVisibleSelector } from '../../../hooks/useVisibleSelector.ts';
-import { selectUser } from '../../../store/session/slice.ts';
+import { selectMobilityProfile } from '../../../store/session/slice.ts';
 import { selectGuidance, selectTotals } from '../../../store/walk/selectors.ts';
 import type { CurrentWalk } from '../../../store/walk/slice.ts';
 import { formatClock } from '../../../utils/format.ts';
@@ -24,7 +24,7 @@ const CAPTION_KEYS = {
 function TrailProgress({ guidance }: { guidance: GuidanceView }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
+  const profile = useAppSelector(selectMobilityProfile);
   const { covered, toEndM } = guidance;
   const coveredM = covered ? covered.toM - covered.fromM : 0;
   const minutes = estimateMinutes(toEndM, profile ?? 'general');

@@ -7,39 +7,20 @@ import {
   preferencesChanged,
   selectPreferences,
 } from '../../../store/preferences/slice.ts';
-import { selectWalkArea } from '../../../store/walk/nearbyPins.ts';
 
-export function WalkHeaderButtons({
-  trailId,
-}: {
-  trailId: string | null;
-}): ReactNode {
+export function WalkHeaderButtons(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const bounds = useAppSelector(selectWalkArea);
   const { voice } = useAppSelector(selectPreferences);
-
-  function openList(): void {
-    if (trailId) {
-      navigation.navigate('TrailDetail', { trailId });
-    } else if (bounds) {
-      navigation.navigate('MapList', {
-        bounds,
-        search: { kind: 'area', bounds, filter: {} },
-      });
-    }
-  }
 
   return (
     <>
-      {(trailId !== null || bounds !== null) && (
-        <IconButton
-          icon="format-list-bulleted"
-          label={t('walk.listHazards')}
-          onPress={openList}
-        />
-      )}
+      <IconButton
+        icon="format-list-bulleted"
+        label={t('walk.listHazards')}
+        onPress={() => navigation.navigate('WalkList')}
+      />
       <IconButton
         icon={voice ? 'volume-high' : 'volume-off'}
         label={t('walk.voice')}

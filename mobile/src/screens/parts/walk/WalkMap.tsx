@@ -13,27 +13,32 @@ import {
   type MapSurface,
 } from '../../../components/map/MapCanvas.tsx';
 import type { Camera } from '../../../components/map/useCamera.ts';
-import type { MapPlacement } from '../../../components/walk/WalkLayout.tsx';
 import { useRead } from '../../../hooks/useRead.ts';
 import { useAppSelector } from '../../../hooks/useStore.ts';
 import { useVisibleSelector } from '../../../hooks/useVisibleSelector.ts';
 import { useWalkOverlays } from '../../../hooks/useWalkOverlays.ts';
-import type { CameraTarget, EdgePadding } from '../../../ports/mapView.ts';
+import type {
+  CameraTarget,
+  EdgePadding,
+  MapPress,
+} from '../../../ports/mapView.ts';
 import { selectFix } from '../../../store/position/slice.ts';
 import {
   selectFollowed,
   selectGuidance,
 } from '../../../store/walk/selectors.ts';
 
-interface Props extends MapPlacement {
+interface Props {
   surface: MapSurface;
   camera: Camera;
   /** Null while the user has panned away from their position. */
   trackingZoom: number | null;
+  padding: EdgePadding;
   onPan(): void;
 }
 
 export const DEFAULT_WALK_ZOOM = 16.5;
+const CLUSTER_ZOOM_STEP = 2;
 const RECENTER_DISTANCE_M = 10;
 const FIT_TRAIL_BEYOND_M = 80;
 
@@ -55,7 +60,6 @@ export function WalkMap({
   camera,
   trackingZoom,
   padding,
-  interactive,
   onPan,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -83,9 +87,24 @@ export function WalkMap({
     }
   }, [camera, fix, wayToLine, trackingZoom, padding]);
 
+  function handlePress(press: MapPress | null): void {
+    const { pinId, landmarkId, cluster } = press?.feature.properties ?? {};
+    if (pinId) {
+      navigation.navigate('PinDetail', { pinId });
+    } else if (landmarkId) {
+      navigation.navigate('WalkList');
+    } else if (cluster && press?.feature.geometry.type === 'Point') {
+      onPan();
+      camera.zoomBy(
+        CLUSTER_ZOOM_STEP,
+        fromPosition(press.feature.geometry.coordinates),
+      );
+    }
+  }
+
   return (
     <MapCanvas
-      interactive={interactive}
+      interactive
       surface={surface}
       camera={camera}
       label={t('walk.mapLabel')}
@@ -95,12 +114,7 @@ export function WalkMap({
       }}
       overlays={overlays}
       onRegionChange={({ byGesture }) => byGesture && onPan()}
-      onPress={press => {
-        const pinId = press?.feature.properties?.pinId;
-        if (pinId) {
-          navigation.navigate('PinDetail', { pinId });
-        }
-      }}
+      onPress={handlePress}
     />
   );
 }
