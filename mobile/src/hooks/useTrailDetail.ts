@@ -1,7 +1,7 @@
 import { addPendingPins, type TrailDetail } from '@evenway/core';
 import { useMemo } from 'react';
 import { selectPendingPins } from '../store/outbox/selectors.ts';
-import { selectUser } from '../store/session/slice.ts';
+import { selectMobilityProfile } from '../store/session/slice.ts';
 import type { Read } from '../utils/read.ts';
 import { useRead } from './useRead.ts';
 import { useAppSelector } from './useStore.ts';
@@ -10,7 +10,7 @@ import { useAppSelector } from './useStore.ts';
 export function useTrailDetail(trailId: string): Read<TrailDetail> {
   const read = useRead('trail', { trailId });
   const pendingPins = useAppSelector(selectPendingPins);
-  const profile = useAppSelector(state => selectUser(state)?.mobilityProfile);
+  const profile = useAppSelector(selectMobilityProfile);
   const data = useMemo(
     () =>
       read.data && profile

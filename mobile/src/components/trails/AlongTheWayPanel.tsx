@@ -1,17 +1,13 @@
-import type { AlongTheWay, WayEntry } from '@evenway/core';
+import type { AlongTheWay } from '@evenway/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../utils/useFormat.ts';
 import { AppText } from '../common/AppText.tsx';
 import { FactRow } from '../common/FactRow.tsx';
-import { IconDisc } from '../common/IconDisc.tsx';
-import { ListRow } from '../common/ListRow.tsx';
 import { Panel } from '../common/Panel.tsx';
 import { Ruled } from '../common/Ruled.tsx';
 import { TextButton } from '../common/TextButton.tsx';
-import { describeLandmark } from '../map/describeLandmark.ts';
-import { PinRow } from '../pins/PinRow.tsx';
-import { emblemOf, nameOf } from './wayEntries.ts';
+import { WayRow } from './WayRow.tsx';
 import { WayStrip } from './WayStrip.tsx';
 
 interface Props {
@@ -21,39 +17,6 @@ interface Props {
 }
 
 const ROWS_AT_A_TIME = 8;
-/** Nearer than this, a thing is simply on the way. */
-const DETOUR_FROM_M = 15;
-
-function WayRow({
-  entry,
-  onOpenPin,
-}: { entry: WayEntry } & Pick<Props, 'onOpenPin'>): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const place = t('trail.way.at', { distance: format.distance(entry.fromM) });
-  if (entry.kind === 'pin') {
-    return <PinRow pin={entry.pin} place={place} onOpen={onOpenPin} />;
-  }
-  const details =
-    entry.kind === 'gap'
-      ? [
-          t('trail.way.gapLength', {
-            distance: format.distance(entry.toM - entry.fromM),
-          }),
-        ]
-      : [
-          ...describeLandmark(t, entry.landmark),
-          entry.awayM >= DETOUR_FROM_M &&
-            t('trail.way.aside', { distance: format.distance(entry.awayM) }),
-        ];
-  return (
-    <ListRow
-      title={`${nameOf(t, entry)} · ${place}`}
-      details={details}
-      leading={<IconDisc {...emblemOf(entry)} />}
-    />
-  );
-}
 
 export function AlongTheWayPanel({
   way,
@@ -83,7 +46,14 @@ export function AlongTheWayPanel({
           )}
         />
         {entries.slice(0, shown).map(entry => (
-          <WayRow key={entry.key} entry={entry} onOpenPin={onOpenPin} />
+          <WayRow
+            key={entry.key}
+            entry={entry}
+            distanceText={t('trail.way.at', {
+              distance: format.distance(entry.fromM),
+            })}
+            onOpenPin={onOpenPin}
+          />
         ))}
         {entries.length > shown && (
           <TextButton
