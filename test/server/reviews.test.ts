@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { PAGE_SIZE } from '@evenway/core';
+import { uploadPhoto } from '../support/builders.ts';
 import {
   createPost,
   createTrail,
@@ -30,6 +31,15 @@ test('a second submission edits the first review', async () => {
   const { reviews } = await owner.call('reviews', { trailId });
   assert.deepEqual(reviews, [{ ...review, rating: 5, body: 'Repaved' }]);
   assert.deepEqual(await getRating(trailId), { average: 5, count: 1 });
+});
+
+test("a review carries its author's avatar", async () => {
+  const { id: trailId } = await createTrail(owner);
+  const avatarUrl = await uploadPhoto(reviewer);
+  await reviewer.call('updateMe', { avatarUrl });
+  await reviewer.call('reviewTrail', { trailId, rating: 5 });
+  const { reviews } = await owner.call('trail', { trailId });
+  assert.equal(reviews[0].avatarUrl, avatarUrl);
 });
 
 test('deleting a review recomputes the average', async () => {

@@ -9,11 +9,10 @@ import {
   textField,
   timeField,
 } from './fields.ts';
+import { personSchema } from './friends.ts';
 
-export const reviewSchema = z.object({
+export const reviewSchema = personSchema.extend({
   id: idField,
-  userId: idField,
-  nickname: z.string(),
   rating: ratingField,
   body: z.string(),
   createdAt: timeField,

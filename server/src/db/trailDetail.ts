@@ -5,7 +5,6 @@ import {
   PAGE_SIZE,
   type Landmark,
   type LandmarkKind,
-  type Review,
   type Trail,
   type TrailDetail,
 } from '@evenway/core';
@@ -13,7 +12,7 @@ import type { AppContext } from '../context.ts';
 import { SerializedJson, serializeWithField } from '../lib/serializedJson.ts';
 import { canSeeTrail, notBlocked } from './access.ts';
 import { selectPinColumns, toPin, type PinRow } from './pinRows.ts';
-import { REVIEW_COLUMNS } from './reviews.ts';
+import { REVIEW_COLUMNS, toReview, type ReviewRow } from './reviews.ts';
 import {
   parseTrailRow,
   trailSummaryColumns,
@@ -41,7 +40,7 @@ interface DetailRow extends TrailSummaryRow {
   detailsPending: boolean;
   pins: (PinRow & { blocking: boolean })[] | null;
   landmarks: Landmark[] | null;
-  reviews: Review[] | null;
+  reviews: ReviewRow[] | null;
 }
 
 interface StoredTrailDetail extends Omit<TrailDetail, 'trail'> {
@@ -67,7 +66,8 @@ const TRAIL_DETAIL = `
       WHERE link.trail_id = t.id) AS landmarks,
     (SELECT json_agg(visible_review) FROM (
       SELECT ${REVIEW_COLUMNS}
-      FROM review r WHERE r.trail_id = t.id AND NOT r.hidden AND ${notBlocked('r.user_id', '$1')}
+      FROM review r JOIN account a ON a.id = r.user_id
+      WHERE r.trail_id = t.id AND NOT r.hidden AND ${notBlocked('r.user_id', '$1')}
       ORDER BY r.user_id = $1 DESC, r.created_at DESC, r.id DESC LIMIT ${PAGE_SIZE}) visible_review) AS reviews
   FROM trail t JOIN trail_path ON trail_id = t.id
   WHERE t.id = $2 AND ${canSeeTrail('t', '$1')}`;
@@ -118,7 +118,7 @@ export async function findTrailDetail(
     trail: serializeWithField(trail, 'path', path),
     pins: pins.map(({ pin }) => pin),
     landmarks,
-    reviews: row.reviews ?? [],
+    reviews: (row.reviews ?? []).map(review => toReview(review, media)),
     detailsPending: row.detailsPending,
   };
 }

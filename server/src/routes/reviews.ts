@@ -2,12 +2,18 @@ import type { AppContext } from '../context.ts';
 import { isTrailVisible } from '../db/access.ts';
 import { toPage } from '../db/paging.ts';
 import { requirePublicProfile } from '../db/profiles.ts';
-import { deleteOwnReview, listReviews, saveReview } from '../db/reviews.ts';
+import {
+  deleteOwnReview,
+  listReviews,
+  saveReview,
+  toReview,
+} from '../db/reviews.ts';
 import { Refusal } from '../lib/refusal.ts';
 import type { TopicHandlers } from './handlers.ts';
 
 export function reviewHandlers({
   db,
+  media,
   now,
 }: AppContext): TopicHandlers<'reviews'> {
   return {
@@ -23,7 +29,7 @@ export function reviewHandlers({
         row.createdAt,
         row.id,
       ]);
-      return { reviews: items, nextCursor };
+      return { reviews: items.map(row => toReview(row, media)), nextCursor };
     },
 
     async reviewTrail(input, { userId }) {
@@ -33,7 +39,7 @@ export function reviewHandlers({
         const isVisible = await isTrailVisible(db, userId, input.trailId);
         throw new Refusal(isVisible ? 'reviewHidden' : 'notFound');
       }
-      return { review };
+      return { review: toReview(review, media) };
     },
 
     // No visibility check: authors can delete a review after losing access to its trail.
