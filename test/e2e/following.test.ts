@@ -148,9 +148,11 @@ test('a passed pin asks "Still there?" and stores the answer', async () => {
 
   await phone.pressButton('Resolved');
 
+  await waitUntil(async () => {
+    const reply = await neighbour.call('pin', { pinId: pin.id });
+    assert.equal(reply.pin.resolveCount, 1);
+  });
   await phone.getText('Still there?').waitFor({ state: 'hidden' });
-  const reply = await neighbour.call('pin', { pinId: pin.id });
-  assert.equal(reply.pin.resolveCount, 1);
 });
 
 test('an unanswered question is asked again on the summary', async () => {
