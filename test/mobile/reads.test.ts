@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { boundsOf, padBounds, toBbox } from '@evenway/core';
+import { selectMobilityProfile } from '../../mobile/src/store/session/slice.ts';
 import {
   advanceSeconds,
   buildHttpFailure,
+  createTestApp,
   flushPromises,
   installTestHooks,
   resolveAfterSeconds,
@@ -120,6 +122,20 @@ test('a change of mobility profile keeps cached replies that hold no verdict', a
   await app.callServer('updateMe', { mobilityProfile: 'pram' });
   app.phone.setOnline(false);
   assert.ok((await app.fetchRead('city', {})).reply);
+});
+
+test('a profile changed on another phone is adopted on return to the foreground', async () => {
+  const firstApp = createTestApp();
+  const secondApp = createTestApp(firstApp.backend);
+  for (const app of [firstApp, secondApp]) {
+    await app.launch();
+    await app.signIn('owner');
+  }
+  firstApp.phone.setForeground(false);
+  await secondApp.callServer('updateMe', { mobilityProfile: 'pram' });
+  firstApp.phone.setForeground(true);
+  await flushPromises();
+  assert.equal(firstApp.select(selectMobilityProfile), 'pram');
 });
 
 test('the cache holds 20 replies per call, so panning evicts no other read', async () => {

@@ -57,9 +57,9 @@ for (const clockOffsetMs of [0, 86_400_000, -86_400_000]) {
     await app.launch();
     await app.signIn('mina');
     await advanceSeconds(TOKEN_TTL_MS / 1000 - 5);
-    await app.callServer('me', {});
+    await app.callServer('ranking', {});
     assert.equal(app.countCalls('refreshTokens'), 1);
-    assert.equal(app.countCalls('me'), 1);
+    assert.equal(app.countCalls('ranking'), 1);
   });
 }
 

@@ -8,7 +8,7 @@ import { phoneSaga } from './phone/saga.ts';
 import { positionSaga } from './position/saga.ts';
 import { startPreferences } from './preferences/saga.ts';
 import { savedTrailsSaga } from './savedTrails/saga.ts';
-import { sessionSaga } from './session/saga.ts';
+import { refreshProfileOnReturn, sessionSaga } from './session/saga.ts';
 import { walkSaga } from './walk/saga.ts';
 
 export function* rootSaga(): Saga {
@@ -17,6 +17,7 @@ export function* rootSaga(): Saga {
   yield* startPreferences();
   yield* sessionSaga([
     evictVerdictsOnProfileChange,
+    refreshProfileOnReturn,
     positionSaga,
     outboxSaga,
     noticesSaga,

@@ -10,7 +10,8 @@ import {
 import type { Account } from '../../offline/account.ts';
 import { answerTo } from '../calls/actions.ts';
 import { reads } from '../calls/reads.ts';
-import { getServices, waitUntil, type Saga } from '../effects.ts';
+import { getServices, runWhile, waitUntil, type Saga } from '../effects.ts';
+import { selectInForeground, selectOnline } from '../phone/slice.ts';
 import {
   selectHasProfile,
   signedIn,
@@ -20,6 +21,16 @@ import {
 } from './slice.ts';
 
 type UserSaga = (account: Account) => Saga;
+
+/** The server computes verdicts for its own copy of the profile, which another phone may have changed. */
+export function* refreshProfileOnReturn({ client }: Account): Saga {
+  yield* runWhile(
+    state => selectOnline(state) && selectInForeground(state),
+    function* () {
+      yield* call(() => client.call('me', {}));
+    },
+  );
+}
 
 function* serveUser(account: Account, userSagas: UserSaga[]): Saga {
   yield* takeEvery(answerTo('me', 'updateMe'), ({ payload }) =>
