@@ -51,22 +51,23 @@ export function findSmallTargets(page: Page) {
     'textarea',
     ...roles.map(role => `[role=${role}]`),
   ];
-  return page
-    .locator(selector.join())
-    .filter({ visible: true })
-    .evaluateAll(
-      (controls: HTMLElement[], minPx) =>
-        controls
-          .filter(
-            ({ offsetWidth, offsetHeight }) =>
-              Math.min(offsetWidth, offsetHeight) < minPx,
-          )
-          .map(
-            ({ ariaLabel, offsetWidth, offsetHeight }) =>
-              `target ${offsetWidth}x${offsetHeight}: ${ariaLabel}`,
-          ),
-      MIN_TARGET_PX,
-    );
+  // One evaluation, so that no control is unmounted between selection and measurement.
+  return page.evaluate(
+    ({ controlSelector, minPx }) =>
+      [...document.querySelectorAll<HTMLElement>(controlSelector)]
+        .filter(control =>
+          control.checkVisibility({ visibilityProperty: true }),
+        )
+        .filter(
+          ({ offsetWidth, offsetHeight }) =>
+            Math.min(offsetWidth, offsetHeight) < minPx,
+        )
+        .map(
+          ({ ariaLabel, offsetWidth, offsetHeight }) =>
+            `target ${offsetWidth}x${offsetHeight}: ${ariaLabel}`,
+        ),
+    { controlSelector: selector.join(), minPx: MIN_TARGET_PX },
+  );
 }
 
 /** Finds text that extends past the viewport or a clipping ancestor, and that scrolling cannot reveal. */

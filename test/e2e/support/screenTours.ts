@@ -136,6 +136,11 @@ async function tourSocial({ phone, t, inspect }: TourContext) {
   await phone.openTab(t('common.tabs.Friends'));
   await inspect('friends', t('friends.accept.label'));
   await phone.getText(t('friends.accept.label')).click();
+  // The confirmation appears before the ranking and the lists are refetched.
+  await phone.page.getByRole('listitem').getByText('Neighbour 2').waitFor();
+  await phone.page
+    .getByText(t('friends.accept.label'), { exact: true })
+    .waitFor({ state: 'detached' });
   await inspect(
     'friend-accepted',
     t('friends.accept.success', { nickname: 'Neighbour 2' }),
