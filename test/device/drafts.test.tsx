@@ -169,3 +169,18 @@ test('an edited review is restored over the stored one', async () => {
   await relaunchAndEditReview();
   expect(screen.getByDisplayValue('Bumpy now')).toBeOnTheScreen();
 });
+
+test('a restored caption is posted, which clears the draft', async () => {
+  const trailId = await app.publishTrail();
+  async function relaunchAndShare() {
+    await renderApp(app);
+    await openTrailLink(app, trailId);
+    await pressButton('Share to feed');
+  }
+  await relaunchAndShare();
+  await typeText(app.i18n.t('feed.share.caption'), 'An easy morning');
+  await relaunchAndShare();
+  await pressButton(app.i18n.t('feed.share.submit'));
+  expect(app.backend.db.posts[0].caption).toBe('An easy morning');
+  expect(findDraftKeys()).toEqual([]);
+});

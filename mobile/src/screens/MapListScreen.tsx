@@ -25,21 +25,11 @@ import { useTrailActions } from '../hooks/useTrailActions.ts';
 import { useTrailSearch } from '../hooks/useTrailSearch.ts';
 import { space } from '../styles/theme.ts';
 import type { ScreenProps, TrailSearch } from '../utils/routes.ts';
+import { sortByDistance } from '../utils/sortByDistance.ts';
 import { useFormat } from '../utils/useFormat.ts';
 import { SavedTrailRemovalSheet } from './parts/trails/SavedTrailRemovalSheet.tsx';
 
 const TOPICS = ['trails', 'pins', 'landmarks'] as const;
-
-function sortByDistance<Item>(
-  items: readonly Item[],
-  origin: LatLng,
-  getPosition: (item: Item) => LatLng,
-): Item[] {
-  return items
-    .map(item => ({ item, metres: distanceM(origin, getPosition(item)) }))
-    .sort((first, second) => first.metres - second.metres)
-    .map(({ item }) => item);
-}
 
 function TrailList({ search }: { search: TrailSearch }): ReactNode {
   const { read, title, originName, emptyText } = useTrailSearch(search);

@@ -18,10 +18,12 @@ import { VISIBILITY_ICONS } from '../../../components/common/icons.ts';
 import { OfflineFormBanner } from '../../../components/common/OfflineFormBanner.tsx';
 import { Page } from '../../../components/common/Page.tsx';
 import { SubmitFooter } from '../../../components/common/SubmitFooter.tsx';
+import { useFormDraft } from '../../../components/common/useFormDraft.tsx';
 import { useLeaveGuard } from '../../../components/common/useLeaveGuard.tsx';
 import { TrailSubject } from '../../../components/feed/TrailSubject.tsx';
 import { StarInput } from '../../../components/reviews/StarInput.tsx';
 import { useCreation } from '../../../hooks/useCreation.ts';
+import { useDraft } from '../../../hooks/useDraft.ts';
 import { useOwnReview } from '../../../hooks/useOwnReview.ts';
 
 interface Props {
@@ -35,7 +37,7 @@ export function PostForm({ detail, walkId, onPosted }: Props): ReactNode {
   const navigation = useNavigation();
   const creation = useCreation('createPost');
   const ownReview = useOwnReview(detail.reviews);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(postFormSchema),
     defaultValues: {
       caption: '',
@@ -43,10 +45,13 @@ export function PostForm({ detail, walkId, onPosted }: Props): ReactNode {
       audience: 'friends',
     },
   });
+  const { control, handleSubmit, formState } = form;
   const { field: rating } = useController({ control, name: 'rating' });
   const { field: audience } = useController({ control, name: 'audience' });
   const leaveGuard = useLeaveGuard(formState.isDirty);
   const { id: trailId, visibility } = detail.trail;
+  const draft = useDraft(`post/${trailId}`);
+  const draftBanner = useFormDraft(form, draft);
 
   const submitPost = handleSubmit(async values => {
     const result = await creation.send({
@@ -55,6 +60,7 @@ export function PostForm({ detail, walkId, onPosted }: Props): ReactNode {
       walkId,
     });
     if (result.ok) {
+      draft.clear();
       onPosted(result.reply.post);
     }
   });
@@ -80,6 +86,7 @@ export function PostForm({ detail, walkId, onPosted }: Props): ReactNode {
       }
     >
       <OfflineFormBanner />
+      {draftBanner}
       <TrailSubject trail={detail.trail} />
       {visibility === 'private' && (
         <Banner
