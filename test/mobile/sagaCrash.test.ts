@@ -49,6 +49,14 @@ test('a walk resumed after a saga error announces hazards', async () => {
   assert.match(app.phone.spokenTexts.at(-1)!, /^Step reported/);
 });
 
+test('a second saga error right after a resume interrupts the walk again', async () => {
+  const { app } = await startFollowingApp([80]);
+  await crashSagas(app);
+  app.dispatch(resumeWalk());
+  await crashSagas(app);
+  assert.equal(app.select(selectWalk)?.status, 'interrupted');
+});
+
 test('a saga that throws at every start is restarted only once', async () => {
   const app = await startSignedInApp();
   let startCount = 0;

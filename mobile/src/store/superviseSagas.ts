@@ -30,12 +30,14 @@ export function superviseSagas(
   function handleCrash(): void {
     const state = store.getState();
     const nowMs = device.system.nowMs();
-    if (nowMs - restartedAtMs >= CRASH_LOOP_MS) {
+    const wasWalking = selectIsWalking(state);
+    // A restart interrupts the walk, and only the user resumes it, so that case cannot loop.
+    if (wasWalking || nowMs - restartedAtMs >= CRASH_LOOP_MS) {
       restartedAtMs = nowMs;
       store.dispatch(sagasCrashed());
       task = startTask();
     }
-    if (selectIsWalking(state)) {
+    if (wasWalking) {
       device.vibration.buzz('warning');
       device.speech.speak(i18n.t('notices.walkStopped'), selectLanguage(state));
     }
