@@ -163,6 +163,33 @@ test('a block that races with an acceptance leaves no friendship', async () => {
   }
 });
 
+test('account_relations equals its source tables after concurrent changes', async () => {
+  const users = await signUpUsers(server, 6);
+  const changes = [() => users[0].send('deleteMe')];
+  for (const [index, requester] of users.entries()) {
+    for (const addressee of users.slice(index + 1)) {
+      const requestId = await sendRequest(requester, addressee);
+      changes.unshift(() => addressee.send('acceptFriend', { requestId }));
+    }
+    const { id: userId } = users.at(index - 1)!;
+    changes.push(() => requester.send('block', { userId }));
+  }
+  await Promise.all(changes.map(sendChange => sendChange()));
+  const differences = await server.sql(`
+    WITH source AS (
+      SELECT 'friend', requester_id, addressee_id FROM friendship WHERE status = 'accepted'
+      UNION ALL SELECT 'friend', addressee_id, requester_id FROM friendship WHERE status = 'accepted'
+      UNION ALL SELECT 'blocked', blocker_id, blocked_id FROM block
+      UNION ALL SELECT 'blocker', blocked_id, blocker_id FROM block
+    ), mirror AS (
+      SELECT 'friend', user_id, unnest(friend_ids) FROM account_relations
+      UNION ALL SELECT 'blocked', user_id, unnest(blocked_ids) FROM account_relations
+      UNION ALL SELECT 'blocker', user_id, unnest(blocker_ids) FROM account_relations
+    )
+    (TABLE source EXCEPT ALL TABLE mirror) UNION ALL (TABLE mirror EXCEPT ALL TABLE source)`);
+  assert.deepEqual(differences, []);
+});
+
 test('unfriending ends the friendship for both users', async () => {
   const [user, friend] = await signUpUsers(server, 2);
   await makeFriends(user, friend);
