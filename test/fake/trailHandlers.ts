@@ -6,6 +6,8 @@ import {
   NEARBY_RADIUS_M,
   NEARBY_TRAIL_COUNT,
   shapeTrail,
+  toLineString,
+  trailFormSchema,
   VIEW_TRAIL_COUNT,
   type TrailFilter,
 } from '@evenway/core';
@@ -18,6 +20,7 @@ import {
   insertOnce,
   type RequestContext,
   type Handlers,
+  type TrailRow,
 } from './records.ts';
 import {
   getDistanceToTrailM,
@@ -51,6 +54,19 @@ function filterTrails(context: RequestContext, filter: TrailFilter) {
     );
 }
 
+const getOriginalLines = (
+  context: RequestContext,
+  { path, walkId }: Pick<TrailRow, 'path' | 'walkId'>,
+) => (path ? [fromLineString(path)] : getRecordedLines(context, walkId));
+
+function getOwnTrail(context: RequestContext, trailId: string) {
+  const row = getVisibleTrail(context, trailId);
+  if (row.userId !== context.user.id) {
+    throw new HttpError(403, 'notYours');
+  }
+  return row;
+}
+
 export const trailHandlers: Handlers = {
   uploadWalk({ id, trailId, endedAt = null, ...fields }, context) {
     const trail = findVisibleTrail(context, trailId);
@@ -70,13 +86,10 @@ export const trailHandlers: Handlers = {
   }),
 
   createTrail(input, context) {
-    const { id, path, walkId, trim } = input;
+    const { id, trim } = input;
     const row = insertOnce(context.db.trails, id, context.user, () => ({
       ...input,
-      shape: shapeTrail(
-        path ? [fromLineString(path)] : getRecordedLines(context, walkId),
-        trim,
-      ),
+      shape: shapeTrail(getOriginalLines(context, input), trim),
       createdAt: context.now,
     }));
     return {
@@ -85,10 +98,23 @@ export const trailHandlers: Handlers = {
     };
   },
 
+  trailOriginal({ trailId }, context) {
+    const row = getOwnTrail(context, trailId);
+    return {
+      form: trailFormSchema.parse(row),
+      origin: toTrailDetail(context, row).trail.origin,
+      lines: getOriginalLines(context, row).map(toLineString),
+    };
+  },
+
+  updateTrail({ trailId, ...changes }, context) {
+    const row = Object.assign(getOwnTrail(context, trailId), changes);
+    row.shape = shapeTrail(getOriginalLines(context, row), row.trim);
+    return { ...toTrailDetail(context, row), newBadges: [] };
+  },
+
   deleteTrail({ trailId }, context) {
-    if (getVisibleTrail(context, trailId).userId !== context.user.id) {
-      throw new HttpError(403, 'notYours');
-    }
+    getOwnTrail(context, trailId);
     context.db.trails = context.db.trails.filter(({ id }) => id !== trailId);
     return {};
   },

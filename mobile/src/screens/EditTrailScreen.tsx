@@ -1,5 +1,5 @@
-import { fromLineString } from '@evenway/core';
-import { useMemo, type ReactNode } from 'react';
+import { fromLineString, type CallReply, type TrailForm } from '@evenway/core';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
@@ -9,46 +9,87 @@ import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { usePinsAround } from '../hooks/usePinsAround.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
+import type { Draft } from '../utils/draft.ts';
+import { pickChangedValues } from '../utils/pickChangedValues.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useCloseScreen } from '../utils/useCloseScreen.ts';
 
-export function EditTrailScreen({
-  route,
-}: ScreenProps<'EditTrail'>): ReactNode {
+interface EditorProps {
+  trailId: string;
+  original: CallReply<'trailOriginal'>;
+}
+
+const TEXT_FIELDS = ['name', 'description'];
+
+/** A restored visibility, tag or trim could overwrite one that was saved since on another phone. */
+function restrictToText(draft: Draft): Draft {
+  return {
+    ...draft,
+    update: ({ values = {} }) =>
+      draft.update({
+        values: Object.fromEntries(
+          Object.entries(values).filter(([name]) => TEXT_FIELDS.includes(name)),
+        ),
+      }),
+  };
+}
+
+function TrailEditor({ trailId, original }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { trailId } = route.params;
   const surface = useMapSurface();
-  const read = useRead('trailOriginal', { trailId });
   const update = useWrite('updateTrail');
   const draft = useDraft(`trail/${trailId}`);
-  const lineStrings = read.data?.lines;
-  const lines = useMemo(() => lineStrings?.map(fromLineString), [lineStrings]);
+  const textDraft = useMemo(() => restrictToText(draft), [draft]);
+  const lines = useMemo(
+    () => original.lines.map(fromLineString),
+    [original.lines],
+  );
   const pins = usePinsAround(lines);
+  const uneditedValues = useRef<Record<string, unknown>>({ ...original.form });
 
-  if (!read.data || !lines) {
-    return (
-      <Page title={t('trailForm.editTitle')}>
-        <ReadPlaceholder read={read} />
-      </Page>
-    );
+  /** Sends only the edited fields, because `original` may be a stale cache entry. */
+  async function saveChanges(
+    form: TrailForm,
+    allowLeaving: () => void,
+  ): Promise<void> {
+    const changes = pickChangedValues(form, uneditedValues.current);
+    // A call can fail after it was applied, so a retry must send these fields even if reverted.
+    for (const name of Object.keys(changes)) {
+      delete uneditedValues.current[name];
+    }
+    const { ok } = await update.send({ trailId, ...changes });
+    if (ok) {
+      allowLeaving();
+      closeScreen();
+    }
   }
+
   return (
     <TrailFormPage
       title={t('trailForm.editTitle')}
       surface={surface}
       untrimmedLines={lines}
       pins={pins}
-      initialValues={read.data.form}
-      draft={draft}
+      initialValues={original.form}
+      draft={textDraft}
       failure={update.failure}
-      onSubmit={async (form, allowLeaving) => {
-        const { ok } = await update.send({ trailId, ...form });
-        if (ok) {
-          allowLeaving();
-          closeScreen();
-        }
-      }}
+      onSubmit={saveChanges}
     />
+  );
+}
+
+export function EditTrailScreen({
+  route,
+}: ScreenProps<'EditTrail'>): ReactNode {
+  const { t } = useTranslation();
+  const { trailId } = route.params;
+  const read = useRead('trailOriginal', { trailId });
+  return read.data ? (
+    <TrailEditor trailId={trailId} original={read.data} />
+  ) : (
+    <Page title={t('trailForm.editTitle')}>
+      <ReadPlaceholder read={read} />
+    </Page>
   );
 }

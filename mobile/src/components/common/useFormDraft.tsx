@@ -7,19 +7,8 @@ import type {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Draft } from '../../utils/draft.ts';
+import { pickChangedValues } from '../../utils/pickChangedValues.ts';
 import { DismissibleBanner } from './DismissibleBanner.tsx';
-
-function pickChangedValues(
-  values: FieldValues,
-  initialValues: FieldValues = {},
-): FieldValues {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initialValues[name]),
-    ),
-  );
-}
 
 /**
  * Fills `form` from `draft`, and stores each later change in it. Returns a
