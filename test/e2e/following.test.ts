@@ -155,6 +155,19 @@ test('a passed pin asks "Still there?" and stores the answer', async () => {
   await phone.getText('Still there?').waitFor({ state: 'hidden' });
 });
 
+test('"Still there?" has no answer buttons while offline', async () => {
+  await createPinAt(neighbour, getTrailPoint(trail, 70), 'other');
+  const { phone } = await openPhoneAtTrailStart();
+  await startFollowing(phone, trail);
+  await walkTrailSection(phone, trail, 0, 110);
+  await phone.getButton('Resolved').waitFor();
+
+  await phone.setSwitches({ offline: true });
+
+  await phone.getText('Answering needs a connection').waitFor();
+  assert.equal(await phone.getButton('Resolved').count(), 0);
+});
+
 test('an unanswered question is asked again on the summary', async () => {
   const pin = await createPinAt(neighbour, getTrailPoint(trail, 70), 'other');
   const { phone } = await openPhoneAtTrailStart({ colorScheme: 'dark' });
@@ -278,4 +291,19 @@ test('at 200% text, the main actions and the question need no scrolling', async 
   for (const name of ['Still there', 'Resolved', 'Finish', 'Drop pin']) {
     await assertOnScreen(phone.getButton(name));
   }
+});
+
+test('at 200% text, a lost signal is shown above the outdated hazard', async () => {
+  await createPinAt(neighbour, getTrailPoint(trail, 200), 'other');
+  const { phone } = await openPhoneAtTrailStart(SMALL_PHONE);
+  await openTrailLink(phone, trail.id);
+  await phone.pressButton('Start walk');
+  await waitForTracking(phone);
+
+  await phone.walker.updateSettings({ signal: 'lost' });
+  await phone.walker.advanceSeconds(60);
+
+  const bannerBox = await phone.getText('No GPS signal').first().boundingBox();
+  const hazardBox = await phone.page.getByTestId('hazard-card').boundingBox();
+  assert.ok(bannerBox!.y < hazardBox!.y);
 });

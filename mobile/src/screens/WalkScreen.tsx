@@ -11,7 +11,11 @@ import { WalkButton } from '../components/walk/WalkButton.tsx';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
 import { useVisibleSelector } from '../hooks/useVisibleSelector.ts';
-import { selectAskedPin, selectWalk } from '../store/walk/selectors.ts';
+import {
+  selectAskedPin,
+  selectIsGuidanceLive,
+  selectWalk,
+} from '../store/walk/selectors.ts';
 import { questionPutOff } from '../store/walk/slice.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { PinQuestion } from './parts/pins/PinQuestion.tsx';
@@ -34,6 +38,7 @@ export function WalkScreen({
   const mapRoom = useMapRoom();
   const walk = useAppSelector(selectWalk);
   const askedPin = useAppSelector(selectAskedPin);
+  const isGuidanceLive = useAppSelector(selectIsGuidanceLive);
   const lastAlertId = useVisibleSelector(state => state.walk.lastAlertId);
   const [trackingZoom, setTrackingZoom] = useState<number | null>(
     DEFAULT_WALK_ZOOM,
@@ -50,6 +55,9 @@ export function WalkScreen({
     }
   }
 
+  // The banner says why guidance is frozen, and a cramped screen may show only the first message.
+  const isBannerFirst = mapRoom === 'cramped' && !isGuidanceLive;
+  const guidanceCards = <WalkGuidance trailId={walk.trailId} />;
   const WalkLayout =
     mapRoom === 'roomy' ? OverlayWalkLayout : CompactWalkLayout;
   return (
@@ -59,8 +67,9 @@ export function WalkScreen({
         headerButtons={<WalkHeaderButtons />}
         messages={
           <>
-            <WalkGuidance trailId={walk.trailId} />
+            {!isBannerFirst && guidanceCards}
             <WalkBanner savedPinId={route.params?.savedPinId} />
+            {isBannerFirst && guidanceCards}
           </>
         }
         lastAlertId={lastAlertId}

@@ -17,7 +17,7 @@ export const walk = {
   stop: 'Stop',
   finish: 'Finish',
   turnBack: 'Turn back',
-  followLine: 'Keep to the path until its end.',
+  followLine: 'Keep to the path.',
   noHazards: 'No known hazards ahead',
   pinsAge: 'Pins last updated {{age}}',
   pinsNotUpdating: 'Pins aren’t being updated',

@@ -2,7 +2,6 @@ import type { Pin } from '@evenway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText.tsx';
 import { IconButton } from '../../../components/common/IconButton.tsx';
 import { IconDisc } from '../../../components/common/IconDisc.tsx';
@@ -14,7 +13,8 @@ import {
   type PinVote,
 } from '../../../components/pins/VoteButtons.tsx';
 import { usePinComment } from '../../../hooks/usePinComment.ts';
-import { space } from '../../../styles/theme.ts';
+import { createStyles, space } from '../../../styles/theme.ts';
+import { useSurroundings } from '../../../utils/surroundings.ts';
 import { useIsLargeText } from '../../../utils/useIsLargeText.ts';
 
 interface Props {
@@ -25,8 +25,10 @@ interface Props {
 /** Asks whether a passed pin is still there. After a vote, the other button corrects it. */
 export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { sendComment, sendingAction, failure } = usePinComment(pin.id);
+  const { online } = useSurroundings();
   const isLargeText = useIsLargeText();
   const category = t(`terms.category.${pin.category}`);
   const [savedVote, setSavedVote] = useState<PinVote>();
@@ -70,16 +72,21 @@ export function PinQuestion({ pin, onPostpone }: Props): ReactNode {
           />
         )}
       </Row>
-      <VoteButtons
-        sendingAction={sendingAction}
-        failure={failure}
-        currentVote={savedVote}
-        onVote={sendVote}
-      />
+      {/* Disabled buttons would only take room from the walk's guidance. */}
+      {online ? (
+        <VoteButtons
+          sendingAction={sendingAction}
+          failure={failure}
+          currentVote={savedVote}
+          onVote={sendVote}
+        />
+      ) : (
+        <AppText variant="small">{t('pins.vote.offline')}</AppText>
+      )}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { gap: space.s, padding: space.m },
-});
+const useStyles = createStyles(palette => ({
+  panel: { gap: space.s, padding: space.m, borderColor: palette.outline },
+}));
