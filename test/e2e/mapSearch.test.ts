@@ -45,8 +45,8 @@ const toggleChip = (phone: Phone, name: string) =>
 const chooseOption = (phone: Phone, name: string) =>
   phone.page.getByRole('radio', { name }).click();
 
-async function openMapAtEastfield() {
-  const phone = await openMap();
+async function openMapAtEastfield(options?: PhoneOptions) {
+  const phone = await openMap(options);
   await typeQuery(phone, 'eastfield green');
   await phone.pressButton(/^Eastfield Green, Park/);
   await phone.getText('Near Eastfield Green').waitFor();
@@ -100,6 +100,17 @@ test('"Near me" returns from a place search to the recommendations', async () =>
     await getCard(phone, SAMPLE_TRAILS.fromHall).innerText(),
     /\d\sm away/,
   );
+});
+
+test('at 200% text, "Near me" shares a row with the title', async () => {
+  const phone = await openMapAtEastfield({
+    textScale: 2,
+    viewport: { width: 320, height: 568 },
+  });
+  const titleBox = await phone.getText('Near Eastfield Green').boundingBox();
+  const buttonBox = await phone.getButton('Near me').boundingBox();
+  assert.ok(titleBox && buttonBox);
+  assert.ok(buttonBox.y < titleBox.y + titleBox.height);
 });
 
 test('a search with no match says so', async () => {

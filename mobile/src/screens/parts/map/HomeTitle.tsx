@@ -2,12 +2,14 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText.tsx';
+import { IconButton } from '../../../components/common/IconButton.tsx';
 import { Row } from '../../../components/common/Layout.tsx';
 import { TextButton } from '../../../components/common/TextButton.tsx';
 import { useAppSelector } from '../../../hooks/useStore.ts';
 import { selectNearbyOrigin } from '../../../store/position/slice.ts';
 import { space } from '../../../styles/theme.ts';
 import { useSurroundings } from '../../../utils/surroundings.ts';
+import { useIsLargeText } from '../../../utils/useIsLargeText.ts';
 
 interface Props {
   title: string;
@@ -21,6 +23,9 @@ export function HomeTitle({ title, canReset, onReset }: Props): ReactNode {
   const { focusView } = useSurroundings();
   const heading = useRef<View>(null);
   const hasPosition = useAppSelector(selectNearbyOrigin) !== null;
+  const isLargeText = useIsLargeText();
+  // With large text, a text button wraps to a second row and pushes the cards' verdicts out of view.
+  const ResetButton = isLargeText ? IconButton : TextButton;
 
   function resetSearch(): void {
     onReset();
@@ -43,8 +48,8 @@ export function HomeTitle({ title, canReset, onReset }: Props): ReactNode {
         <AppText variant="label">{title}</AppText>
       </View>
       {canReset && (
-        <TextButton
-          icon={hasPosition ? 'crosshairs-gps' : 'close'}
+        <ResetButton
+          icon={hasPosition && !isLargeText ? 'crosshairs-gps' : 'close'}
           label={t(hasPosition ? 'map.strip.nearMe' : 'map.strip.clear')}
           onPress={resetSearch}
         />
