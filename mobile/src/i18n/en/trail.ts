@@ -100,7 +100,7 @@ export const trail = {
   datedSource: {
     city: 'City survey, {{when}}',
     maker: 'From the maker, {{when}}',
-    pin: 'Pin, last confirmed {{when}}',
+    pin: 'Pin, last seen {{when}}',
     map: 'Street map, {{when}}',
     walkers: 'Recorded walks, last in {{when}}',
   },
