@@ -6,6 +6,7 @@ import {
   selectWalk,
 } from '../../mobile/src/store/walk/selectors.ts';
 import {
+  advanceSeconds,
   flushPromises,
   installTestHooks,
   startFollowingApp,
@@ -57,7 +58,7 @@ test('a second saga error right after a resume interrupts the walk again', async
   assert.equal(app.select(selectWalk)?.status, 'interrupted');
 });
 
-test('a saga that throws at every start is restarted only once', async () => {
+test('a saga that throws at every start is restarted at once, then every 10 s', async () => {
   const app = await startSignedInApp();
   let startCount = 0;
   Object.defineProperty(app.phone, 'locale', {
@@ -68,4 +69,6 @@ test('a saga that throws at every start is restarted only once', async () => {
   });
   await app.launch();
   assert.equal(startCount, 2);
+  await advanceSeconds(25);
+  assert.equal(startCount, 4);
 });

@@ -5,7 +5,7 @@ import { sagasCrashed, type RootState } from './rootReducer.ts';
 import type { Services } from './services.ts';
 import { selectIsWalking } from './walk/selectors.ts';
 
-/** A restarted root saga that throws within this time is not restarted again, which would loop. */
+/** A restarted root saga that throws within this time waits as long for its next restart. */
 const CRASH_LOOP_MS = 10_000;
 
 /**
@@ -19,6 +19,7 @@ export function superviseSagas(
   { device, i18n }: Services,
 ): () => void {
   let restartedAtMs = -Infinity;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startTask(): Task {
     const newTask = runRootSaga();
@@ -27,22 +28,30 @@ export function superviseSagas(
     return newTask;
   }
 
-  function handleCrash(): void {
+  function restartTask(): void {
     const state = store.getState();
-    const nowMs = device.system.nowMs();
-    const wasWalking = selectIsWalking(state);
-    // A restart interrupts the walk, and only the user resumes it, so that case cannot loop.
-    if (wasWalking || nowMs - restartedAtMs >= CRASH_LOOP_MS) {
-      restartedAtMs = nowMs;
-      store.dispatch(sagasCrashed());
-      task = startTask();
-    }
-    if (wasWalking) {
+    restartedAtMs = device.system.nowMs();
+    store.dispatch(sagasCrashed());
+    task = startTask();
+    if (selectIsWalking(state)) {
       device.vibration.buzz('warning');
       device.speech.speak(i18n.t('notices.walkStopped'), selectLanguage(state));
     }
   }
 
+  function handleCrash(): void {
+    const isRepeated = device.system.nowMs() - restartedAtMs < CRASH_LOOP_MS;
+    // A restart interrupts the walk, and only the user resumes it, so that case cannot loop.
+    if (isRepeated && !selectIsWalking(store.getState())) {
+      restartTimer = setTimeout(restartTask, CRASH_LOOP_MS);
+    } else {
+      restartTask();
+    }
+  }
+
   let task = startTask();
-  return () => task.cancel();
+  return () => {
+    clearTimeout(restartTimer);
+    task.cancel();
+  };
 }
