@@ -99,6 +99,20 @@ test('going back while editing a comment asks first', async () => {
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
 
+test('a note edited on a cached pin does not overwrite a newer category', async () => {
+  const { app, trailId } = await createTrailWithPin();
+  const [storedPin] = app.backend.db.pins;
+  await openPin(app, trailId);
+  storedPin.category = 'noRamp';
+  app.setFaults({ pin: buildHttpFailure(503) });
+  await openPin(app, trailId);
+  await pressButton(/^More for/);
+  await pressButton('Edit');
+  await typeText('Note', 'By the gate');
+  await pressButton('Save pin');
+  expect(storedPin).toMatchObject({ category: 'noRamp', note: 'By the gate' });
+});
+
 describe('a pin edit that is saved after its form was closed', () => {
   let app;
 

@@ -1,16 +1,16 @@
 import { fromLineString, type CallReply, type TrailForm } from '@evenway/core';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../components/common/Page.tsx';
 import { ReadPlaceholder } from '../components/common/ReadPlaceholder.tsx';
 import { TrailFormPage } from '../components/trailForm/TrailFormPage.tsx';
 import { useDraft } from '../hooks/useDraft.ts';
+import { useEditedValues } from '../hooks/useEditedValues.ts';
 import { useMapSurface } from '../hooks/useMapSurface.ts';
 import { usePinsAround } from '../hooks/usePinsAround.ts';
 import { useRead } from '../hooks/useRead.ts';
 import { useWrite } from '../hooks/useWrite.ts';
 import type { Draft } from '../utils/draft.ts';
-import { pickChangedValues } from '../utils/pickChangedValues.ts';
 import type { ScreenProps } from '../utils/routes.ts';
 import { useCloseScreen } from '../utils/useCloseScreen.ts';
 
@@ -46,19 +46,13 @@ function TrailEditor({ trailId, original }: EditorProps): ReactNode {
     [original.lines],
   );
   const pins = usePinsAround(lines);
-  const uneditedValues = useRef<Record<string, unknown>>({ ...original.form });
+  const pickEditedValues = useEditedValues(original.form);
 
-  /** Sends only the edited fields, because `original` may be a stale cache entry. */
   async function saveChanges(
     form: TrailForm,
     allowLeaving: () => void,
   ): Promise<void> {
-    const changes = pickChangedValues(form, uneditedValues.current);
-    // A call can fail after it was applied, so a retry must send these fields even if reverted.
-    for (const name of Object.keys(changes)) {
-      delete uneditedValues.current[name];
-    }
-    const { ok } = await update.send({ trailId, ...changes });
+    const { ok } = await update.send({ trailId, ...pickEditedValues(form) });
     if (ok) {
       allowLeaving();
       closeScreen();

@@ -61,8 +61,8 @@ export function editPin({
   category,
   note,
   photoUrls,
-  photos,
-}: PinContent & {
+  photos = [],
+}: Partial<PinContent> & {
   pinId: string;
   /** The uploaded photos to keep. Left out, all stay. */
   photoUrls?: string[];
@@ -70,7 +70,11 @@ export function editPin({
   return async (dispatch, getState, services) => {
     const entry = selectPinEntries(getState()).find(({ id }) => id === pinId);
     if (entry) {
-      const pin = { ...entry.pin, category, note };
+      const pin = {
+        ...entry.pin,
+        category: category ?? entry.pin.category,
+        note: note ?? entry.pin.note,
+      };
       await dispatch(
         keepEntries([{ ...entry, pin, edited: true, refusal: null }]),
       );
