@@ -15,15 +15,9 @@ export interface UploadDescription {
 
 export type UploadStatus =
   | {
-      kind:
-        | 'offline'
-        | 'sending'
-        | 'queued'
-        | 'afterWalk'
-        | 'afterPin'
-        | 'retrying';
+      kind: 'offline' | 'sending' | 'queued' | 'afterWalk' | 'afterPin';
     }
-  | { kind: 'refused'; message: string };
+  | { kind: 'refused' | 'retrying'; message: string };
 
 interface Props extends UploadDescription {
   status: UploadStatus;
@@ -41,21 +35,20 @@ export function UploadCard({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const refused = status.kind === 'refused';
+  const tone = refused ? 'alert' : 'caution';
   return (
     <ListCard
       title={name}
       details={[detail, !refused && t(`me.uploads.status.${status.kind}`)]}
-      leading={<IconDisc icon={icon} tone={refused ? 'alert' : 'caution'} />}
+      leading={<IconDisc icon={icon} tone={tone} />}
     >
       {(refused || status.kind === 'retrying') && (
         <>
-          {refused && (
-            <Banner
-              tone="alert"
-              icon="alert-circle-outline"
-              text={status.message}
-            />
-          )}
+          <Banner
+            tone={tone}
+            icon="alert-circle-outline"
+            text={status.message}
+          />
           <Row wrap>
             <Button
               grow

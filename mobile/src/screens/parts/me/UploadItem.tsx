@@ -72,8 +72,9 @@ function useUploadStatus(entry: OutboxEntry): UploadStatus {
   if (!online) {
     return { kind: 'offline' };
   }
-  if (setbacks[entry.id]) {
-    return { kind: 'retrying' };
+  const lastFailure = setbacks[entry.id];
+  if (lastFailure) {
+    return { kind: 'retrying', message: describeFailure(t, lastFailure) };
   }
   return { kind: isLaneRetrying ? 'queued' : 'sending' };
 }
