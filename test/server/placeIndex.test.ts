@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import type { PlaceRow } from '../../server/src/db/places.ts';
 import {
   buildPlaceIndex,
-  RESULTS_OF_EACH_SORT,
+  MAX_RESULTS_PER_SOURCE,
 } from '../../server/src/map/placeIndex.ts';
 
 const ORIGIN = { lat: 0, lng: 0 };
@@ -42,7 +42,7 @@ function searchByBruteForce(rows: PlaceRow[], query: string) {
         first.prominence - second.prominence ||
         first.lat - second.lat,
     )
-    .slice(0, RESULTS_OF_EACH_SORT)
+    .slice(0, MAX_RESULTS_PER_SOURCE)
     .map(({ name, kind, lat, lng }) => ({
       name,
       kind,

@@ -20,7 +20,7 @@ export const PROMINENCE = {
   sideStreet: 7,
 };
 
-export const RESULTS_OF_EACH_SORT = 10;
+export const MAX_RESULTS_PER_SOURCE = 10;
 
 export interface PlaceIndex {
   /** The best places for a query, in one order with the trails that matched it. */
@@ -126,11 +126,11 @@ function compareScores(first: Score, second: Score): number {
   );
 }
 
-/** Keeps `matches` sorted, with one match per place and at most RESULTS_OF_EACH_SORT. */
+/** Keeps `matches` sorted, with one match per place and at most MAX_RESULTS_PER_SOURCE. */
 function insertMatch(matches: NameMatch[], match: NameMatch): void {
   let index = matches.findIndex(({ placeId }) => placeId === match.placeId);
   if (index < 0) {
-    index = Math.min(matches.length, RESULTS_OF_EACH_SORT - 1);
+    index = Math.min(matches.length, MAX_RESULTS_PER_SOURCE - 1);
   }
   if (index < matches.length && compareScores(match, matches[index]) >= 0) {
     return;
@@ -190,10 +190,10 @@ export async function buildPlaceIndex(
       const squaredDistance = measureDistance(lats[nameIndex], lngs[nameIndex]);
       // Most candidates lose on their score, which is cheaper to test than their text.
       if (
-        matches.length === RESULTS_OF_EACH_SORT &&
+        matches.length === MAX_RESULTS_PER_SOURCE &&
         compareScores(
           { rank, squaredDistance },
-          matches[RESULTS_OF_EACH_SORT - 1],
+          matches[MAX_RESULTS_PER_SOURCE - 1],
         ) >= 0
       ) {
         return;
@@ -209,7 +209,7 @@ export async function buildPlaceIndex(
       testCandidate(nameIndex, true),
     );
     // Every prefix match outranks every substring match.
-    if (matches.length < RESULTS_OF_EACH_SORT) {
+    if (matches.length < MAX_RESULTS_PER_SOURCE) {
       ngramIndex.forEachCandidate(queryKey, nameIndex =>
         testCandidate(nameIndex, false),
       );

@@ -2,7 +2,7 @@ import type { LatLng, Place } from '@evenway/core';
 import type { Queryable } from '../db/database.ts';
 import { findTrailsNamed } from '../db/places.ts';
 import { searchKey } from '../lib/text.ts';
-import { RESULTS_OF_EACH_SORT, type PlaceIndex } from './placeIndex.ts';
+import { MAX_RESULTS_PER_SOURCE, type PlaceIndex } from './placeIndex.ts';
 
 interface PlaceSearch {
   viewerId: string;
@@ -30,7 +30,7 @@ export async function searchPlaces(
       viewerId,
       text,
       near,
-      RESULTS_OF_EACH_SORT,
+      MAX_RESULTS_PER_SOURCE,
     );
     return index.search(text, near, trails);
   }

@@ -11,7 +11,7 @@ import type { MapBrowsing } from '../../../hooks/useMapBrowsing.ts';
 import { useWalkLauncher } from '../../../hooks/useWalkLauncher.ts';
 import { useIsLargeText } from '../../../utils/useIsLargeText.ts';
 
-function WalkButton(): ReactNode {
+function RecordOrResumeButton(): ReactNode {
   const { t } = useTranslation();
   const { walking, record, backToWalk } = useWalkLauncher();
   const isLargeText = useIsLargeText();
@@ -56,14 +56,14 @@ export function HomeButtons({
   );
   return isLandscape ? (
     <Row wrap style={styles.row}>
-      <WalkButton />
+      <RecordOrResumeButton />
       <DropPinButton />
       <View style={styles.trailing}>{controls}</View>
     </Row>
   ) : (
     <Row style={styles.row}>
       <Row fill wrap style={styles.row}>
-        <WalkButton />
+        <RecordOrResumeButton />
         <DropPinButton />
       </Row>
       {controls}
