@@ -33,3 +33,14 @@ for (const tourName of TOUR_NAMES) {
     assert.deepEqual(findings, []);
   });
 }
+
+for (const tourName of ['map', 'walk'] as const) {
+  test(`${tourName} screens pass the accessibility audit in their large-text layout`, async () => {
+    const findings = await runTour(
+      tourName,
+      { language: 'en', textScale: 2, viewport: { width: 320, height: 568 } },
+      auditScreen,
+    );
+    assert.deepEqual(findings, []);
+  });
+}
