@@ -17,7 +17,8 @@ export type UploadStatus =
   | {
       kind: 'offline' | 'sending' | 'queued' | 'afterWalk' | 'afterPin';
     }
-  | { kind: 'refused' | 'retrying'; message: string };
+  | { kind: 'retrying'; message: string }
+  | { kind: 'refused'; message: string };
 
 interface Props extends UploadDescription {
   status: UploadStatus;
