@@ -4,7 +4,7 @@ import type { Vibration } from '../../ports/cues.ts';
 import { describeAlert } from '../../utils/describeAlert.ts';
 import type { WalkAlert } from '../../utils/walkTypes.ts';
 import { getServices, waitForDuration, type Saga } from '../effects.ts';
-import { selectInForeground, selectOnline } from '../phone/slice.ts';
+import { selectInForeground } from '../phone/slice.ts';
 import {
   preferencesChanged,
   selectLanguage,
@@ -31,13 +31,7 @@ function getVibrationPattern(
   return has('arrived') ? 'arrival' : 'notice';
 }
 
-function* deliverAlerts({ payload }: Raised): Saga {
-  const isOnline = yield* select(selectOnline);
-  // The question about a passed pin cannot be answered offline.
-  const alerts = payload.filter(({ kind }) => isOnline || kind !== 'pinPassed');
-  if (alerts.length === 0) {
-    return;
-  }
+function* deliverAlerts({ payload: alerts }: Raised): Saga {
   const { device, i18n } = yield* getServices();
   const { screenReader, speech, vibration } = device;
   vibration.buzz(getVibrationPattern(alerts));
