@@ -3,6 +3,8 @@ import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { after, test } from 'node:test';
 import { LIVE_SIGNED_OUT, REPORT_TARGETS } from '@evenway/core';
+import { lockTrailLinks } from '../../server/src/db/trailLines.ts';
+import { waitUntil } from '../e2e/support/waitUntil.ts';
 import {
   allocatePosition,
   buildEastwardLine,
@@ -222,6 +224,27 @@ test('writes that race with a deletion leave no text behind', async () => {
     );
     assert.deepEqual(await findTablesContaining(writer.nickname), []);
   }
+});
+
+test("a pin that waits for a deletion holds no lock on its author's account", async () => {
+  const author = await server.signUp();
+  let response;
+  await server.context.db.transaction(async tx => {
+    await lockTrailLinks(tx);
+    response = author.send('createPin', buildPinInput(allocatePosition()));
+    await waitUntil(async () => {
+      const waiters = await server.sql(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
+      );
+      assert.equal(waiters.length, 1);
+    });
+    await assert.doesNotReject(
+      tx.run('SELECT FROM account WHERE id = $1 FOR UPDATE NOWAIT', [
+        author.id,
+      ]),
+    );
+  });
+  assert.equal((await response).status, 200);
 });
 
 test('a photo that is being uploaded during the deletion leaves no file', async t => {

@@ -141,8 +141,9 @@ export async function saveBlock(
   db: Queryable,
   pair: UserPair,
 ): Promise<boolean> {
+  // Locks the account before the friendship, as its deletion does, to prevent a deadlock.
   const rowCount = await db.run(
-    `WITH person AS (SELECT id FROM account WHERE id = $2 AND nickname IS NOT NULL),
+    `WITH person AS (SELECT id FROM account WHERE id = $2 AND nickname IS NOT NULL FOR KEY SHARE),
        deleted AS (DELETE FROM friendship WHERE ${IS_PAIR}),
        inserted AS (INSERT INTO block (blocker_id, blocked_id) SELECT $1, id FROM person ON CONFLICT DO NOTHING)
      SELECT FROM person`,

@@ -96,10 +96,12 @@ export function lockPin(
   return tx.row(LOCK_PIN, [viewerId, pinId]);
 }
 
+// The advisory lock precedes the foreign keys' row locks, for the same reason.
 const INSERT_PIN = `
   INSERT INTO pin AS p (author_id, id, trail_id, lat, lng, spot, accuracy_m, category, note,
     photos, trail_reach_m, blocking_reach_m, created_at, last_confirmed_at)
-  VALUES ($1, $2, ${selectVisibleTrailId('$3', '$1')}, $4, $5, $6::geometry, $7, $8, $9, $10, $11, $12, $13, $13)
+  SELECT $1::uuid, $2, ${selectVisibleTrailId('$3', '$1')}, $4, $5, $6::geometry, $7, $8, $9, $10, $11, $12, $13, $13
+  FROM pg_advisory_xact_lock_shared(trail_links_lock())
   ON CONFLICT (id) DO NOTHING
   RETURNING pin_fields(p) AS fields, trail_id AS "trailId", is_pin_badge_due($1) AS "isBadgeDue"`;
 
