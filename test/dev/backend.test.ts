@@ -10,6 +10,7 @@ import {
 } from '../../dev/apiUser.ts';
 import { startBackend, type DevBackend } from '../../dev/backend.ts';
 import type { Environment } from '../../dev/environment.ts';
+import { createNeighbourhood } from '../../dev/neighbours/neighbourhood.ts';
 import {
   SAMPLE_TRAILS,
   sampleWalkways,
@@ -18,6 +19,7 @@ import { startSeoulService } from '../../dev/seoulService.ts';
 import { waitUntil } from '../e2e/support/waitUntil.ts';
 import { createTestClient } from '../support/testClient.ts';
 import { createMigratedDatabase } from '../support/testDatabase.ts';
+import { waitForMapImport } from '../support/waitForMapImport.ts';
 
 const PROFILE = {
   email: 'newcomer@example.com',
@@ -39,7 +41,7 @@ async function createBackendStarter(t: TestContext) {
   return async (env: Environment = {}) => {
     await backend?.close();
     backend = await startBackend(env, { databaseUrl: database.url, dataDir });
-    return backend;
+    return { ...backend, databaseUrl: database.url };
   };
 }
 
@@ -49,6 +51,23 @@ const getNearbyTrails = (user: ApiUser, position: typeof BUSAN) =>
     assert.equal(cityTrails, 'ready');
     return trails;
   });
+
+/** Returns a signed-up user, a function that adds the neighbours, and a reader of the user's social data. */
+async function setUpNeighbours(t: TestContext) {
+  const startTestBackend = await createBackendStarter(t);
+  const backend = await startTestBackend();
+  const user = await signUp(backend, PROFILE);
+  await getNearbyTrails(user, backend.cityHall);
+  await waitForMapImport(backend.databaseUrl);
+  const neighbourhood = createNeighbourhood(backend);
+  return {
+    addNeighbours: () => neighbourhood.welcome(user.id),
+    getSocialData: async () => ({
+      ...(await user.call('feed', {})),
+      ...(await user.call('friends', {})),
+    }),
+  };
+}
 
 test('the sample town is centred on CITY_HALL', async t => {
   const startTestBackend = await createBackendStarter(t);
@@ -91,4 +110,20 @@ test('OPEN_DATA_KEY replaces the mock provider', async t => {
   const user = await signUp(backend, PROFILE);
   assert.equal((await getNearbyTrails(user, BUSAN)).length, 10);
   assert.deepEqual(await getNearbyTrails(user, backend.cityHall), []);
+});
+
+test('the sample neighbours bring friend requests and posts', async t => {
+  const { addNeighbours, getSocialData } = await setUpNeighbours(t);
+  await addNeighbours();
+  const { incoming, posts } = await getSocialData();
+  assert.equal(incoming.length, 3);
+  assert.equal(posts.length, 3);
+});
+
+test('adding the sample neighbours is idempotent', async t => {
+  const { addNeighbours, getSocialData } = await setUpNeighbours(t);
+  await addNeighbours();
+  const expectedData = await getSocialData();
+  await addNeighbours();
+  assert.deepEqual(await getSocialData(), expectedData);
 });

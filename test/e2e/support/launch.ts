@@ -14,6 +14,10 @@ import { startBackend } from '../../../dev/backend.ts';
 import type { Environment } from '../../../dev/environment.ts';
 import { startPreview } from '../../../dev/preview/startPreview.ts';
 import { createMigratedDatabase } from '../../support/testDatabase.ts';
+import {
+  IMPORT_TIMEOUT_MS,
+  waitForMapImport,
+} from '../../support/waitForMapImport.ts';
 import { createPage, launchChromium, type PageOptions } from './chromium.ts';
 import { buildPage } from './pageBuild.ts';
 import {
@@ -24,8 +28,6 @@ import {
 } from './phone.ts';
 import { signInOnScreen } from './signIn.ts';
 import { waitUntil } from './waitUntil.ts';
-
-const IMPORT_TIMEOUT_MS = 180_000;
 
 export interface EvenwayOptions {
   /** Server settings. FIELD_DATA_DIR selects Seoul instead of the sample town. */
@@ -138,11 +140,8 @@ export async function launchEvenway({ env = {} }: EvenwayOptions = {}) {
     await waitUntil(async () => {
       const { cityTrails } = await user.call('nearbyTrails', cityHall);
       assert.notEqual(cityTrails, 'loading');
-      const imports = await runSql(
-        'select from map_import where not exists (select from trail_to_relink)',
-      );
-      assert.equal(imports.length, 1, 'The map import did not finish');
     }, IMPORT_TIMEOUT_MS);
+    await waitForMapImport(database.url);
     await runSql('delete from account where id = $1', [user.id]);
   }
   await waitForImports().catch(closeAndRethrow);
