@@ -1,11 +1,12 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import { LARGE_TARGET_SIZE, space } from '../../styles/theme.ts';
 import { useInView, useSurroundings } from '../../utils/surroundings.ts';
 import { useCloseScreen } from '../../utils/useCloseScreen.ts';
 import { useIsLargeText } from '../../utils/useIsLargeText.ts';
 import { AppText } from './AppText.tsx';
+import { FocusTarget } from './FocusTarget.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Row } from './Layout.tsx';
 
@@ -48,12 +49,10 @@ export function PageHeader({
           onPress={closeScreen}
         />
       )}
-      <View
+      <FocusTarget
         ref={heading}
-        accessible
         role="heading"
         aria-level={1}
-        tabIndex={-1}
         style={styles.heading}
       >
         <AppText
@@ -64,7 +63,7 @@ export function PageHeader({
         >
           {title}
         </AppText>
-      </View>
+      </FocusTarget>
       {actions}
     </Row>
   );
@@ -73,6 +72,6 @@ export function PageHeader({
 const styles = StyleSheet.create({
   bar: { minHeight: LARGE_TARGET_SIZE, padding: space.xs },
   root: { paddingLeft: space.l, paddingTop: space.m },
-  heading: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  heading: { flex: 1 },
   compactTitle: { fontSize: 18, lineHeight: 24 },
 });

@@ -1,7 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { View } from 'react-native';
 import { useSurroundings } from '../../utils/surroundings.ts';
 import { Banner } from '../common/Banner.tsx';
+import { FocusTarget } from '../common/FocusTarget.tsx';
 
 /** Takes the focus from a button that its action removed. A screen reader then reads `text`. */
 export function ActionResultBanner({ text }: { text: string }): ReactNode {
@@ -13,12 +14,8 @@ export function ActionResultBanner({ text }: { text: string }): ReactNode {
     }
   }, [focusView, text]);
   return (
-    <View ref={view} accessible tabIndex={-1} style={styles.focusTarget}>
+    <FocusTarget ref={view}>
       <Banner quiet tone="good" icon="check-circle-outline" text={text} />
-    </View>
+    </FocusTarget>
   );
 }
-
-const styles = StyleSheet.create({
-  focusTarget: { outlineWidth: 0, outlineStyle: 'solid' },
-});

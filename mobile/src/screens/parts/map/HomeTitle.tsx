@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import { AppText } from '../../../components/common/AppText.tsx';
+import { FocusTarget } from '../../../components/common/FocusTarget.tsx';
 import { IconButton } from '../../../components/common/IconButton.tsx';
 import { Row } from '../../../components/common/Layout.tsx';
 import { TextButton } from '../../../components/common/TextButton.tsx';
@@ -37,16 +38,14 @@ export function HomeTitle({ title, canReset, onReset }: Props): ReactNode {
 
   return (
     <Row wrap gap="xs">
-      <View
+      <FocusTarget
         ref={heading}
-        accessible
         role="heading"
         aria-level={1}
-        tabIndex={-1}
         style={styles.heading}
       >
         <AppText variant="label">{title}</AppText>
-      </View>
+      </FocusTarget>
       {canReset && (
         <ResetButton
           icon={hasPosition && !isLargeText ? 'crosshairs-gps' : 'close'}
@@ -63,7 +62,5 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: '55%',
     paddingVertical: space.xs,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });
