@@ -1,6 +1,7 @@
 import { MAX_PIN_PHOTOS } from '@evenway/core';
 import { useCallback, useEffect, useState } from 'react';
 import type { PhotoFieldProps } from '../components/pins/PhotoField.tsx';
+import { discardPhotos } from '../offline/discardPhotos.ts';
 import type { LocalFile } from '../ports/files.ts';
 import type { Draft } from '../utils/draft.ts';
 import { useDevice } from './useDevice.ts';
@@ -42,9 +43,7 @@ export function usePinPhotos(
   );
 
   const discardTemporaryFiles = useCallback(() => {
-    void Promise.allSettled(
-      Array.from(temporaryFiles, file => photos.discard(file)),
-    );
+    void discardPhotos(photos, temporaryFiles);
   }, [photos, temporaryFiles]);
   useOnScreenClosed(discardTemporaryFiles);
 

@@ -2,6 +2,7 @@ import { fixSchema, idField } from '@evenway/core';
 import { z } from 'zod';
 import type { Photos } from '../ports/files.ts';
 import type { Draft, DraftContent } from '../utils/draft.ts';
+import { discardPhotos } from './discardPhotos.ts';
 import type { Shelf } from './shelf.ts';
 
 const storedDraftSchema = z.object({
@@ -58,7 +59,7 @@ export async function loadDrafts(
     const files = [...contents.values()].flatMap(({ photos }) => photos);
     contents.clear();
     await shelf.removeAll('');
-    await Promise.allSettled(files.map(file => photoFiles.discard(file)));
+    await discardPhotos(photoFiles, files);
   }
 
   return { open, clear };

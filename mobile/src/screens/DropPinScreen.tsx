@@ -11,6 +11,7 @@ import { useDraft } from '../hooks/useDraft.ts';
 import { usePinPhotos } from '../hooks/usePinPhotos.ts';
 import { usePinPosition, type PinPosition } from '../hooks/usePinPosition.ts';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore.ts';
+import { discardPhotos } from '../offline/discardPhotos.ts';
 import { dropPin } from '../store/outbox/pins.ts';
 import { selectLocationAccess } from '../store/position/slice.ts';
 import type { Draft } from '../utils/draft.ts';
@@ -145,9 +146,7 @@ export function DropPinScreen(props: ScreenProps<'DropPin'>): ReactNode {
         onContinue={() => setChosenDraft(storedDraft)}
         onDiscard={() => {
           storedDraft.clear();
-          void Promise.allSettled(
-            restored.photos.map(file => photos.discard(file)),
-          );
+          void discardPhotos(photos, restored.photos);
           setChosenDraft({ ...storedDraft, restored: undefined });
         }}
       />

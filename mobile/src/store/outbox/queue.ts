@@ -1,3 +1,4 @@
+import { discardPhotos } from '../../offline/discardPhotos.ts';
 import {
   parentIdOf,
   type OutboxEntry,
@@ -49,10 +50,9 @@ export function removeEntries(entries: OutboxEntry[]): Step {
     ];
     dispatch(entriesRemoved(ids));
     await Promise.all(removals);
-    await Promise.allSettled(
-      entries
-        .filter(entry => entry.kind === 'photo')
-        .map(({ file }) => device.photos.discard(file)),
+    await discardPhotos(
+      device.photos,
+      entries.filter(entry => entry.kind === 'photo').map(({ file }) => file),
     );
   };
 }
